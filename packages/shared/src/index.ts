@@ -5,5 +5,4 @@ export * from './format/timestamp';
 export * from './geo';
 export * from './job-labels';
 export * from './tokens';
-export type * from './map-scene';
-export * from './route-geometry';
+export * from './map';

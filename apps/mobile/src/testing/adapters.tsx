@@ -60,8 +60,8 @@ function createLocation() {
   const location = {
     permission: createPermission(),
     fix: buildFix() as LocationFix | null,
-    getCurrentFix: jest.fn(
-      async (): Promise<LocationFix | null> => (location.permission.status === 'granted' ? location.fix : null),
+    getCurrentFix: jest.fn(async (): Promise<LocationFix | null> =>
+      location.permission.status === 'granted' ? location.fix : null,
     ),
     watchFixes: fixes.subscribe,
     emitFix(fix: LocationFix) {

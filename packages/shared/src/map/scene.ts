@@ -1,4 +1,4 @@
-import type { Coordinate } from './geo';
+import type { Coordinate } from '../geo';
 
 export type TruckPosition = Coordinate & {
   /** Degrees clockwise from north. The marker keeps its last heading while this is null. */
@@ -23,7 +23,7 @@ export type MapBoundary = { coordinates: number[][][][] };
 
 /** What a map shows. The phone's map and the web map both draw it. */
 export type MapScene = {
-  /** Applied again whenever its value, `cameraKey` or `padding` changes. */
+  /** Applied again when its value or `cameraKey` changes, and when `padding` changes unless the user has dragged. */
   camera: MapCamera;
   /** Change it to return to `camera` after the user has dragged the map. */
   cameraKey?: number | string;

@@ -1,0 +1,2 @@
+export type { FleetTruck } from './markers';
+export { WebMap, type WebMapProps } from './web-map';
