@@ -22,10 +22,10 @@ export function joinDetails(...parts: (string | false | null | undefined)[]): st
 }
 
 function formatFloor(floor: number): string {
-  if (floor < 0) {
+  if (floor === 0) {
     return 'basement';
   }
-  return floor === 0 ? 'ground floor' : `${formatOrdinal(floor)} floor`;
+  return floor === 1 ? 'ground floor' : `${formatOrdinal(floor)} floor`;
 }
 
 function formatUnit(unit: string): string {

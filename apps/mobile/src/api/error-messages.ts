@@ -1,0 +1,32 @@
+export const NETWORK_ERROR_MESSAGE = 'We can’t reach Longbed. Check your connection and try again.';
+export const UNKNOWN_ERROR_MESSAGE = 'Something went wrong on our side. Please try again.';
+
+/** The user's words for each `code` of the server's error responses. */
+export const errorMessages: Record<string, string> = {
+  // Any request
+  conflict: 'This changed a moment ago. Take another look and try again.',
+  forbidden: 'Your account can’t do that.',
+  invalid_request: 'Something you entered isn’t valid. Check it and try again.',
+  not_found: 'We couldn’t find that. It may have been removed.',
+  payload_too_large: 'That’s too large to send.',
+  rate_limited: 'Too many tries. Wait a few minutes and try again.',
+  unauthenticated: 'Your session has ended. Sign in again.',
+  unavailable: 'Longbed is briefly unavailable. Try again in a moment.',
+
+  // Sign-in
+  code_expired: 'That code has expired or was tried too often. Send a new one.',
+  invalid_identifier: 'Enter a US phone number or an email address.',
+  phone_sign_in_unavailable: 'We can’t text codes right now. Use your email address instead.',
+  wrong_code: 'That code isn’t right. Check it and try again.',
+
+  // Booking
+  out_of_service_area: 'Not in our area yet',
+
+  // Jobs
+
+  // Driving
+
+  // Payments
+
+  // Accounts and support
+};

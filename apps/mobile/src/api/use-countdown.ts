@@ -1,0 +1,17 @@
+import { useSyncExternalStore } from 'react';
+
+import { getServerNow } from './server-clock';
+
+const TICK_INTERVAL_MS = 250;
+
+function subscribeToTicks(listener: () => void): () => void {
+  const interval = setInterval(listener, TICK_INTERVAL_MS);
+  return () => clearInterval(interval);
+}
+
+/** Returns the whole seconds until `deadline` (ISO 8601) by the server's clock; 0 after it or without one. */
+export function useCountdown(deadline: string | null | undefined): number {
+  return useSyncExternalStore(subscribeToTicks, () =>
+    deadline ? Math.max(0, Math.ceil((Date.parse(deadline) - getServerNow()) / 1000)) : 0,
+  );
+}

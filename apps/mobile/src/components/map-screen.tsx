@@ -1,0 +1,77 @@
+import type { MapPadding } from '@longbed/shared';
+import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useConnectionState } from '@/realtime/connection-store';
+import { createStyles, MIN_TARGET_SIZE, spacing } from '@/theme';
+
+import { MapNotice } from './banner';
+import { MapSheet, type MapSheetContent } from './map-sheet';
+import { useMeasuredHeight } from './use-measured-height';
+
+type MapScreenProps = MapSheetContent & {
+  /** `padding` is the part of the map that the top controls and the collapsed sheet cover. */
+  renderMap: (padding: MapPadding) => ReactNode;
+  topLeft?: ReactNode;
+  /** Defaults to a "Reconnecting" notice while the server is unreachable. */
+  topCenter?: ReactNode;
+  topRight?: ReactNode;
+};
+
+/** A full-bleed map with floating controls and a draggable sheet. */
+export function MapScreen({
+  renderMap,
+  topLeft,
+  topCenter,
+  topRight,
+  ...sheetContent
+}: MapScreenProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isReconnecting = useConnectionState() === 'reconnecting';
+  const [screenHeight, measureScreen] = useMeasuredHeight();
+  const [sheetHeight, setSheetHeight] = useState(0);
+
+  const controlsTop = insets.top + spacing.sm;
+  const controlsBottom = controlsTop + MIN_TARGET_SIZE;
+  const padding = useMemo(
+    () => ({ top: controlsBottom, right: 0, bottom: sheetHeight, left: 0 }),
+    [controlsBottom, sheetHeight],
+  );
+  const hasSideControl = Boolean(topLeft ?? topRight);
+
+  return (
+    <View onLayout={measureScreen} style={styles.screen}>
+      <View style={StyleSheet.absoluteFill}>{renderMap(padding)}</View>
+      <View style={[styles.controls, { top: controlsTop }]}>
+        {hasSideControl && <View style={styles.side}>{topLeft}</View>}
+        <View style={styles.center}>
+          {topCenter ||
+            (isReconnecting && <MapNotice icon="cloud-offline-outline" label="Reconnecting" />)}
+        </View>
+        {hasSideControl && <View style={styles.side}>{topRight}</View>}
+      </View>
+      <MapSheet
+        maxHeight={screenHeight - controlsBottom - spacing.sm}
+        onCollapsedHeightChange={setSheetHeight}
+        {...sheetContent}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.mapLand },
+  controls: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  side: { minWidth: MIN_TARGET_SIZE },
+  center: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
+}));

@@ -1,0 +1,103 @@
+import type { ReactNode } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyles, radius, spacing } from '@/theme';
+
+import { FadeIn } from './fade-in';
+import { Stack } from './layout';
+import { FullScreenModal } from './overlay';
+import { Text } from './text';
+import { useBottomPadding } from './use-bottom-padding';
+
+type PanelProps = { title?: string; message?: string; onClose: () => void; children: ReactNode };
+
+type ModalPanelProps = PanelProps & { variant: 'dialog' | 'sheet' };
+
+/** A centered dialog or a bottom sheet over a scrim. It expects to be inside a modal. */
+export function ModalPanel({ variant, title, message, onClose, children }: ModalPanelProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const bottomPadding = useBottomPadding();
+  const isSheet = variant === 'sheet';
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      <View style={[isSheet ? styles.sheetFrame : styles.dialogFrame, { marginTop: insets.top }]}>
+        <FadeIn onAccessibilityEscape={onClose} style={[styles.panel, styles[variant]]}>
+          <ScrollView
+            bounces={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, isSheet && { paddingBottom: bottomPadding }]}
+          >
+            {Boolean(title) && (
+              <Stack gap="sm">
+                <Text variant="title" role="heading" style={styles.title}>
+                  {title}
+                </Text>
+                {Boolean(message) && <Text color="textSecondary">{message}</Text>}
+              </Stack>
+            )}
+            {children}
+          </ScrollView>
+        </FadeIn>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+type VisibilityProps = PanelProps & { isVisible: boolean };
+
+function PanelModal({ isVisible, ...panelProps }: VisibilityProps & ModalPanelProps) {
+  return isVisible ? (
+    <FullScreenModal onRequestClose={panelProps.onClose}>
+      <ModalPanel {...panelProps} />
+    </FullScreenModal>
+  ) : null;
+}
+
+/** A dialog with custom content. For a yes-or-no question, call `confirm`. */
+export function Dialog(props: VisibilityProps) {
+  return <PanelModal variant="dialog" {...props} />;
+}
+
+/** A bottom sheet with custom content. For a list of actions, call `showActionSheet`. */
+export function ModalSheet(props: VisibilityProps) {
+  return <PanelModal variant="sheet" {...props} />;
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  dialogFrame: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.lg,
+    pointerEvents: 'box-none',
+  },
+  sheetFrame: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    paddingTop: spacing.lg,
+    pointerEvents: 'box-none',
+  },
+  panel: { flexShrink: 1, overflow: 'hidden', borderColor: colors.border },
+  dialog: {
+    width: '100%',
+    maxWidth: 360,
+    padding: spacing.xs,
+    borderWidth: 1,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+  },
+  sheet: {
+    paddingTop: spacing.sm,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.sheet,
+  },
+  content: { gap: spacing.lg, padding: spacing.lg },
+  title: { fontSize: 20, lineHeight: 26 },
+}));
