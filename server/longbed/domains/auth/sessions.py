@@ -1,0 +1,70 @@
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from functools import cache
+from uuid import UUID
+
+import jwt
+from pydantic import SecretStr
+from sqlalchemy import bindparam, delete, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from longbed.core.clock import get_current_time
+from longbed.core.errors import UnauthenticatedError
+from longbed.core.outbox import publish_event
+from longbed.core.settings import Settings
+from longbed.domains.auth.models import AuthSession
+from longbed.domains.auth.schemas import SessionRevokedEvent
+from longbed.domains.users.models import User
+
+TOKEN_ALGORITHM = "HS256"
+
+# Built once, because every authenticated request runs it.
+SELECT_SESSION_USER = (
+    select(User, AuthSession.expires_at).join(AuthSession).where(AuthSession.id == bindparam("auth_session_id"))
+)
+
+
+@dataclass(frozen=True)
+class Principal:
+    user: User
+    auth_session_id: UUID
+    expires_at: datetime
+
+
+@cache
+def load_token_key(token_secret: SecretStr) -> jwt.Key:
+    return jwt.Key.load(token_secret.get_secret_value(), TOKEN_ALGORITHM)
+
+
+async def create_session_token(session: AsyncSession, settings: Settings, *, user: User) -> str:
+    expires_at = get_current_time() + timedelta(seconds=settings.session_lifetime_s)
+    auth_session = AuthSession(user_id=user.id, expires_at=expires_at)
+    session.add(auth_session)
+    await session.flush()
+    claims = {"sub": str(user.id), "sid": str(auth_session.id), "exp": expires_at}
+    return jwt.encode(claims, load_token_key(settings.token_secret), TOKEN_ALGORITHM)
+
+
+async def authenticate_token(session: AsyncSession, settings: Settings, *, token: str) -> Principal:
+    try:
+        claims = jwt.decode(token, load_token_key(settings.token_secret), [TOKEN_ALGORITHM])
+    except jwt.InvalidTokenError:
+        raise UnauthenticatedError("token is malformed or expired") from None
+    auth_session_id = UUID(claims["sid"])
+    row = (await session.execute(SELECT_SESSION_USER, {"auth_session_id": auth_session_id})).first()
+    if row is None:
+        raise UnauthenticatedError("the token's session is revoked")
+    return Principal(user=row.User, auth_session_id=auth_session_id, expires_at=row.expires_at)
+
+
+async def revoke_sessions(session: AsyncSession, *, user_id: UUID, auth_session_id: UUID | None = None) -> None:
+    """Revoke one session of the user, or all of them when `auth_session_id` is None, and close their sockets."""
+    statement = delete(AuthSession).where(AuthSession.user_id == user_id).returning(AuthSession.id)
+    if auth_session_id is not None:
+        statement = statement.where(AuthSession.id == auth_session_id)
+    revoked_ids = list(await session.scalars(statement))
+    publish_event(session, SessionRevokedEvent(auth_session_ids=revoked_ids), user_ids=[user_id])
+
+
+async def delete_expired_sessions(session: AsyncSession) -> None:
+    await session.execute(delete(AuthSession).where(AuthSession.expires_at <= get_current_time()))

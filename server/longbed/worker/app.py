@@ -1,0 +1,56 @@
+import asyncio
+from collections.abc import Callable
+from contextlib import AsyncExitStack
+from functools import cached_property
+
+from celery import Celery
+
+from longbed.core.broker import create_celery_client
+from longbed.core.context import AppContext, Gateways, open_context
+from longbed.core.errors import UnavailableError
+from longbed.core.settings import Settings
+from longbed.worker.definitions import TaskDefinition, load_task_definitions
+
+MAX_TASK_RETRIES = 5
+
+
+class ProcessRuntime:
+    """One event loop and one AppContext per worker process, created by its first task and so after the fork."""
+
+    def __init__(self, settings: Settings, gateways: Gateways) -> None:
+        self.settings = settings
+        self.gateways = gateways
+        self.runner = asyncio.Runner()
+        self.exit_stack = AsyncExitStack()
+
+    @cached_property
+    def context(self) -> AppContext:
+        return self.runner.run(self.exit_stack.enter_async_context(open_context(self.settings, self.gateways)))
+
+    def wrap_task(self, definition: TaskDefinition) -> Callable[..., None]:
+        def run_task(*arguments: str) -> None:
+            self.runner.run(definition.function(self.context, *arguments))
+
+        return run_task
+
+
+def create_worker(settings: Settings, gateways: Gateways) -> Celery:
+    celery = create_celery_client(settings)
+    runtime = ProcessRuntime(settings, gateways)
+    definitions = load_task_definitions()
+    for name, definition in definitions.items():
+        celery.task(
+            name=name,
+            autoretry_for=(UnavailableError,) if definition.interval_s is None else (),
+            retry_backoff=True,
+            max_retries=MAX_TASK_RETRIES,
+        )(runtime.wrap_task(definition))
+    # Intervals, because crontab entries misfire at clock changes. A run expires so that none pile up in an outage.
+    celery.conf.beat_schedule = {
+        name: {"task": name, "schedule": definition.interval_s, "options": {"expires": definition.interval_s * 5}}
+        for name, definition in definitions.items()
+        if definition.interval_s is not None
+    }
+    # Every periodic task reads what is due from PostgreSQL, so beat keeps no state file.
+    celery.conf.beat_scheduler = "celery.beat:Scheduler"
+    return celery

@@ -1,0 +1,18 @@
+from uuid import UUID
+
+from longbed.core.context import AppContext
+from longbed.core.push import PushPayload
+from longbed.domains.notifications.service import EMAIL_ADAPTER
+from longbed.worker.definitions import TaskDefinition
+
+
+async def send_push(context: AppContext, user_id: str, payload_json: str) -> None:
+    if context.gateways.push is not None:
+        await context.gateways.push.send(UUID(user_id), PushPayload.model_validate_json(payload_json))
+
+
+async def send_email(context: AppContext, email_json: str) -> None:
+    await context.gateways.email.send(EMAIL_ADAPTER.validate_json(email_json))
+
+
+TASKS = [TaskDefinition(send_push), TaskDefinition(send_email)]

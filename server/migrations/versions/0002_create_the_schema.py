@@ -1,0 +1,471 @@
+"""Create the schema."""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0002"
+down_revision = "0001"
+
+
+def upgrade() -> None:
+    op.create_table(
+        "service_areas",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("polygon", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("timezone", sa.Text(), nullable=False),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_service_areas")),
+        sa.UniqueConstraint("name", name=op.f("uq_service_areas_name")),
+    )
+    op.create_table(
+        "sign_in_codes",
+        sa.Column("identifier_hash", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("identifier_hash", name=op.f("pk_sign_in_codes")),
+    )
+    op.create_table(
+        "sms_outbox",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sms_outbox")),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column(
+            "roles",
+            postgresql.ARRAY(sa.Enum("customer", "driver", "ops", name="role", native_enum=False, length=40)),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+        sa.UniqueConstraint("phone", name=op.f("uq_users_phone")),
+    )
+    op.create_table(
+        "audit_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=False),
+        sa.Column("action", sa.Text(), nullable=False),
+        sa.Column("target_type", sa.Text(), nullable=False),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column("details", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["actor_id"], ["users.id"], name=op.f("fk_audit_entries_actor_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
+    )
+    op.create_index("ix_audit_entries_created_at", "audit_entries", ["created_at", "id"], unique=False)
+    op.create_index(op.f("ix_audit_entries_target_id"), "audit_entries", ["target_id"], unique=False)
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+    )
+    op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "driver_presences",
+        sa.Column("driver_id", sa.Uuid(), nullable=False),
+        sa.Column("is_online", sa.Boolean(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("heading", sa.Double(), nullable=True),
+        sa.Column("recorded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_seen_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["driver_id"], ["users.id"], name=op.f("fk_driver_presences_driver_id")),
+        sa.PrimaryKeyConstraint("driver_id", name=op.f("pk_driver_presences")),
+    )
+    op.create_table(
+        "driver_profiles",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("service_area_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "submitted", "approved", "rejected", "suspended", name="driverstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("legal_name", sa.Text(), nullable=False),
+        sa.Column("date_of_birth", sa.Date(), nullable=True),
+        sa.Column("truck_make", sa.Text(), nullable=False),
+        sa.Column("truck_model", sa.Text(), nullable=False),
+        sa.Column("truck_year", sa.Integer(), nullable=False),
+        sa.Column("plate", sa.Text(), nullable=False),
+        sa.Column("insurance_expires_on", sa.Date(), nullable=False),
+        sa.Column(
+            "background_check",
+            sa.Enum("pending", "clear", "failed", name="backgroundcheck", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("rating_average", sa.Numeric(precision=3, scale=2), nullable=True),
+        sa.Column("rating_count", sa.Integer(), nullable=False),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["service_area_id"], ["service_areas.id"], name=op.f("fk_driver_profiles_service_area_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_driver_profiles_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_driver_profiles")),
+    )
+    op.create_table(
+        "quotes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("service_area_id", sa.Uuid(), nullable=False),
+        sa.Column("timezone", sa.Text(), nullable=False),
+        sa.Column("pickup", postgresql.JSONB(), nullable=False),
+        sa.Column("dropoff", postgresql.JSONB(), nullable=False),
+        sa.Column("distance_km", sa.Numeric(precision=6, scale=2), nullable=False),
+        sa.Column("duration_min", sa.Integer(), nullable=False),
+        sa.Column("polyline", sa.Text(), nullable=False),
+        sa.Column(
+            "size_tier",
+            sa.Enum("small", "medium", "large", "extra_large", name="sizetier", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("price_cents", sa.Integer(), nullable=False),
+        sa.Column("breakdown", postgresql.JSONB(), nullable=False),
+        sa.Column("scheduled_for", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["customer_id"], ["users.id"], name=op.f("fk_quotes_customer_id")),
+        sa.ForeignKeyConstraint(["service_area_id"], ["service_areas.id"], name=op.f("fk_quotes_service_area_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_quotes")),
+    )
+    op.create_index(op.f("ix_quotes_customer_id"), "quotes", ["customer_id"], unique=False)
+    op.create_table(
+        "jobs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("quote_id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("driver_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "scheduled",
+                "searching",
+                "unmatched",
+                "assigned",
+                "en_route_pickup",
+                "loaded",
+                "delivered",
+                "paid",
+                "cancelled",
+                name="jobstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("item_description", sa.Text(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("has_lifting_help", sa.Boolean(), nullable=False),
+        sa.Column("fare_cents", sa.Integer(), nullable=False),
+        sa.Column("driver_share_cents", sa.Integer(), nullable=False),
+        sa.Column("tip_cents", sa.Integer(), nullable=False),
+        sa.Column("charge_cents", sa.Integer(), nullable=True),
+        sa.Column(
+            "payment_status",
+            sa.Enum(
+                "authorized",
+                "renewal_due",
+                "authorization_failed",
+                "capture_pending",
+                "payment_failed",
+                "captured",
+                "not_charged",
+                "written_off",
+                name="jobpaymentstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("deadline_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("first_eta_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "cancellation_cause",
+            sa.Enum(
+                "customer",
+                "no_driver",
+                "payment",
+                "cannot_pick_up",
+                "ops",
+                name="cancellationcause",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("status_changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("assigned_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("loaded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("delivered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["customer_id"], ["users.id"], name=op.f("fk_jobs_customer_id")),
+        sa.ForeignKeyConstraint(["driver_id"], ["users.id"], name=op.f("fk_jobs_driver_id")),
+        sa.ForeignKeyConstraint(["quote_id"], ["quotes.id"], name=op.f("fk_jobs_quote_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_jobs")),
+        sa.UniqueConstraint("quote_id", name=op.f("uq_jobs_quote_id")),
+    )
+    op.create_index("ix_jobs_created_at", "jobs", ["created_at", "id"], unique=False)
+    op.create_index("ix_jobs_customer_id_created_at", "jobs", ["customer_id", "created_at", "id"], unique=False)
+    op.create_index("ix_jobs_driver_id_created_at", "jobs", ["driver_id", "created_at", "id"], unique=False)
+    op.create_index(
+        "ix_jobs_open_customer_id",
+        "jobs",
+        ["customer_id"],
+        unique=False,
+        postgresql_where=sa.text(
+            "status IN ('assigned', 'en_route_pickup', 'loaded', 'scheduled', 'searching', 'unmatched')"
+        ),
+    )
+    op.create_index("ix_jobs_status_created_at", "jobs", ["status", "created_at", "id"], unique=False)
+    op.create_index(
+        "uq_jobs_active_driver_id",
+        "jobs",
+        ["driver_id"],
+        unique=True,
+        postgresql_where=sa.text("status IN ('assigned', 'en_route_pickup', 'loaded')"),
+    )
+    op.create_table(
+        "job_events",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("job_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "book",
+                "start_search",
+                "time_out_search",
+                "keep_waiting",
+                "accept",
+                "depart",
+                "withdraw",
+                "replace_driver",
+                "start",
+                "complete",
+                "capture",
+                "cancel",
+                "ops_complete",
+                "ops_cancel",
+                "late_step",
+                name="jobaction",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "from_status",
+            sa.Enum(
+                "scheduled",
+                "searching",
+                "unmatched",
+                "assigned",
+                "en_route_pickup",
+                "loaded",
+                "delivered",
+                "paid",
+                "cancelled",
+                name="jobstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "to_status",
+            sa.Enum(
+                "scheduled",
+                "searching",
+                "unmatched",
+                "assigned",
+                "en_route_pickup",
+                "loaded",
+                "delivered",
+                "paid",
+                "cancelled",
+                name="jobstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column("distance_from_stop_m", sa.Integer(), nullable=True),
+        sa.Column("device_time", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["actor_id"], ["users.id"], name=op.f("fk_job_events_actor_id")),
+        sa.ForeignKeyConstraint(["job_id"], ["jobs.id"], name=op.f("fk_job_events_job_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_job_events")),
+    )
+    op.create_index(op.f("ix_job_events_job_id"), "job_events", ["job_id"], unique=False)
+    op.create_table(
+        "job_progress",
+        sa.Column("job_id", sa.Uuid(), nullable=False),
+        sa.Column("stop_lat", sa.Double(), nullable=False),
+        sa.Column("stop_lng", sa.Double(), nullable=False),
+        sa.Column("arrived_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("eta_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("polyline", sa.Text(), nullable=True),
+        sa.Column("eta_computed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["job_id"], ["jobs.id"], name=op.f("fk_job_progress_job_id")),
+        sa.PrimaryKeyConstraint("job_id", name=op.f("pk_job_progress")),
+    )
+    op.create_table(
+        "location_pings",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("job_id", sa.Uuid(), nullable=False),
+        sa.Column("driver_id", sa.Uuid(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("heading", sa.Double(), nullable=True),
+        sa.Column("recorded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["driver_id"], ["users.id"], name=op.f("fk_location_pings_driver_id")),
+        sa.ForeignKeyConstraint(["job_id"], ["jobs.id"], name=op.f("fk_location_pings_job_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_location_pings")),
+    )
+    op.create_index(op.f("ix_location_pings_driver_id"), "location_pings", ["driver_id"], unique=False)
+    op.create_index(
+        "ix_location_pings_recorded_at", "location_pings", ["recorded_at"], unique=False, postgresql_using="brin"
+    )
+    op.create_index("uq_location_pings_job_id_recorded_at", "location_pings", ["job_id", "recorded_at"], unique=True)
+    op.create_table(
+        "offers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("job_id", sa.Uuid(), nullable=False),
+        sa.Column("driver_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "accepted",
+                "declined",
+                "expired",
+                "cancelled",
+                name="offerstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("pickup_distance_m", sa.Integer(), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["driver_id"], ["users.id"], name=op.f("fk_offers_driver_id")),
+        sa.ForeignKeyConstraint(["job_id"], ["jobs.id"], name=op.f("fk_offers_job_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_offers")),
+    )
+    op.create_index(op.f("ix_offers_job_id"), "offers", ["job_id"], unique=False)
+    op.create_index(
+        "uq_offers_pending_driver_id",
+        "offers",
+        ["driver_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_index(
+        "uq_offers_pending_job_id", "offers", ["job_id"], unique=True, postgresql_where=sa.text("status = 'pending'")
+    )
+    op.create_table(
+        "photos",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "item",
+                "pickup",
+                "delivery",
+                "truck",
+                "insurance",
+                "message",
+                name="photopurpose",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("job_id", sa.Uuid(), nullable=True),
+        sa.Column("attached_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("taken_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("distance_from_stop_m", sa.Integer(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["job_id"], ["jobs.id"], name=op.f("fk_photos_job_id")),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_photos_owner_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_photos")),
+    )
+    op.create_index(op.f("ix_photos_attached_at"), "photos", ["attached_at"], unique=False)
+    op.create_index(op.f("ix_photos_job_id"), "photos", ["job_id"], unique=False)
+    op.create_index(op.f("ix_photos_owner_id"), "photos", ["owner_id"], unique=False)
+
+
+def downgrade() -> None:
+    op.drop_index(op.f("ix_photos_owner_id"), table_name="photos")
+    op.drop_index(op.f("ix_photos_job_id"), table_name="photos")
+    op.drop_index(op.f("ix_photos_attached_at"), table_name="photos")
+    op.drop_table("photos")
+    op.drop_index("uq_offers_pending_job_id", table_name="offers", postgresql_where=sa.text("status = 'pending'"))
+    op.drop_index("uq_offers_pending_driver_id", table_name="offers", postgresql_where=sa.text("status = 'pending'"))
+    op.drop_index(op.f("ix_offers_job_id"), table_name="offers")
+    op.drop_table("offers")
+    op.drop_index("uq_location_pings_job_id_recorded_at", table_name="location_pings")
+    op.drop_index("ix_location_pings_recorded_at", table_name="location_pings", postgresql_using="brin")
+    op.drop_index(op.f("ix_location_pings_driver_id"), table_name="location_pings")
+    op.drop_table("location_pings")
+    op.drop_table("job_progress")
+    op.drop_index(op.f("ix_job_events_job_id"), table_name="job_events")
+    op.drop_table("job_events")
+    op.drop_index(
+        "uq_jobs_active_driver_id",
+        table_name="jobs",
+        postgresql_where=sa.text("status IN ('assigned', 'en_route_pickup', 'loaded')"),
+    )
+    op.drop_index("ix_jobs_status_created_at", table_name="jobs")
+    op.drop_index(
+        "ix_jobs_open_customer_id",
+        table_name="jobs",
+        postgresql_where=sa.text(
+            "status IN ('assigned', 'en_route_pickup', 'loaded', 'scheduled', 'searching', 'unmatched')"
+        ),
+    )
+    op.drop_index("ix_jobs_driver_id_created_at", table_name="jobs")
+    op.drop_index("ix_jobs_customer_id_created_at", table_name="jobs")
+    op.drop_index("ix_jobs_created_at", table_name="jobs")
+    op.drop_table("jobs")
+    op.drop_index(op.f("ix_quotes_customer_id"), table_name="quotes")
+    op.drop_table("quotes")
+    op.drop_table("driver_profiles")
+    op.drop_table("driver_presences")
+    op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
+    op.drop_table("auth_sessions")
+    op.drop_index(op.f("ix_audit_entries_target_id"), table_name="audit_entries")
+    op.drop_index("ix_audit_entries_created_at", table_name="audit_entries")
+    op.drop_table("audit_entries")
+    op.drop_table("users")
+    op.drop_table("sms_outbox")
+    op.drop_table("sign_in_codes")
+    op.drop_table("service_areas")

@@ -1,0 +1,6 @@
+from longbed.core.settings import Settings
+
+
+class FakePaymentGateway:
+    def __init__(self, settings: Settings) -> None:
+        self.settings = settings
