@@ -4,5 +4,6 @@ export * from './format/text';
 export * from './format/timestamp';
 export * from './geo';
 export * from './job-labels';
-export * from './tokens';
 export * from './map';
+export * from './socket-client';
+export * from './tokens';

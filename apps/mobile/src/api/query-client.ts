@@ -15,6 +15,9 @@ export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {
       networkMode: 'always',
+      // A resync refetches after a resume or reconnect.
+      refetchOnWindowFocus: false,
+      refetchOnReconnect: false,
       gcTime: CACHE_LIFETIME_MS,
       retry: (failureCount, error) => failureCount < 1 && isRetryableError(error),
     },

@@ -36,11 +36,14 @@ type ScreenProps = TitleBarProps &
   BodyProps & {
     /** Fixed below the title bar, such as a step indicator or filters. */
     header?: ReactNode;
+    /** Drawn behind everything else. */
+    backdrop?: ReactNode;
     /** False when `children` scroll by themselves, as a list does. */
     isScrollable?: boolean;
   };
 
 export function Screen({
+  backdrop,
   header,
   isScrollable = true,
   children,
@@ -54,6 +57,7 @@ export function Screen({
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top + spacing.sm }]}>
+      {backdrop}
       <Stack gap="sm" style={styles.header}>
         {Boolean(titleBarProps.title) && <TitleBar {...titleBarProps} />}
         {header}
@@ -127,7 +131,7 @@ function ScrollingBody({ children, footer, onRefresh }: BodyProps) {
       </KeyboardAwareScrollView>
       {footer && (
         <KeyboardStickyView offset={{ opened: bottomPadding - spacing.md }}>
-          <View onLayout={measureFooter} style={[styles.footer, { paddingBottom: bottomPadding }]}>
+          <View onLayout={measureFooter} style={[styles.footer, styles.stickyFooter, { paddingBottom: bottomPadding }]}>
             {footer}
           </View>
         </KeyboardStickyView>
@@ -155,7 +159,7 @@ function FixedBody({ children, footer }: BodyProps) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  screen: { flex: 1, backgroundColor: colors.background },
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
   header: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   titleBar: { marginLeft: -spacing.md },
   body: { flex: 1 },
@@ -164,6 +168,6 @@ const useStyles = createStyles(({ colors }) => ({
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
-    backgroundColor: colors.background,
   },
+  stickyFooter: { backgroundColor: colors.background },
 }));

@@ -1,0 +1,75 @@
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { ErrorBoundary, useErrorBoundary, type FallbackProps } from 'react-error-boundary';
+
+import { queryClient } from '@/api/query-client';
+import { QUERY_CACHE_STORAGE_KEY } from '@/api/query-persistence';
+import { AppProviders } from '@/app-providers';
+import { EmptyState, Screen } from '@/components';
+import { useDevice, type DeviceAdapters } from '@/device';
+import { RootNavigator } from '@/navigation/root-navigator';
+import { initializeServices } from '@/services';
+import { useSessionStore } from '@/session/session-store';
+import { fontAssets } from '@/theme';
+
+void SplashScreen.preventAutoHideAsync();
+
+export function App({ adapters }: { adapters: DeviceAdapters }) {
+  return (
+    <AppProviders adapters={adapters}>
+      <StatusBar style="auto" />
+      <ErrorBoundary FallbackComponent={CrashScreen} onError={(error) => adapters.crashReporter.recordError(error as Error)}>
+        <AppContent />
+      </ErrorBoundary>
+    </AppProviders>
+  );
+}
+
+function AppContent() {
+  const adapters = useDevice();
+  const { showBoundary } = useErrorBoundary();
+  const [areFontsLoaded, fontError] = useFonts(fontAssets);
+  const isSessionRestored = useSessionStore((state) => state.status !== 'restoring');
+  const isReady = isSessionRestored && (areFontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    function startServices() {
+      initializeServices(adapters).catch((error: unknown) => {
+        // A background launch can find the keychain locked; the next resume reads it again.
+        if (adapters.appState.isForeground()) showBoundary(error);
+      });
+    }
+    startServices();
+    return adapters.appState.subscribe(startServices);
+  }, [adapters, showBoundary]);
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  return isReady ? <RootNavigator /> : null;
+}
+
+function CrashScreen({ resetErrorBoundary }: FallbackProps) {
+  const { storage } = useDevice();
+
+  useEffect(() => SplashScreen.hide(), []);
+
+  // Cached data may be what failed to render, and would fail again.
+  async function restartApp() {
+    queryClient.clear();
+    await storage.removeItem(QUERY_CACHE_STORAGE_KEY).finally(resetErrorBoundary);
+  }
+
+  return (
+    <Screen>
+      <EmptyState
+        title="Something went wrong"
+        message="Sorry about that. Your hauls and payments are safe."
+        action={{ label: 'Restart Longbed', onPress: restartApp }}
+      />
+    </Screen>
+  );
+}

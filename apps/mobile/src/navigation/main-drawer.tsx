@@ -1,0 +1,44 @@
+import { createDrawerNavigator } from '@react-navigation/drawer';
+import { useWindowDimensions } from 'react-native';
+
+import { MenuButton } from '@/components';
+import { useSessionStore } from '@/session/session-store';
+import { useTheme } from '@/theme';
+
+import { DrawerContent } from './drawer-content';
+import type { MainDrawerParamList } from './routes';
+
+const DRAWER_WIDTH = 300;
+const MIN_SCRIM_WIDTH = 48;
+
+const Drawer = createDrawerNavigator<MainDrawerParamList>();
+
+export function MainDrawer() {
+  const { colors } = useTheme();
+  const { width } = useWindowDimensions();
+  const mode = useSessionStore((state) => state.mode);
+
+  return (
+    <Drawer.Navigator
+      drawerContent={(props) => <DrawerContent {...props} />}
+      screenOptions={{
+        headerShown: false,
+        drawerType: 'front',
+        overlayColor: colors.scrim,
+        overlayAccessibilityLabel: 'Close menu',
+        drawerStyle: {
+          width: Math.min(DRAWER_WIDTH, width - MIN_SCRIM_WIDTH),
+          borderTopRightRadius: 0,
+          borderBottomRightRadius: 0,
+          backgroundColor: colors.sheet,
+        },
+      }}
+    >
+      {mode === 'driver' ? (
+        <Drawer.Screen name="DriverHome" component={MenuButton} />
+      ) : (
+        <Drawer.Screen name="Home" component={MenuButton} />
+      )}
+    </Drawer.Navigator>
+  );
+}

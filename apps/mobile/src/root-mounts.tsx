@@ -1,0 +1,10 @@
+import { ServerSync } from '@/realtime/server-sync';
+
+/** Mounted above every screen while a user is signed in and navigation is ready. */
+export function RootMounts() {
+  return (
+    <>
+      <ServerSync />
+    </>
+  );
+}
