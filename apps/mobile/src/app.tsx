@@ -20,7 +20,10 @@ export function App({ adapters }: { adapters: DeviceAdapters }) {
   return (
     <AppProviders adapters={adapters}>
       <StatusBar style="auto" />
-      <ErrorBoundary FallbackComponent={CrashScreen} onError={(error) => adapters.crashReporter.recordError(error as Error)}>
+      <ErrorBoundary
+        FallbackComponent={CrashScreen}
+        onError={(error) => adapters.crashReporter.recordError(error as Error)}
+      >
         <AppContent />
       </ErrorBoundary>
     </AppProviders>

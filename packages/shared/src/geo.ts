@@ -10,8 +10,6 @@ function toRadians(degrees: number): number {
 export function getDistanceMeters(from: Coordinate, to: Coordinate): number {
   const haversine =
     Math.sin(toRadians(to.lat - from.lat) / 2) ** 2 +
-    Math.cos(toRadians(from.lat)) *
-      Math.cos(toRadians(to.lat)) *
-      Math.sin(toRadians(to.lng - from.lng) / 2) ** 2;
+    Math.cos(toRadians(from.lat)) * Math.cos(toRadians(to.lat)) * Math.sin(toRadians(to.lng - from.lng) / 2) ** 2;
   return 2 * EARTH_RADIUS_METERS * Math.asin(Math.sqrt(haversine));
 }

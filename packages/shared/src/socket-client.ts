@@ -52,7 +52,7 @@ export function createSocketClient(options: SocketClientOptions): SocketClient {
 
   function openSocket(): void {
     discardSocket();
-    socket = new WebSocket(`${options.apiUrl.replace(/^http/, 'ws')}/socket`, ['bearer', options.token]);
+    socket = new WebSocket(`${options.apiUrl.replace(/^http/, 'ws')}/socket`, ['longbed', options.token]);
     socket.onopen = sendHeartbeat;
     socket.onmessage = ({ data }) => handleEvent(JSON.parse(data));
     socket.onclose = ({ code }) => (code === UNAUTHENTICATED_CLOSE_CODE ? handleUnauthorized() : handleFailure());

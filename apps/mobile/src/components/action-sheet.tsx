@@ -46,9 +46,7 @@ export function showActionSheet({ title, message, actions }: ActionSheetOptions)
               titleColor={action.isDestructive ? 'danger' : 'text'}
               accessibilityLabel={action.label}
               leading={
-                action.icon && (
-                  <IconTile name={action.icon} tone={action.isDestructive ? 'danger' : undefined} />
-                )
+                action.icon && <IconTile name={action.icon} tone={action.isDestructive ? 'danger' : undefined} />
               }
               hasDivider={index < actions.length - 1}
               onPress={() => runAction(action, close)}

@@ -10,11 +10,7 @@ export function AmountLines({ lines }: { lines: AmountLine[] }) {
     <Stack style={styles.lines}>
       {lines.map(({ label, value, isTotal = false }, index) => (
         <Row key={index} accessible gap="md" align="flex-start">
-          <Text
-            variant={isTotal ? 'heading' : 'body'}
-            color={isTotal ? 'text' : 'textSecondary'}
-            style={styles.label}
-          >
+          <Text variant={isTotal ? 'heading' : 'body'} color={isTotal ? 'text' : 'textSecondary'} style={styles.label}>
             {label}
           </Text>
           <Text variant={isTotal ? 'heading' : 'body'} align="right" isTabular style={styles.value}>

@@ -25,22 +25,12 @@ type BannerProps = {
   action?: Action;
 };
 
-export function Banner({
-  tone = 'info',
-  icon = toneIcons[tone],
-  title,
-  message,
-  action,
-}: BannerProps) {
+export function Banner({ tone = 'info', icon = toneIcons[tone], title, message, action }: BannerProps) {
   const styles = useStyles();
   const { colors } = useTheme();
 
   return (
-    <FadeIn
-      role="alert"
-      aria-live="polite"
-      style={[styles.banner, { backgroundColor: getToneTint(colors, tone) }]}
-    >
+    <FadeIn role="alert" aria-live="polite" style={[styles.banner, { backgroundColor: getToneTint(colors, tone) }]}>
       <Icon name={icon} color={toneColorNames[tone]} />
       <Stack isFlexible style={styles.bannerText}>
         {Boolean(title) && (

@@ -1,15 +1,7 @@
 import { getToneTint, type ColorName } from '@longbed/shared';
 import { ActivityIndicator } from 'react-native';
 
-import {
-  CONTROL_HEIGHT,
-  createStyles,
-  fonts,
-  MIN_TARGET_SIZE,
-  radius,
-  spacing,
-  useTheme,
-} from '@/theme';
+import { CONTROL_HEIGHT, createStyles, fonts, MIN_TARGET_SIZE, radius, spacing, useTheme } from '@/theme';
 
 import { Icon, type IconName } from './icon';
 import { Pressable, type PressableProps } from './pressable';

@@ -32,12 +32,7 @@ type SelectableCardProps = CardProps & {
 };
 
 /** One option of a single choice. Its role is `radio`. */
-export function SelectableCard({
-  isSelected,
-  isCompact = false,
-  style,
-  ...pressableProps
-}: SelectableCardProps) {
+export function SelectableCard({ isSelected, isCompact = false, style, ...pressableProps }: SelectableCardProps) {
   const styles = useStyles();
 
   return (

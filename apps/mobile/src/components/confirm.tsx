@@ -24,11 +24,7 @@ export function confirm({
     (close) => (
       <ModalPanel variant="dialog" title={title} message={message} onClose={() => close(false)}>
         <Stack gap="sm">
-          <Button
-            label={confirmLabel}
-            variant={isDestructive ? 'danger' : 'primary'}
-            onPress={() => close(true)}
-          />
+          <Button label={confirmLabel} variant={isDestructive ? 'danger' : 'primary'} onPress={() => close(true)} />
           <Button label={cancelLabel} variant="outline" onPress={() => close(false)} />
         </Stack>
       </ModalPanel>

@@ -2,15 +2,7 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 
-import {
-  CONTROL_HEIGHT,
-  createStyles,
-  fonts,
-  MAX_FONT_SCALE,
-  radius,
-  spacing,
-  useTheme,
-} from '@/theme';
+import { CONTROL_HEIGHT, createStyles, fonts, MAX_FONT_SCALE, radius, spacing, useTheme } from '@/theme';
 
 import { Icon, type IconName } from './icon';
 import { IconButton } from './icon-button';

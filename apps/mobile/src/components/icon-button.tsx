@@ -50,12 +50,7 @@ export function BackButton({ variant = 'floating', onPress }: BackButtonProps) {
   const navigation = useNavigation();
 
   return (
-    <IconButton
-      icon="chevron-back"
-      label="Back"
-      variant={variant}
-      onPress={onPress ?? (() => navigation.goBack())}
-    />
+    <IconButton icon="chevron-back" label="Back" variant={variant} onPress={onPress ?? (() => navigation.goBack())} />
   );
 }
 

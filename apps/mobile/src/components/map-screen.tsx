@@ -20,13 +20,7 @@ type MapScreenProps = MapSheetContent & {
 };
 
 /** A full-bleed map with floating controls and a draggable sheet. */
-export function MapScreen({
-  renderMap,
-  topLeft,
-  topCenter,
-  topRight,
-  ...sheetContent
-}: MapScreenProps) {
+export function MapScreen({ renderMap, topLeft, topCenter, topRight, ...sheetContent }: MapScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isReconnecting = useConnectionState() === 'reconnecting';
@@ -47,8 +41,7 @@ export function MapScreen({
       <View style={[styles.controls, { top: controlsTop }]}>
         {hasSideControl && <View style={styles.side}>{topLeft}</View>}
         <View style={styles.center}>
-          {topCenter ||
-            (isReconnecting && <MapNotice icon="cloud-offline-outline" label="Reconnecting" />)}
+          {topCenter || (isReconnecting && <MapNotice icon="cloud-offline-outline" label="Reconnecting" />)}
         </View>
         {hasSideControl && <View style={styles.side}>{topRight}</View>}
       </View>

@@ -26,13 +26,7 @@ type MapSheetProps = MapSheetContent & {
   onCollapsedHeightChange: (height: number) => void;
 };
 
-export function MapSheet({
-  children,
-  expandedContent,
-  footer,
-  maxHeight,
-  onCollapsedHeightChange,
-}: MapSheetProps) {
+export function MapSheet({ children, expandedContent, footer, maxHeight, onCollapsedHeightChange }: MapSheetProps) {
   const styles = useStyles();
   const bottomPadding = useBottomPadding();
   const sheetRef = useRef<BottomSheet>(null);
@@ -47,10 +41,7 @@ export function MapSheet({
     Math.min(frameHeight + summaryHeight, Math.round(maxHeight * MAX_COLLAPSED_SHARE)),
   );
   const expandedHeight = Math.max(collapsedHeight, Math.min(frameHeight + contentHeight, maxHeight));
-  const snapPoints = useMemo(
-    () => [...new Set([collapsedHeight, expandedHeight])],
-    [collapsedHeight, expandedHeight],
-  );
+  const snapPoints = useMemo(() => [...new Set([collapsedHeight, expandedHeight])], [collapsedHeight, expandedHeight]);
   const isExpandable = snapPoints.length > 1;
   const isExpanded = snapIndex > 0;
 

@@ -1,5 +1,5 @@
-import { Fragment, type ReactNode } from 'react';
-import { Modal, type ModalProps } from 'react-native';
+import type { ReactNode } from 'react';
+import { Modal, StyleSheet, View, type ModalProps } from 'react-native';
 import { create } from 'zustand';
 
 type Overlay = { id: number; content: ReactNode; dismiss: () => void };
@@ -40,19 +40,19 @@ export function FullScreenModal(modalProps: ModalProps) {
   return <Modal transparent statusBarTranslucent navigationBarTranslucent {...modalProps} />;
 }
 
-/**
- * Renders the newest overlay. All overlays share one modal, because iOS cannot present a modal
- * while it dismisses another.
- */
+/** Renders every overlay in one modal, because iOS cannot present a modal while it dismisses another. */
 export function OverlayHost() {
-  const overlay = useOverlayStore(({ overlays }) => overlays.at(-1));
-  if (!overlay) {
-    return null;
-  }
+  const overlays = useOverlayStore((state) => state.overlays);
+  const topOverlay = overlays.at(-1);
+  if (!topOverlay) return null;
 
   return (
-    <FullScreenModal onRequestClose={overlay.dismiss}>
-      <Fragment key={overlay.id}>{overlay.content}</Fragment>
+    <FullScreenModal onRequestClose={topOverlay.dismiss}>
+      {overlays.map((overlay) => (
+        <View key={overlay.id} aria-hidden={overlay !== topOverlay} style={StyleSheet.absoluteFill}>
+          {overlay.content}
+        </View>
+      ))}
     </FullScreenModal>
   );
 }

@@ -5,12 +5,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import Animated, {
-  interpolate,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { interpolate, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { motion } from '@/theme';
 
@@ -19,10 +14,7 @@ const AnimatedPressable = Animated.createAnimatedComponent(NativePressable);
 const PRESSED_OPACITY = 0.82;
 const DISABLED_OPACITY = 0.4;
 
-export type PressableProps = Omit<
-  NativePressableProps,
-  'children' | 'onPressIn' | 'onPressOut' | 'style'
-> & {
+export type PressableProps = Omit<NativePressableProps, 'children' | 'onPressIn' | 'onPressOut' | 'style'> & {
   children?: ReactNode;
   style?: StyleProp<ViewStyle>;
 };
@@ -30,8 +22,7 @@ export type PressableProps = Omit<
 /** The base of every control: it scales and dims while pressed, and dims when disabled. */
 export function Pressable({ style, ...pressableProps }: PressableProps) {
   const pressProgress = useSharedValue(0);
-  const restingOpacity =
-    pressableProps.disabled && !pressableProps['aria-busy'] ? DISABLED_OPACITY : 1;
+  const restingOpacity = pressableProps.disabled && !pressableProps['aria-busy'] ? DISABLED_OPACITY : 1;
 
   const pressStyle = useAnimatedStyle(() => ({
     opacity: restingOpacity * interpolate(pressProgress.get(), [0, 1], [1, PRESSED_OPACITY]),

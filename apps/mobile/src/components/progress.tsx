@@ -42,9 +42,7 @@ function Sweep() {
   const styles = useStyles();
   const progress = useLoopProgress(SWEEP_DURATION_MS);
   const sweepStyle = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: `${progress.get() * (100 + SWEEP_WIDTH_PERCENT) - SWEEP_WIDTH_PERCENT}%` },
-    ],
+    transform: [{ translateX: `${progress.get() * (100 + SWEEP_WIDTH_PERCENT) - SWEEP_WIDTH_PERCENT}%` }],
   }));
 
   return (
@@ -66,11 +64,7 @@ export function ProgressBar({ progress, label = 'Progress' }: ProgressBarProps) 
 
   return (
     <View accessible role="progressbar" aria-label={label} aria-valuenow={percent} style={styles.track}>
-      {percent === undefined ? (
-        <Sweep />
-      ) : (
-        <View style={[styles.track, styles.fill, { width: `${percent}%` }]} />
-      )}
+      {percent === undefined ? <Sweep /> : <View style={[styles.track, styles.fill, { width: `${percent}%` }]} />}
     </View>
   );
 }

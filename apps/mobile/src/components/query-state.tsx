@@ -14,11 +14,7 @@ type QueryStateProps<Data> = {
 };
 
 /** Renders a query's data, even after a failed refetch; without data, its error or a skeleton. */
-export function QueryState<Data>({
-  query,
-  skeleton = <SkeletonList />,
-  children,
-}: QueryStateProps<Data>) {
+export function QueryState<Data>({ query, skeleton = <SkeletonList />, children }: QueryStateProps<Data>) {
   if (query.data !== undefined) {
     return children(query.data);
   }

@@ -1,10 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { RefreshControl, View } from 'react-native';
-import {
-  KeyboardAvoidingView,
-  KeyboardAwareScrollView,
-  KeyboardStickyView,
-} from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, spacing, useTheme } from '@/theme';
@@ -114,18 +110,11 @@ function ScrollingBody({ children, footer, onRefresh }: BodyProps) {
         keyboardShouldPersistTaps="handled"
         refreshControl={
           onRefresh && (
-            <RefreshControl
-              refreshing={isRefreshing}
-              onRefresh={refreshContent}
-              tintColor={colors.textSecondary}
-            />
+            <RefreshControl refreshing={isRefreshing} onRefresh={refreshContent} tintColor={colors.textSecondary} />
           )
         }
         style={styles.body}
-        contentContainerStyle={[
-          styles.content,
-          { paddingBottom: footer ? spacing.lg : bottomPadding },
-        ]}
+        contentContainerStyle={[styles.content, { paddingBottom: footer ? spacing.lg : bottomPadding }]}
       >
         {children}
       </KeyboardAwareScrollView>
@@ -145,11 +134,7 @@ function FixedBody({ children, footer }: BodyProps) {
   const bottomPadding = useBottomPadding();
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={spacing.md - bottomPadding}
-      style={styles.body}
-    >
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={spacing.md - bottomPadding} style={styles.body}>
       <View style={[styles.body, { paddingBottom: bottomPadding }]}>
         <View style={[styles.body, styles.content]}>{children}</View>
         {footer && <View style={styles.footer}>{footer}</View>}

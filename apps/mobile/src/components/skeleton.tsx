@@ -10,22 +10,14 @@ const PULSE_DURATION_MS = 1400;
 
 type SkeletonProps = { width?: DimensionValue; height?: number; borderRadius?: number };
 
-export function Skeleton({
-  width = '100%',
-  height = 16,
-  borderRadius = radius.control,
-}: SkeletonProps) {
+export function Skeleton({ width = '100%', height = 16, borderRadius = radius.control }: SkeletonProps) {
   const { colors } = useTheme();
   const progress = useLoopProgress(PULSE_DURATION_MS);
   const pulseStyle = useAnimatedStyle(() => ({
     opacity: interpolate(progress.get(), [0, 0.5, 1], [0.5, 1, 0.5]),
   }));
 
-  return (
-    <Animated.View
-      style={[{ width, height, borderRadius, backgroundColor: colors.subtle }, pulseStyle]}
-    />
-  );
+  return <Animated.View style={[{ width, height, borderRadius, backgroundColor: colors.subtle }, pulseStyle]} />;
 }
 
 type SkeletonListProps = { rowCount?: number; rowHeight?: number };

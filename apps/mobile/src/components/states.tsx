@@ -61,22 +61,14 @@ export function ErrorState({ error, onRetry }: ErrorProps) {
 /** Reports a failed action beside its button. Renders nothing while `error` is null. */
 export function ErrorBanner({ error, onRetry }: ErrorProps) {
   return error ? (
-    <Banner
-      tone="danger"
-      message={getErrorMessage(error)}
-      action={onRetry && { label: 'Retry', onPress: onRetry }}
-    />
+    <Banner tone="danger" message={getErrorMessage(error)} action={onRetry && { label: 'Retry', onPress: onRetry }} />
   ) : null;
 }
 
 /** Renders only while the server is unreachable. */
 export function OfflineBanner() {
   return useConnectionState() === 'reconnecting' ? (
-    <Banner
-      tone="warning"
-      icon="cloud-offline-outline"
-      message="You’re offline. This may be out of date."
-    />
+    <Banner tone="warning" icon="cloud-offline-outline" message="You’re offline. This may be out of date." />
   ) : null;
 }
 
@@ -85,9 +77,7 @@ type PermissionStateProps = { icon: IconName; title: string; message: string };
 export function PermissionState(props: PermissionStateProps) {
   const { launcher } = useDevice();
 
-  return (
-    <EmptyState action={{ label: 'Open Settings', onPress: () => launcher.openSettings() }} {...props} />
-  );
+  return <EmptyState action={{ label: 'Open Settings', onPress: () => launcher.openSettings() }} {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,10 +1,4 @@
-import {
-  getToneTint,
-  jobStatusLabels,
-  jobStatusTones,
-  toneColorNames,
-  type Tone,
-} from '@longbed/shared';
+import { getToneTint, jobStatusLabels, jobStatusTones, toneColorNames, type Tone } from '@longbed/shared';
 import { StyleSheet, View } from 'react-native';
 
 import { radius, spacing, useTheme } from '@/theme';

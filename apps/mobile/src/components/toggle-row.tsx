@@ -43,11 +43,7 @@ export function CheckboxRow({ value, onValueChange, error, disabled, ...text }: 
         onPress={() => onValueChange(!value)}
         style={styles.row}
       >
-        <Icon
-          name={value ? 'checkbox' : 'square-outline'}
-          size={24}
-          color={value ? 'accent' : uncheckedColor}
-        />
+        <Icon name={value ? 'checkbox' : 'square-outline'} size={24} color={value ? 'accent' : uncheckedColor} />
         <ToggleLabel {...text} />
       </Pressable>
       <FieldMessage error={error} />
@@ -58,9 +54,7 @@ export function CheckboxRow({ value, onValueChange, error, disabled, ...text }: 
 export function SwitchRow({ value, onValueChange, error, disabled, ...text }: ToggleRowProps) {
   const styles = useStyles();
   const thumbStyle = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: motion.pressDurationMs }) },
-    ],
+    transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: motion.pressDurationMs }) }],
   }));
 
   return (

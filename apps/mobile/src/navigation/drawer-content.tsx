@@ -44,7 +44,13 @@ export function DrawerContent({ navigation }: DrawerContentComponentProps) {
         <Stack gap="xs">
           <DrawerRow label="Home" icon="map-outline" isActive onPress={() => navigation.closeDrawer()} />
           {drawerRows[mode].map(({ label, icon, route, Badge }) => (
-            <DrawerRow key={route} label={label} icon={icon} trailing={Badge && <Badge />} onPress={() => openRoute(route)} />
+            <DrawerRow
+              key={route}
+              label={label}
+              icon={icon}
+              trailing={Badge && <Badge />}
+              onPress={() => openRoute(route)}
+            />
           ))}
         </Stack>
         {!isDriver(user) && (
@@ -60,7 +66,12 @@ export function DrawerContent({ navigation }: DrawerContentComponentProps) {
         )}
       </ScrollView>
       <View style={styles.footer}>
-        <DrawerRow label="Sign out" icon="log-out-outline" disabled={signOut.isPending} onPress={() => signOut.mutate()} />
+        <DrawerRow
+          label="Sign out"
+          icon="log-out-outline"
+          disabled={signOut.isPending}
+          onPress={() => signOut.mutate()}
+        />
       </View>
     </View>
   );

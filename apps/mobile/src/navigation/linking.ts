@@ -3,6 +3,7 @@ import { createURL } from 'expo-linking';
 
 import type { RootStackParamList } from './routes';
 
+/** The server's notifications use the same paths. */
 export const linkingConfig: LinkingOptions<RootStackParamList>['config'] = {
   // A linked screen opens above Home, so that Back has somewhere to go.
   initialRouteName: 'Main',
@@ -10,8 +11,8 @@ export const linkingConfig: LinkingOptions<RootStackParamList>['config'] = {
     Main: { path: '', screens: { Home: '', DriverHome: 'drive' } },
     Job: 'jobs/:jobId',
     JobChat: 'jobs/:jobId/chat',
-    Receipt: 'jobs/:jobId/receipt',
-    ActiveJob: 'drive/jobs/:jobId',
+    Receipt: 'receipts/:jobId',
+    ActiveJob: 'active-job/:jobId',
     History: 'history',
     SavedAddresses: 'addresses',
     PaymentMethods: 'payment-methods',

@@ -27,7 +27,9 @@ function useNavigationTheme(): Theme {
 
 export function RootNavigator() {
   const theme = useNavigationTheme();
-  const namedUserId = useSessionStore(({ status, user }) => (status === 'signed_in' && user?.displayName ? user.id : null));
+  const namedUserId = useSessionStore(({ status, user }) =>
+    status === 'signed_in' && user?.displayName ? user.id : null,
+  );
 
   return namedUserId ? (
     <SignedInNavigator key={namedUserId} userId={namedUserId} theme={theme} />
@@ -49,12 +51,7 @@ function SignedInNavigator({ userId, theme }: { userId: string; theme: Theme }) 
 
   return (
     <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
-      <NavigationContainer
-        ref={navigationRef}
-        theme={theme}
-        linking={linking}
-        onReady={() => setIsReady(true)}
-      >
+      <NavigationContainer ref={navigationRef} theme={theme} linking={linking} onReady={() => setIsReady(true)}>
         <AppStack />
         {isReady && <RootMounts />}
       </NavigationContainer>

@@ -25,7 +25,10 @@ export function isDriver(user: UserResponse): boolean {
   return user.roles.includes('driver');
 }
 
-export function startSession({ token, user }: SessionResponse, mode: AppMode = isDriver(user) ? 'driver' : 'customer'): void {
+export function startSession(
+  { token, user }: SessionResponse,
+  mode: AppMode = isDriver(user) ? 'driver' : 'customer',
+): void {
   useSessionStore.setState({ status: 'signed_in', token, user, mode, hasExpired: false });
 }
 

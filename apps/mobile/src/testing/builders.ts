@@ -30,7 +30,14 @@ export function buildStop(overrides: Partial<Stop> = {}): Stop {
 }
 
 export function buildJobDriver(overrides: Partial<JobDriver> = {}): JobDriver {
-  return { firstName: 'Dana', truck: 'Ford F-150', plate: 'GH 4821', ratingAverage: 4.9, ratingCount: 32, ...overrides };
+  return {
+    firstName: 'Dana',
+    truck: 'Ford F-150',
+    plate: 'GH 4821',
+    ratingAverage: 4.9,
+    ratingCount: 32,
+    ...overrides,
+  };
 }
 
 export function buildPhoto(overrides: Partial<PhotoResponse> = {}): PhotoResponse {

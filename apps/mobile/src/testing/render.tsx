@@ -53,7 +53,10 @@ export function renderScreen(
 
   const result = render(
     <AppProviders adapters={adapters as DeviceAdapters}>
-      <NavigationContainer ref={navigationRef} initialState={{ routes: [{ name: 'Main' }, { name: 'Subject', params }] }}>
+      <NavigationContainer
+        ref={navigationRef}
+        initialState={{ routes: [{ name: 'Main' }, { name: 'Subject', params }] }}
+      >
         <TestStack.Navigator screenOptions={{ headerShown: false }}>
           <TestStack.Screen name="Subject" component={Screen} />
           {[...new Set(['Main', ...routes])].map((name) => (

@@ -1,4 +1,5 @@
 import { colorTokens, type ColorScheme, type ColorTokens } from '@longbed/shared';
+import { createContext, use } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 
 export type Theme = {
@@ -26,9 +27,13 @@ const themes: Record<ColorScheme, Theme> = {
   },
 };
 
+/** Overrides the system setting for its children, as the camera and the photo viewer do. */
+export const FixedColorScheme = createContext<ColorScheme | null>(null);
+
 /** Returns the theme that matches the system setting. */
 export function useTheme(): Theme {
-  return themes[useColorScheme() === 'dark' ? 'dark' : 'light'];
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return themes[use(FixedColorScheme) ?? systemScheme];
 }
 
 /** Builds one style sheet per theme and returns a hook that selects the current one. */

@@ -25,7 +25,10 @@ export function CodeInput({ value, error, onChange }: CodeInputProps) {
       <View>
         <Row aria-hidden gap="sm">
           {Array.from({ length: CODE_LENGTH }, (_, index) => (
-            <View key={index} style={[styles.box, index === activeIndex && styles.active, Boolean(error) && styles.invalid]}>
+            <View
+              key={index}
+              style={[styles.box, index === activeIndex && styles.active, Boolean(error) && styles.invalid]}
+            >
               <Text variant="title" isTabular>
                 {value[index]}
               </Text>

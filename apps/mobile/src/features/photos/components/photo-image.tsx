@@ -1,0 +1,33 @@
+import { Image, type ImageProps } from 'expo-image';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components';
+import { motion } from '@/theme';
+
+import type { DisplayPhoto } from '../local-photo';
+
+type PhotoImageProps = { photo: DisplayPhoto; contentFit?: ImageProps['contentFit'] };
+
+/** Fills its parent. The cache key is the photo's id, because a signed URL changes. */
+export function PhotoImage({ photo, contentFit = 'cover' }: PhotoImageProps) {
+  const [failedUri, setFailedUri] = useState<string>();
+
+  return (
+    <View style={styles.frame}>
+      {failedUri === photo.uri && <Icon name="image-outline" size={24} color="textSecondary" />}
+      <Image
+        source={{ uri: photo.uri, cacheKey: photo.id }}
+        alt=""
+        contentFit={contentFit}
+        transition={motion.pressDurationMs}
+        onError={() => setFailedUri(photo.uri)}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+});
