@@ -5,6 +5,7 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from longbed.api import routers
+from longbed.api.console_files import mount_console
 from longbed.api.errors import ErrorResponse, add_error_handlers
 from longbed.api.server_time import SERVER_TIME_HEADER, ServerTimeMiddleware
 from longbed.api.socket_hub import open_socket_hub
@@ -37,6 +38,8 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
 
     app = create_routed_app()
     app.router.lifespan_context = run_lifespan
+    if settings.console_directory is not None:
+        mount_console(app, directory=settings.console_directory)
     app.add_middleware(ServerTimeMiddleware)
     app.add_middleware(
         CORSMiddleware,

@@ -21,6 +21,10 @@ class Settings(BaseSettings):
     cors_origins: list[str] = []
     photo_directory: Path
     map_directory: Path
+    # The build of apps/console, which is then served at /console.
+    console_directory: Path | None = None
+    # The base of tracking links, when the console is not at PUBLIC_URL/console.
+    console_url: str | None = None
 
     smtp_host: str = "127.0.0.1"
     smtp_port: int = 587

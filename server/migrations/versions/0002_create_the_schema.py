@@ -421,9 +421,19 @@ def upgrade() -> None:
     op.create_index(op.f("ix_photos_attached_at"), "photos", ["attached_at"], unique=False)
     op.create_index(op.f("ix_photos_job_id"), "photos", ["job_id"], unique=False)
     op.create_index(op.f("ix_photos_owner_id"), "photos", ["owner_id"], unique=False)
+    op.create_table(
+        "tracking_links",
+        sa.Column("job_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["job_id"], ["jobs.id"], name=op.f("fk_tracking_links_job_id")),
+        sa.PrimaryKeyConstraint("job_id", name=op.f("pk_tracking_links")),
+        sa.UniqueConstraint("token", name=op.f("uq_tracking_links_token")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("tracking_links")
     op.drop_index(op.f("ix_photos_owner_id"), table_name="photos")
     op.drop_index(op.f("ix_photos_job_id"), table_name="photos")
     op.drop_index(op.f("ix_photos_attached_at"), table_name="photos")
