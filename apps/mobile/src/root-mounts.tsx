@@ -1,3 +1,4 @@
+import { QueueRunner } from '@/features/offline-queue/components/queue-runner';
 import { ServerSync } from '@/realtime/server-sync';
 
 /** Mounted above every screen while a user is signed in and navigation is ready. */
@@ -5,6 +6,7 @@ export function RootMounts() {
   return (
     <>
       <ServerSync />
+      <QueueRunner />
     </>
   );
 }
