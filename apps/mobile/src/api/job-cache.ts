@@ -35,3 +35,11 @@ export async function applyJobStatusEvent({ jobId, version }: JobStatusEvent): P
   if (version <= getVersion(queryClient.getQueryData(getJobKey(jobId)))) return;
   await Promise.all([refetchJob(jobId), invalidateOperations('listJobs')]);
 }
+
+/** Updates fields that change without a new version. Does nothing unless the cache holds `version` of the job. */
+export function patchJob(jobId: string, version: number, fields: Partial<JobResponse>): void {
+  const state = queryClient.getQueryState<JobResponse>(getJobKey(jobId));
+  if (state?.data?.version === version) {
+    queryClient.setQueryData(getJobKey(jobId), { ...state.data, ...fields }, { updatedAt: state.dataUpdatedAt });
+  }
+}

@@ -15,3 +15,8 @@ export function useCountdown(deadline: string | null | undefined): number {
     deadline ? Math.max(0, Math.ceil((Date.parse(deadline) - getServerNow()) / 1000)) : 0,
   );
 }
+
+/** Returns whether `deadlineMs` has passed by the server's clock. It re-renders only when that changes. */
+export function useHasPassed(deadlineMs: number | undefined): boolean {
+  return useSyncExternalStore(subscribeToTicks, () => deadlineMs !== undefined && getServerNow() >= deadlineMs);
+}

@@ -15,6 +15,7 @@ export * from './layout';
 export * from './list-row';
 export * from './logo';
 export * from './map-screen';
+export type { MapSheetContent } from './map-sheet';
 export * from './modal-panel';
 export * from './overlay';
 export * from './pressable';

@@ -17,10 +17,12 @@ type MapScreenProps = MapSheetContent & {
   /** Defaults to a "Reconnecting" notice while the server is unreachable. */
   topCenter?: ReactNode;
   topRight?: ReactNode;
+  /** A new value collapses the sheet and resets its scroll position. */
+  sheetKey?: string;
 };
 
 /** A full-bleed map with floating controls and a draggable sheet. */
-export function MapScreen({ renderMap, topLeft, topCenter, topRight, ...sheetContent }: MapScreenProps) {
+export function MapScreen({ renderMap, topLeft, topCenter, topRight, sheetKey, ...sheetContent }: MapScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isReconnecting = useConnectionState() === 'reconnecting';
@@ -46,6 +48,7 @@ export function MapScreen({ renderMap, topLeft, topCenter, topRight, ...sheetCon
         {hasSideControl && <View style={styles.side}>{topRight}</View>}
       </View>
       <MapSheet
+        key={sheetKey}
         maxHeight={screenHeight - controlsBottom - spacing.sm}
         onCollapsedHeightChange={setSheetHeight}
         {...sheetContent}

@@ -1,3 +1,5 @@
+import { JobScreen } from '@/features/job/screens/job-screen';
+
 import { MainDrawer } from './main-drawer';
 import { RootStack, stackScreenOptions } from './stack';
 
@@ -9,6 +11,7 @@ export function AppStack() {
       {/* Booking */}
 
       {/* Jobs */}
+      <RootStack.Screen name="Job" component={JobScreen} getId={({ params }) => params.jobId} />
 
       {/* Money */}
 

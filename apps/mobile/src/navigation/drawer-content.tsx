@@ -8,9 +8,8 @@ import { useSignOut } from '@/session/sign-out';
 import { spacing } from '@/theme';
 
 import { DrawerRow } from './drawer-row';
-import { drawerRows } from './drawer-rows';
+import { drawerRows, type DrawerRowConfig } from './drawer-rows';
 import { ModeSwitch } from './mode-switch';
-import type { RootStackParamList } from './routes';
 
 export function DrawerContent({ navigation }: DrawerContentComponentProps) {
   const insets = useSafeAreaInsets();
@@ -20,7 +19,7 @@ export function DrawerContent({ navigation }: DrawerContentComponentProps) {
   const mode = useSessionStore((state) => state.mode);
   const signOut = useSignOut();
 
-  function openRoute(route: keyof RootStackParamList) {
+  function openRoute(route: DrawerRowConfig['route'] | 'Profile') {
     navigation.closeDrawer();
     navigation.navigate(route);
   }

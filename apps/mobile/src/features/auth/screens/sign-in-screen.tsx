@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { requestCodeMutation } from '@longbed/api-client';
-import { useMutation } from '@tanstack/react-query';
+import { getConfigOptions, requestCodeMutation } from '@longbed/api-client';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -19,6 +19,8 @@ const formSchema = z.object({ identifier: identifierSchema });
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const hasSessionExpired = useSessionStore((state) => state.hasExpired);
+  const config = useQuery(getConfigOptions());
+  const isEmailOnly = config.data?.isPhoneSignInAvailable === false;
   const { control, handleSubmit } = useForm({ resolver: zodResolver(formSchema), defaultValues: { identifier: '' } });
   const requestCode = useMutation({
     ...requestCodeMutation(),
@@ -42,7 +44,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
           <FormField
             control={control}
             name="identifier"
-            label="Phone or email"
+            label={isEmailOnly ? 'Email' : 'Phone or email'}
             icon="person-outline"
             inputMode="email"
             autoComplete="username"

@@ -1,0 +1,48 @@
+import type { JobDriver } from '@longbed/api-client';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+
+import { Avatar, Card, Icon, IconButton, Row, Stack, StatusPill, Text } from '@/components';
+import { spacing } from '@/theme';
+
+export function DriverCard({ jobId, driver }: { jobId: string; driver: JobDriver }) {
+  const navigation = useNavigation();
+  const rating = driver.ratingAverage?.toFixed(1);
+
+  return (
+    <Card style={styles.card}>
+      <Avatar name={driver.firstName} />
+      <Stack isFlexible>
+        <Row gap="xs" style={styles.nameRow}>
+          <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
+            {driver.firstName}
+          </Text>
+          {rating ? (
+            <Row accessible aria-label={`Rated ${rating} out of 5`} gap="xs">
+              <Icon name="star" size={14} color="warning" />
+              <Text variant="bodyStrong">{rating}</Text>
+            </Row>
+          ) : (
+            <StatusPill label="New" tone="info" />
+          )}
+        </Row>
+        <Text variant="caption" color="textSecondary">
+          {driver.truck} · <Text variant="captionStrong">{driver.plate.replaceAll(' ', '\u00A0')}</Text>
+        </Text>
+      </Stack>
+      <Row gap="sm">
+        <IconButton
+          icon="chatbubble-outline"
+          label={`Message ${driver.firstName}`}
+          onPress={() => navigation.navigate('JobChat', { jobId })}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 14 },
+  nameRow: { flexWrap: 'wrap' },
+  name: { flexShrink: 1 },
+});

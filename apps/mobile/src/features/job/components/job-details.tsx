@@ -1,0 +1,69 @@
+import type { JobResponse, Stop } from '@longbed/api-client';
+import { formatPrice, formatStopDetails, joinDetails, sizeTierLabels } from '@longbed/shared';
+
+import { Card, ItemCard, Section, Stack, StopList, Text } from '@/components';
+import { PhotoStrip } from '@/features/photos/components/photo-strip';
+import { toDisplayPhotos } from '@/features/photos/local-photo';
+
+type JobProps = { job: JobResponse };
+
+export function SheetHeading({ title, subtitle }: { title: string; subtitle: string }) {
+  return (
+    <Stack>
+      <Text variant="title" role="heading" aria-live="polite">
+        {title}
+      </Text>
+      <Text color="textSecondary">{subtitle}</Text>
+    </Stack>
+  );
+}
+
+function describeStop(name: string, stop: Stop) {
+  return { title: stop.label, subtitle: joinDetails(name, formatStopDetails(stop), stop.contactName) };
+}
+
+export function JobStops({ job }: JobProps) {
+  return (
+    <Card>
+      <StopList pickup={describeStop('Pickup', job.pickup)} dropoff={describeStop('Drop-off', job.dropoff)} />
+    </Card>
+  );
+}
+
+export function JobItem({ job }: JobProps) {
+  return (
+    <ItemCard
+      sizeTier={job.sizeTier}
+      title={job.itemDescription}
+      subtitle={joinDetails(sizeTierLabels[job.sizeTier], `to ${job.dropoff.label}`)}
+      trailing={
+        <Text variant="bodyStrong" isTabular>
+          {formatPrice(job.fareCents)}
+        </Text>
+      }
+    />
+  );
+}
+
+const photoLabels = { item: 'Your photos', pickup: 'Pickup photos' };
+
+export function JobPhotos({ job, purpose }: JobProps & { purpose: keyof typeof photoLabels }) {
+  const photos = job.photos.filter((photo) => photo.purpose === purpose);
+
+  return photos.length > 0 ? <PhotoStrip label={photoLabels[purpose]} photos={toDisplayPhotos(photos)} /> : null;
+}
+
+/** What the customer told the driver when booking. */
+export function JobInstructions({ job }: JobProps) {
+  return (
+    <>
+      <JobPhotos job={job} purpose="item" />
+      <Section title="For the driver">
+        <Stack>
+          <Text>{job.hasLiftingHelp ? 'Someone will help lift.' : 'No one will be there to help lift.'}</Text>
+          {job.note && <Text color="textSecondary">{job.note}</Text>}
+        </Stack>
+      </Section>
+    </>
+  );
+}
