@@ -24,6 +24,11 @@ class Coordinate(RequestModel):
     lng: Longitude
 
 
+def compute_meters_per_degree(lat: float) -> tuple[float, float]:
+    """Return the length of one degree of longitude and of latitude."""
+    return METERS_PER_DEGREE * math.cos(math.radians(lat)), METERS_PER_DEGREE
+
+
 def compute_distance_m(first: Located, second: Located) -> float:
     """Return the straight-line distance on an equirectangular projection, which is accurate at metro scale."""
     lng_scale = math.cos(math.radians((first.lat + second.lat) / 2))

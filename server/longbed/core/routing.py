@@ -15,6 +15,14 @@ class NoRouteError(InvalidRequestError):
     code = "no_route"
 
 
+class NoRoadNearbyError(NoRouteError):
+    code = "no_road_nearby"
+
+
+class RouteNotFoundError(NoRouteError):
+    code = "route_not_found"
+
+
 @dataclass(frozen=True)
 class Route:
     distance_km: Decimal
@@ -32,4 +40,7 @@ class RoutingGateway(Protocol):
         destination: Located,
         is_origin_vehicle: bool = False,
     ) -> Route:
-        """Return the quickest driving route, with distance_km to 0.01 and a polyline of precision 5."""
+        """Return the quickest driving route, with distance_km to 0.01 and a polyline of precision 5.
+
+        With is_origin_vehicle, the route may start on a road where a stop may not, such as a freeway.
+        """

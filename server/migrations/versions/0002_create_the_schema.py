@@ -10,14 +10,14 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
-        "service_areas",
+        "map_imports",
         sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("name", sa.Text(), nullable=False),
-        sa.Column("polygon", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
-        sa.Column("timezone", sa.Text(), nullable=False),
-        sa.Column("is_active", sa.Boolean(), nullable=False),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_service_areas")),
-        sa.UniqueConstraint("name", name=op.f("uq_service_areas_name")),
+        sa.Column("imported_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("extract_name", sa.Text(), nullable=False),
+        sa.Column("fingerprint", sa.Text(), nullable=False),
+        sa.Column("duration_s", sa.Double(), nullable=False),
+        sa.Column("statistics", postgresql.JSONB(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_map_imports")),
     )
     op.create_table(
         "sign_in_codes",
@@ -90,6 +90,58 @@ def upgrade() -> None:
         sa.Column("last_seen_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["driver_id"], ["users.id"], name=op.f("fk_driver_presences_driver_id")),
         sa.PrimaryKeyConstraint("driver_id", name=op.f("pk_driver_presences")),
+    )
+    op.create_table(
+        "indexed_addresses",
+        sa.Column("map_import_id", sa.Uuid(), nullable=False),
+        sa.Column("street_id", sa.Integer(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("row_index", sa.Integer(), nullable=False),
+        sa.Column("house_number", sa.Text(), nullable=False),
+        sa.Column("postcode", sa.Text(), nullable=True),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["map_import_id"], ["map_imports.id"], name=op.f("fk_indexed_addresses_map_import_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("map_import_id", "street_id", "number", "row_index", name=op.f("pk_indexed_addresses")),
+    )
+    op.create_index(
+        "ix_indexed_addresses_position",
+        "indexed_addresses",
+        [sa.literal_column("point(lng, lat)")],
+        unique=False,
+        postgresql_using="gist",
+    )
+    op.create_table(
+        "intersections",
+        sa.Column("map_import_id", sa.Uuid(), nullable=False),
+        sa.Column("first_street_id", sa.Integer(), nullable=False),
+        sa.Column("second_street_id", sa.Integer(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["map_import_id"], ["map_imports.id"], name=op.f("fk_intersections_map_import_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("map_import_id", "first_street_id", "second_street_id", name=op.f("pk_intersections")),
+    )
+    op.create_table(
+        "service_areas",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("polygon", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("timezone", sa.Text(), nullable=False),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("map_import_id", sa.Uuid(), nullable=True),
+        sa.Column("previous_map_import_id", sa.Uuid(), nullable=True),
+        sa.Column("revision", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["map_import_id"], ["map_imports.id"], name=op.f("fk_service_areas_map_import_id")),
+        sa.ForeignKeyConstraint(
+            ["previous_map_import_id"], ["map_imports.id"], name=op.f("fk_service_areas_previous_map_import_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_service_areas")),
+        sa.UniqueConstraint("name", name=op.f("uq_service_areas_name")),
     )
     op.create_table(
         "driver_profiles",
@@ -469,6 +521,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_quotes_customer_id"), table_name="quotes")
     op.drop_table("quotes")
     op.drop_table("driver_profiles")
+    op.drop_table("service_areas")
+    op.drop_table("intersections")
+    op.drop_index("ix_indexed_addresses_position", table_name="indexed_addresses", postgresql_using="gist")
+    op.drop_table("indexed_addresses")
     op.drop_table("driver_presences")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
@@ -478,4 +534,4 @@ def downgrade() -> None:
     op.drop_table("users")
     op.drop_table("sms_outbox")
     op.drop_table("sign_in_codes")
-    op.drop_table("service_areas")
+    op.drop_table("map_imports")

@@ -1,0 +1,116 @@
+"""Decides whether the words after a street name a place in the service area."""
+
+import re
+from collections.abc import Callable, Sequence
+from dataclasses import dataclass
+from enum import Enum, auto
+
+from rapidfuzz import process
+from rapidfuzz.distance import OSA
+
+from longbed.domains.places.records import Locality
+from longbed.domains.places.vocabulary import STATE_CODES
+from longbed.domains.places.words import normalize_name
+
+MIN_LENGTH_FOR_TYPO = 7
+POSTCODE_REGION_LENGTH = 3
+
+_COUNTRY = re.compile(r"(?:^| )(?:usa?|united(?: s\w*)?(?: of america)?)$")
+_POSTCODE = re.compile(r"(?:^| )(\d{5})(?:[- ]?\d{1,4})?$|(?<=[a-z]) \d{1,4}$")
+_UNIT = re.compile(r"(\d{1,4}[a-z]?|[a-z]\d{1,4}|rear|basement|upstairs|downstairs)(?: |$)")
+
+
+class Verdict(Enum):
+    LOCAL = auto()
+    FOREIGN = auto()
+    UNKNOWN = auto()
+
+
+@dataclass(frozen=True, slots=True)
+class LocalityMatch:
+    verdict: Verdict
+    center: Locality | None = None
+    """The most specific locality that was typed; results near it rank first."""
+    unit: str | None = None
+    """A unit typed with no designator, as in "924 5th St NE 3C"."""
+
+
+def build_name_key(words: Sequence[str]) -> str:
+    return " ".join(normalize_name(words))
+
+
+class LocalityIndex:
+    def __init__(self, localities: list[Locality]) -> None:
+        # Of two localities with one name, the later entry stays: a local one, and among those a city.
+        ordered = sorted(localities, key=lambda locality: (locality.is_local, locality.kind == "city"))
+        self._names = {locality.key: locality for locality in ordered if locality.kind in ("city", "neighborhood")}
+        self._states = {locality.key: locality for locality in ordered if locality.kind == "state"}
+        self._postcodes = {locality.key: locality for locality in ordered if locality.kind == "postcode"}
+        self._local_names = [key for key, locality in self._names.items() if locality.is_local]
+        self._local_states = [
+            spelling for spelling, code in STATE_CODES.items() if code in self._states and self._states[code].is_local
+        ]
+        self._local_postcode_regions = {
+            key[:POSTCODE_REGION_LENGTH] for key, locality in self._postcodes.items() if locality.is_local
+        }
+
+    def match_locality(self, words: Sequence[str], is_in_area: Callable[[float, float], bool]) -> LocalityMatch:
+        """is_in_area(lat, lng) tests the current boundary, which may have grown since the import."""
+        text = _COUNTRY.sub("", " ".join(words))
+        unit = None
+        if unit_match := _UNIT.match(text):
+            unit, text = unit_match[1].title(), text[unit_match.end() :]
+        postcode = None
+        if postcode_match := _POSTCODE.search(text):
+            postcode, text = postcode_match[1], text[: postcode_match.start()]
+        name_words, state = self._split_state(text.split())
+
+        def is_local(locality: Locality | None) -> bool:
+            return locality is not None and (locality.is_local or is_in_area(locality.lat, locality.lng))
+
+        named_locality = self._find_name(name_words, allows_prefix=not state and not postcode)
+        postcode_locality = self._postcodes.get(postcode or "")
+        if state and self._local_states and not is_local(self._states.get(state)):
+            verdict = Verdict.FOREIGN
+        elif is_local(named_locality):
+            verdict = Verdict.LOCAL
+        elif named_locality:
+            verdict = Verdict.FOREIGN
+        elif is_local(postcode_locality):
+            verdict = Verdict.LOCAL
+        elif name_words:
+            verdict = Verdict.FOREIGN if state or postcode else Verdict.UNKNOWN
+        else:
+            verdict = Verdict.FOREIGN if postcode and self._is_foreign_postcode(postcode) else Verdict.LOCAL
+        return LocalityMatch(verdict, postcode_locality or named_locality, unit)
+
+    def _split_state(self, words: list[str]) -> tuple[list[str], str | None]:
+        """Return the words of the city and the state's code. A known city wins over a state of the same name."""
+        if build_name_key(words) in self._names:
+            return words, None
+        for index in range(max(len(words) - 3, 0), len(words)):
+            ending = " ".join(words[index:])
+            if ending in STATE_CODES:
+                return words[:index], STATE_CODES[ending]
+            is_after_city = build_name_key(words[:index]) in self._names
+            if is_after_city and any(spelling.startswith(ending) for spelling in self._local_states):
+                return words[:index], None
+        return words, None
+
+    def _find_name(self, words: list[str], *, allows_prefix: bool) -> Locality | None:
+        key = build_name_key(words)
+        if not key or key in self._names:
+            return self._names.get(key)
+        if allows_prefix and (completions := [name for name in self._local_names if name.startswith(key)]):
+            return self._names[completions[-1]]
+        if len(key) < MIN_LENGTH_FOR_TYPO:
+            return None
+        correction = process.extractOne(key, self._local_names, scorer=OSA.distance, score_cutoff=1)
+        return self._names[correction[0]] if correction else None
+
+    def _is_foreign_postcode(self, postcode: str) -> bool:
+        """Map data lacks many postcodes, so an unseen one is judged by its leading digits."""
+        if postcode in self._postcodes:
+            return True
+        regions = self._local_postcode_regions
+        return bool(regions) and postcode[:POSTCODE_REGION_LENGTH] not in regions

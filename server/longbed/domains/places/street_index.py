@@ -1,0 +1,119 @@
+"""Matches typed words to streets. A match's cost is 0 for the full name and grows with each difference."""
+
+from collections import defaultdict
+from dataclasses import dataclass
+
+from longbed.domains.places.records import Street
+from longbed.domains.places.street_names import StreetName
+from longbed.domains.places.vocabulary import DIRECTIONS, OPTIONAL_NAME_WORDS, SUFFIXES
+from longbed.domains.places.word_index import KeyCosts, WordIndex
+
+OMITTED_PART_COST = 0.05
+MOVED_DIRECTION_COST = 0.3
+UNKNOWN_PART_COST = 0.7
+SKIPPED_WORD_COST = 0.8
+WRONG_SUFFIX_COST = 1.2
+MAX_MATCH_COST = 1.9
+
+
+@dataclass(frozen=True, slots=True)
+class StreetMatch:
+    street: Street
+    cost: float
+    remaining_words: tuple[str, ...]
+
+
+class StreetIndex:
+    def __init__(self, streets: list[Street]) -> None:
+        streets_by_key: defaultdict[str, list[Street]] = defaultdict(list)
+        for street in streets:
+            for key in set(street.name.words):
+                streets_by_key[key].append(street)
+        self._streets_by_key = dict(streets_by_key)
+        self._word_index = WordIndex(streets_by_key)
+
+    def match_streets(self, words: list[str], *, is_complete: bool = False) -> list[StreetMatch]:
+        """Return every street that the first words name. Unless is_complete, the last word may be a prefix."""
+        key_costs = self._word_index.match_words(words, is_complete=is_complete)
+        name_start_indexes = (0, 1) if len(words) > 1 and words[0] in DIRECTIONS else (0,) if words else ()
+        matches = []
+        for name_start_index in name_start_indexes:
+            keys = key_costs[name_start_index]
+            streets = {street.id: street for key in keys for street in self._streets_by_key.get(key, ())}
+            for street in streets.values():
+                alignment = _Alignment(street.name, words, key_costs)
+                if alignment.align(has_leading_direction=name_start_index == 1):
+                    matches.append(StreetMatch(street, alignment.cost, tuple(words[alignment.index :])))
+        return matches
+
+
+class _Alignment:
+    """Consumes typed words from the left, one part of a street's name at a time."""
+
+    def __init__(self, name: StreetName, words: list[str], key_costs: list[KeyCosts]) -> None:
+        self.name = name
+        self.words = words
+        self.key_costs = key_costs
+        self.index = 0
+        self.cost = 0.0
+
+    def align(self, *, has_leading_direction: bool) -> bool:
+        if has_leading_direction:
+            if not self._consume_direction(self.name.predirection, self.name.postdirection):
+                return False
+        elif self.name.predirection:
+            self.cost += OMITTED_PART_COST
+        self._consume_name()
+        self._consume_suffix()
+        if not self._consume_direction(self.name.postdirection, self.name.predirection) and self.name.postdirection:
+            self.cost += OMITTED_PART_COST
+        return self.cost <= MAX_MATCH_COST and not self._has_conflicting_direction()
+
+    def _get_next_word(self) -> str:
+        return self.words[self.index] if self.index < len(self.words) else ""
+
+    def _consume_key(self, key: str, extra_cost: float = 0.0) -> bool:
+        if self.index == len(self.words) or key not in self.key_costs[self.index]:
+            return False
+        self._consume_word(self.key_costs[self.index][key] + extra_cost)
+        return True
+
+    def _consume_word(self, cost: float) -> None:
+        self.cost += cost
+        self.index += 1
+
+    def _consume_name(self) -> None:
+        for key in self.name.words:
+            if self._consume_key(key):
+                continue
+            is_initial = len(key) == 1 and key.isalpha() and len(self.name.words) > 1
+            is_optional = self.index == len(self.words) or key in OPTIONAL_NAME_WORDS or is_initial
+            self.cost += OMITTED_PART_COST if is_optional else SKIPPED_WORD_COST
+        if self._get_next_word() in ("jr", "junior"):
+            self._consume_word(OMITTED_PART_COST)
+
+    def _consume_suffix(self) -> None:
+        if self._consume_key(self.name.suffix):
+            return
+        if self._get_next_word() in SUFFIXES:
+            self._consume_word(WRONG_SUFFIX_COST if self.name.suffix else UNKNOWN_PART_COST)
+        elif self.name.suffix:
+            self.cost += OMITTED_PART_COST
+
+    def _consume_direction(self, direction: str, opposite_end_direction: str) -> bool:
+        if direction:
+            return self._consume_key(direction)
+        if opposite_end_direction:
+            return self._consume_key(opposite_end_direction, MOVED_DIRECTION_COST)
+        if self._get_next_word() in DIRECTIONS and not self._is_at_city_name():
+            self._consume_word(UNKNOWN_PART_COST)
+            return True
+        return False
+
+    def _has_conflicting_direction(self) -> bool:
+        return self._get_next_word() in DIRECTIONS and not self._is_at_city_name()
+
+    def _is_at_city_name(self) -> bool:
+        """Whether the next word starts a name such as "East Orange"."""
+        is_spelled_out = self._get_next_word() in ("north", "south", "east", "west")
+        return is_spelled_out and 0 < self.index < len(self.words) - 1

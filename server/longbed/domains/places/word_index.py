@@ -1,0 +1,59 @@
+"""Finds the known words that a typed word can stand for: itself, a completion or a correction."""
+
+from bisect import bisect_left
+from collections import defaultdict
+from collections.abc import Iterable
+
+from rapidfuzz import process
+from rapidfuzz.distance import OSA
+
+from longbed.domains.places.vocabulary import DIRECTIONS, NAME_ABBREVIATIONS, ORDINALS, SUFFIXES
+from longbed.domains.places.words import format_ordinal, normalize_name_word
+
+PREFIX_COST = 0.3
+TYPO_COST = 0.6
+MIN_LENGTH_FOR_ONE_TYPO = 4
+MIN_LENGTH_FOR_TWO_TYPOS = 8
+
+type KeyCosts = dict[str, float]
+"""The cost of reading one typed word as each key. Name keys are lowercase; suffix and direction keys are not."""
+
+
+class WordIndex:
+    def __init__(self, name_keys: Iterable[str]) -> None:
+        keys = set(name_keys)
+        ordinals = [format_ordinal(int(key)) for key in keys if key.isdecimal()]
+        keys_by_spelling: defaultdict[str, set[str]] = defaultdict(set)
+        for spelling in (*keys, *ordinals, *ORDINALS, *NAME_ABBREVIATIONS, *SUFFIXES):
+            if (key := normalize_name_word(spelling)) in keys:
+                keys_by_spelling[spelling].add(key)
+        for spelling, key in (SUFFIXES | DIRECTIONS).items():
+            keys_by_spelling[spelling].add(key)
+        self._keys_by_spelling = dict(keys_by_spelling)
+        self._spellings = sorted(keys_by_spelling)
+
+    def match_words(self, words: list[str], *, is_complete: bool = False) -> list[KeyCosts]:
+        prefix_index = None if is_complete else len(words) - 1
+        return [self._match_word(word, allows_prefix=index == prefix_index) for index, word in enumerate(words)]
+
+    def _match_word(self, word: str, *, allows_prefix: bool) -> KeyCosts:
+        costs: KeyCosts = {}
+        if word not in self._keys_by_spelling:
+            costs |= self._assign_cost(self._find_corrections(word), TYPO_COST)
+        if allows_prefix:
+            costs |= self._assign_cost(self._find_completions(word), PREFIX_COST)
+        return costs | dict.fromkeys((*self._keys_by_spelling.get(word, ()), normalize_name_word(word)), 0.0)
+
+    def _assign_cost(self, spellings: list[str], cost: float) -> KeyCosts:
+        return {key: cost for spelling in spellings for key in self._keys_by_spelling[spelling]}
+
+    def _find_completions(self, prefix: str) -> list[str]:
+        return self._spellings[bisect_left(self._spellings, prefix) : bisect_left(self._spellings, prefix + "~")]
+
+    def _find_corrections(self, word: str) -> list[str]:
+        """Return the closest spellings. A number is never corrected: 14th and 19th are different streets."""
+        if len(word) < MIN_LENGTH_FOR_ONE_TYPO or not word.isalpha():
+            return []
+        max_distance = 2 if len(word) >= MIN_LENGTH_FOR_TWO_TYPOS else 1
+        matches = process.extract(word, self._spellings, scorer=OSA.distance, score_cutoff=max_distance, limit=None)
+        return [spelling for spelling, distance, _ in matches if distance == matches[0][1]]
