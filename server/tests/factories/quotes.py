@@ -9,6 +9,10 @@ from longbed.domains.quotes.stops import Stop
 from tests.factories.areas import DROPOFF, PICKUP, get_or_create_area
 
 
+def build_stop_body(coordinate, **overrides):
+    return {**dict(coordinate), "label": "924 5th St NE"} | overrides
+
+
 async def create_quote(context, *, customer, price_cents=5600, **overrides):
     """Create a Medium quote from PICKUP to DROPOFF."""
     area = await get_or_create_area(context)
