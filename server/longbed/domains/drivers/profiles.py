@@ -1,0 +1,60 @@
+"""Loading driver profiles, and telling their drivers about changes."""
+
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
+
+from longbed.core.email import Email
+from longbed.core.errors import ConflictError, NotFoundError
+from longbed.core.outbox import publish_event
+from longbed.domains.drivers.eligibility import get_local_date
+from longbed.domains.drivers.models import DriverProfile, DriverStatus
+from longbed.domains.notifications.service import enqueue_email, enqueue_push
+from longbed.domains.users.schemas import UserUpdatedEvent
+
+
+class DriverStateError(ConflictError):
+    code = "driver_state_changed"
+
+
+async def find_profile(session: AsyncSession, *, driver_id: UUID, should_lock: bool = False) -> DriverProfile | None:
+    """Return the profile with its user and service area. The lock is the one that matching takes."""
+    statement = (
+        select(DriverProfile)
+        .where(DriverProfile.user_id == driver_id)
+        .options(joinedload(DriverProfile.user), joinedload(DriverProfile.service_area))
+    )
+    if should_lock:
+        statement = statement.with_for_update(of=DriverProfile, key_share=True)
+    return await session.scalar(statement.execution_options(populate_existing=True))
+
+
+async def get_profile(session: AsyncSession, *, driver_id: UUID, should_lock: bool = False) -> DriverProfile:
+    profile = await find_profile(session, driver_id=driver_id, should_lock=should_lock)
+    if profile is None or profile.user.deleted_at is not None:
+        raise NotFoundError(f"driver_id={driver_id} has no application")
+    return profile
+
+
+def get_driver_date(profile: DriverProfile) -> date:
+    return get_local_date(profile.service_area.timezone)
+
+
+def require_status(profile: DriverProfile, *statuses: DriverStatus) -> None:
+    if profile.status not in statuses:
+        raise DriverStateError(f"status={profile.status} is not one of: {', '.join(statuses)}")
+
+
+def publish_profile_update(session: AsyncSession, profile: DriverProfile) -> None:
+    publish_event(session, UserUpdatedEvent(), user_ids=[profile.user_id])
+
+
+def notify_driver(session: AsyncSession, profile: DriverProfile, *, title: str, body: str) -> None:
+    """Push and email the news: an applicant or a suspended driver may not open the app for days."""
+    publish_profile_update(session, profile)
+    enqueue_push(session, user_id=profile.user_id, title=title, body=body, path="apply")
+    if profile.user.email is not None:
+        enqueue_email(session, Email(recipient=profile.user.email, subject=title, text=body))

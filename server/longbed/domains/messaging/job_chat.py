@@ -1,0 +1,146 @@
+"""The chat of a job. Each driver has a thread of their own, so a replacement sees no earlier message."""
+
+from datetime import timedelta
+from itertools import groupby
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, exists, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
+
+from longbed.core.clock import get_current_time
+from longbed.core.errors import ConflictError
+from longbed.core.outbox import publish_event
+from longbed.core.schemas import Page
+from longbed.core.settings import Settings
+from longbed.domains.jobs.models import Job
+from longbed.domains.jobs.service import get_job, lock_job
+from longbed.domains.matching.models import Offer, OfferStatus
+from longbed.domains.messaging.messages import append_message, build_message_response, find_sent_message, list_messages
+from longbed.domains.messaging.models import Message, Thread
+from longbed.domains.messaging.schemas import (
+    JobChatResponse,
+    MessageNewEvent,
+    MessageResponse,
+    OpsJobChat,
+    SendMessageRequest,
+    ThreadParticipant,
+)
+from longbed.domains.notifications.service import enqueue_push
+from longbed.domains.users.models import User
+
+# How long a chat stays open after its job ends: for a forgotten strap, and for messages that were queued offline.
+CHAT_GRACE_PERIOD = timedelta(hours=24)
+
+
+class ChatClosedError(ConflictError):
+    code = "chat_closed"
+
+
+def match_current_party(user_id: UUID) -> ColumnElement[bool]:
+    return (Job.customer_id == user_id) | (Job.driver_id == user_id)
+
+
+def match_any_party(user_id: UUID) -> ColumnElement[bool]:
+    """Like match_current_party, and also match the jobs that the user accepted and then left."""
+    has_accepted = exists().where(
+        Offer.job_id == Job.id, Offer.driver_id == user_id, Offer.status == OfferStatus.ACCEPTED
+    )
+    return match_current_party(user_id) | has_accepted
+
+
+def is_within_grace_period(job: Job) -> bool:
+    ended_at = job.delivered_at or job.cancelled_at
+    return ended_at is None or get_current_time() < ended_at + CHAT_GRACE_PERIOD
+
+
+async def describe_job_chat(session: AsyncSession, *, job_id: UUID, user: User) -> JobChatResponse:
+    job = await get_job(session, match_current_party(user.id), job_id=job_id)
+    is_customer = user.id == job.customer_id
+    counterpart_id = job.driver_id if is_customer else job.customer_id
+    counterpart = None if counterpart_id is None else await session.get_one(User, counterpart_id)
+    return JobChatResponse(
+        viewer_role="customer" if is_customer else "driver",
+        counterpart_first_name=None if counterpart is None else counterpart.first_name,
+        item_description=job.item_description,
+        is_open=counterpart is not None and counterpart.deleted_at is None and is_within_grace_period(job),
+    )
+
+
+async def list_chat_messages(
+    session: AsyncSession, settings: Settings, *, job_id: UUID, user: User, cursor: str | None, limit: int
+) -> Page[MessageResponse]:
+    job = await get_job(session, match_current_party(user.id), job_id=job_id)
+    if job.driver_id is None:
+        return Page(items=[])
+    return await list_messages(
+        session, settings, Thread.job_id == job.id, Thread.driver_id == job.driver_id, cursor=cursor, limit=limit
+    )
+
+
+async def get_or_create_chat(session: AsyncSession, *, job: Job, driver_id: UUID) -> Thread:
+    thread = await session.scalar(select(Thread).where(Thread.job_id == job.id, Thread.driver_id == driver_id))
+    if thread is None:
+        thread = Thread(user_id=job.customer_id, job_id=job.id, driver_id=driver_id)
+        session.add(thread)
+        await session.flush()
+    return thread
+
+
+async def has_deleted_account(session: AsyncSession, *user_ids: UUID) -> bool:
+    return bool(await session.scalar(select(exists().where(User.id.in_(user_ids), User.deleted_at.is_not(None)))))
+
+
+async def send_chat_message(
+    session: AsyncSession, settings: Settings, *, job_id: UUID, sender: User, request: SendMessageRequest
+) -> MessageResponse:
+    """Store and deliver a message. The job's lock serializes the sends of its chats.
+
+    A replaced driver's queued message is stored for ops and not delivered: a refusal would block the Start Job that
+    is queued behind it.
+    """
+    job = await lock_job(session, match_any_party(sender.id), job_id=job_id)
+    message = await find_sent_message(session, message_id=request.id, sender=sender)
+    recipient_id = None
+    if message is None:
+        driver_id = job.driver_id if sender.id == job.customer_id else sender.id
+        if (
+            driver_id is None
+            or not is_within_grace_period(job)
+            or await has_deleted_account(session, job.customer_id, driver_id)
+        ):
+            raise ChatClosedError(f"the chat of job_id={job_id} is closed in status={job.status}")
+        if driver_id == job.driver_id:
+            recipient_id = driver_id if sender.id == job.customer_id else job.customer_id
+        thread = await get_or_create_chat(session, job=job, driver_id=driver_id)
+        message = await append_message(
+            session, thread=thread, sender=sender, recipient_id=recipient_id, request=request
+        )
+        if recipient_id is not None:
+            preview = thread.last_message_preview
+            enqueue_push(
+                session, user_id=recipient_id, title=sender.first_name, body=preview, path=f"jobs/{job.id}/chat"
+            )
+    response = build_message_response(settings, message)
+    event = MessageNewEvent(channel="job", channel_id=job.id, message=response)
+    publish_event(session, event, user_ids=[sender.id, recipient_id])
+    return response
+
+
+async def list_all_job_chats(session: AsyncSession, settings: Settings, *, job_id: UUID) -> list[OpsJobChat]:
+    rows = await session.execute(
+        select(User, Message)
+        .select_from(Thread)
+        .join(Thread.driver)
+        .join(Message, Message.thread_id == Thread.id)
+        .where(Thread.job_id == job_id)
+        .options(joinedload(Message.sender))
+        .order_by(Thread.created_at, Thread.id, Message.sent_at)
+    )
+    return [
+        OpsJobChat(
+            driver=ThreadParticipant.model_validate(driver),
+            messages=[build_message_response(settings, row.Message) for row in driver_rows],
+        )
+        for driver, driver_rows in groupby(rows, lambda row: row.User)
+    ]
