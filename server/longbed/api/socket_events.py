@@ -8,6 +8,7 @@ from pydantic import Field
 from longbed.core.schemas import ApiModel, RequestModel
 from longbed.domains.jobs.schemas import JobStatusEvent
 from longbed.domains.matching.schemas import OfferExpiredEvent, OfferNewEvent
+from longbed.domains.messaging.schemas import MessageNewEvent, MessageSendEvent, ThreadUpdatedEvent
 from longbed.domains.tracking.schemas import DriverPositionEvent, LocationPingEvent
 from longbed.domains.users.schemas import UserUpdatedEvent
 
@@ -33,11 +34,13 @@ type ServerEvent = Annotated[
     DriverPositionEvent
     | HeartbeatAckEvent
     | JobStatusEvent
+    | MessageNewEvent
     | OfferExpiredEvent
     | OfferNewEvent
     | SocketErrorEvent
+    | ThreadUpdatedEvent
     | UserUpdatedEvent,
     Field(discriminator="type"),
 ]
 
-type ClientEvent = Annotated[HeartbeatEvent | LocationPingEvent, Field(discriminator="type")]
+type ClientEvent = Annotated[HeartbeatEvent | LocationPingEvent | MessageSendEvent, Field(discriminator="type")]

@@ -154,13 +154,26 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("status_reason", sa.Text(), nullable=True),
+        sa.Column(
+            "suspension_cause",
+            sa.Enum("insurance", "ops", name="suspensioncause", native_enum=False, length=40),
+            nullable=True,
+        ),
         sa.Column("legal_name", sa.Text(), nullable=False),
         sa.Column("date_of_birth", sa.Date(), nullable=True),
         sa.Column("truck_make", sa.Text(), nullable=False),
         sa.Column("truck_model", sa.Text(), nullable=False),
         sa.Column("truck_year", sa.Integer(), nullable=False),
         sa.Column("plate", sa.Text(), nullable=False),
+        sa.Column("truck_photo_id", sa.Uuid(), nullable=True),
+        sa.Column("insurance_photo_id", sa.Uuid(), nullable=True),
         sa.Column("insurance_expires_on", sa.Date(), nullable=False),
+        sa.Column("last_reminder_days", sa.Integer(), nullable=True),
+        sa.Column("renewal_photo_id", sa.Uuid(), nullable=True),
+        sa.Column("renewal_expires_on", sa.Date(), nullable=True),
+        sa.Column("renewal_submitted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("renewal_refusal_reason", sa.Text(), nullable=True),
         sa.Column(
             "background_check",
             sa.Enum("pending", "clear", "failed", name="backgroundcheck", native_enum=False, length=40),
@@ -174,6 +187,9 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_driver_profiles_user_id")),
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_driver_profiles")),
+    )
+    op.create_index(
+        "ix_driver_profiles_status_submitted_at", "driver_profiles", ["status", "submitted_at", "user_id"], unique=False
     )
     op.create_table(
         "quotes",
@@ -474,6 +490,50 @@ def upgrade() -> None:
     op.create_index(op.f("ix_photos_job_id"), "photos", ["job_id"], unique=False)
     op.create_index(op.f("ix_photos_owner_id"), "photos", ["owner_id"], unique=False)
     op.create_table(
+        "threads",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("job_id", sa.Uuid(), nullable=True),
+        sa.Column("driver_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "topic",
+            sa.Enum(
+                "general",
+                "payment",
+                "driving",
+                "damage",
+                "passenger",
+                "cannot_pick_up",
+                "late_step",
+                name="supporttopic",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum("waiting", "answered", "closed", name="threadstatus", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column("assignee_id", sa.Uuid(), nullable=True),
+        sa.Column("last_message_preview", sa.Text(), nullable=False),
+        sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("status_changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["assignee_id"], ["users.id"], name=op.f("fk_threads_assignee_id")),
+        sa.ForeignKeyConstraint(["driver_id"], ["users.id"], name=op.f("fk_threads_driver_id")),
+        sa.ForeignKeyConstraint(["job_id"], ["jobs.id"], name=op.f("fk_threads_job_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_threads_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_threads")),
+    )
+    op.create_index(op.f("ix_threads_driver_id"), "threads", ["driver_id"], unique=False)
+    op.create_index(
+        "ix_threads_status_status_changed_at", "threads", ["status", "status_changed_at", "id"], unique=False
+    )
+    op.create_index("ix_threads_user_id_last_message_at", "threads", ["user_id", "last_message_at", "id"], unique=False)
+    op.create_index("uq_threads_job_id_driver_id", "threads", ["job_id", "driver_id"], unique=True)
+    op.create_table(
         "tracking_links",
         sa.Column("job_id", sa.Uuid(), nullable=False),
         sa.Column("token", sa.Text(), nullable=False),
@@ -482,10 +542,41 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("job_id", name=op.f("pk_tracking_links")),
         sa.UniqueConstraint("token", name=op.f("uq_tracking_links_token")),
     )
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=True),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("photo_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["recipient_id"], ["users.id"], name=op.f("fk_messages_recipient_id")),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id")),
+        sa.ForeignKeyConstraint(["thread_id"], ["threads.id"], name=op.f("fk_messages_thread_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+    )
+    op.create_index("ix_messages_thread_id_sent_at", "messages", ["thread_id", "sent_at", "id"], unique=False)
+    op.create_index(
+        "ix_messages_unread_recipient_id",
+        "messages",
+        ["recipient_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
 
 
 def downgrade() -> None:
+    op.drop_index("ix_messages_unread_recipient_id", table_name="messages", postgresql_where=sa.text("read_at IS NULL"))
+    op.drop_index("ix_messages_thread_id_sent_at", table_name="messages")
+    op.drop_table("messages")
     op.drop_table("tracking_links")
+    op.drop_index("uq_threads_job_id_driver_id", table_name="threads")
+    op.drop_index("ix_threads_user_id_last_message_at", table_name="threads")
+    op.drop_index("ix_threads_status_status_changed_at", table_name="threads")
+    op.drop_index(op.f("ix_threads_driver_id"), table_name="threads")
+    op.drop_table("threads")
     op.drop_index(op.f("ix_photos_owner_id"), table_name="photos")
     op.drop_index(op.f("ix_photos_job_id"), table_name="photos")
     op.drop_index(op.f("ix_photos_attached_at"), table_name="photos")
@@ -520,6 +611,7 @@ def downgrade() -> None:
     op.drop_table("jobs")
     op.drop_index(op.f("ix_quotes_customer_id"), table_name="quotes")
     op.drop_table("quotes")
+    op.drop_index("ix_driver_profiles_status_submitted_at", table_name="driver_profiles")
     op.drop_table("driver_profiles")
     op.drop_table("service_areas")
     op.drop_table("intersections")
