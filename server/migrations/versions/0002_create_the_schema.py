@@ -126,6 +126,17 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("map_import_id", "first_street_id", "second_street_id", name=op.f("pk_intersections")),
     )
     op.create_table(
+        "saved_addresses",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("stop", postgresql.JSONB(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_saved_addresses_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_saved_addresses")),
+    )
+    op.create_index(op.f("ix_saved_addresses_user_id"), "saved_addresses", ["user_id"], unique=False)
+    op.create_table(
         "service_areas",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -614,6 +625,8 @@ def downgrade() -> None:
     op.drop_index("ix_driver_profiles_status_submitted_at", table_name="driver_profiles")
     op.drop_table("driver_profiles")
     op.drop_table("service_areas")
+    op.drop_index(op.f("ix_saved_addresses_user_id"), table_name="saved_addresses")
+    op.drop_table("saved_addresses")
     op.drop_table("intersections")
     op.drop_index("ix_indexed_addresses_position", table_name="indexed_addresses", postgresql_using="gist")
     op.drop_table("indexed_addresses")
