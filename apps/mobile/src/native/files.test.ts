@@ -1,0 +1,40 @@
+import { File, Paths } from 'expo-file-system';
+
+import { files } from './files';
+
+jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+
+async function persistCachedPhoto() {
+  const cachedFile = new File(Paths.cache, 'photo.jpg');
+  cachedFile.write('jpeg');
+  const uri = await files.persist(cachedFile.uri);
+  cachedFile.delete();
+  return uri;
+}
+
+it('keeps a persisted photo after the cache is purged', async () => {
+  const uri = await persistCachedPhoto();
+
+  expect(uri.startsWith(Paths.document.uri)).toBe(true);
+  expect(await new File(uri).text()).toBe('jpeg');
+});
+
+it('uploads a photo whose URI is from before the documents directory moved', async () => {
+  const uri = await persistCachedPhoto();
+  const name = Paths.basename(uri);
+
+  const part = await files.getUploadPart(`file:///previous-container/photos/${name}`);
+
+  expect(part).toEqual({ uri, name, type: 'image/jpeg' });
+});
+
+it('rejects the upload of a removed photo', async () => {
+  const uri = await persistCachedPhoto();
+  await files.remove(uri);
+
+  await expect(files.getUploadPart(uri)).rejects.toThrow('No persisted file');
+});
+
+it('ignores the removal of a photo that is already gone', async () => {
+  await expect(files.remove('file:///documents/photos/gone.jpg')).resolves.toBeUndefined();
+});

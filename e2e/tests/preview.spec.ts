@@ -1,0 +1,26 @@
+import { expect, test } from '../support';
+
+test('the preview signs in a test login with the code shown beside the phone', async ({ openContext, previewUrl }) => {
+  const page = await (await openContext()).newPage();
+  await page.goto(previewUrl);
+  const phone = page.frameLocator('iframe');
+
+  await phone.getByLabel('Phone or email').fill('customer@longbed.example');
+  await phone.getByRole('button', { name: 'Send code' }).click();
+  const code = await page.getByLabel('Code for customer@longbed.example').filter({ hasText: /\d{6}/ }).innerText();
+  await phone.getByLabel('6-digit code').fill(code);
+
+  await expect(phone.getByRole('button', { name: 'Open menu' })).toBeVisible();
+});
+
+test('the Signal switch of the preview cuts the phone off from the server', async ({ openContext, previewUrl }) => {
+  const page = await (await openContext()).newPage();
+  await page.goto(previewUrl);
+  const phone = page.frameLocator('iframe');
+  await phone.getByLabel('Phone or email').fill('customer@longbed.example');
+
+  await page.getByRole('switch', { name: 'Signal' }).click();
+  await phone.getByRole('button', { name: 'Send code' }).click();
+
+  await expect(phone.getByText(/Can.t reach sign-in service/)).toBeVisible();
+});
