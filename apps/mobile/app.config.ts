@@ -2,7 +2,8 @@ import type { ExpoConfig } from 'expo/config';
 
 type Plugins = NonNullable<ExpoConfig['plugins']>;
 
-const { GOOGLE_MAPS_ANDROID_API_KEY, GOOGLE_MAPS_IOS_API_KEY, GOOGLE_SERVICES_JSON, GOOGLE_SERVICES_PLIST } = process.env;
+const { GOOGLE_MAPS_ANDROID_API_KEY, GOOGLE_MAPS_IOS_API_KEY, GOOGLE_SERVICES_JSON, GOOGLE_SERVICES_PLIST } =
+  process.env;
 
 const APPLICATION_ID = 'com.longbed.app';
 const ACCENT_COLOR = '#FF6B00';

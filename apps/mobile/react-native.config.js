@@ -3,5 +3,7 @@ const hasFirebase = Boolean(process.env.GOOGLE_SERVICES_JSON && process.env.GOOG
 const UNLINKED = { platforms: { android: null, ios: null } };
 
 module.exports = {
-  dependencies: hasFirebase ? {} : { '@react-native-firebase/app': UNLINKED, '@react-native-firebase/crashlytics': UNLINKED },
+  dependencies: hasFirebase
+    ? {}
+    : { '@react-native-firebase/app': UNLINKED, '@react-native-firebase/crashlytics': UNLINKED },
 };

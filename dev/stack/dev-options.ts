@@ -18,7 +18,8 @@ export type DevOptions = {
 
 function findLanAddress(): string {
   const addresses = Object.values(networkInterfaces()).flat();
-  const address = process.env.LAN_ADDRESS ?? addresses.find((item) => item?.family === 'IPv4' && !item.internal)?.address;
+  const address =
+    process.env.LAN_ADDRESS ?? addresses.find((item) => item?.family === 'IPv4' && !item.internal)?.address;
   if (!address) throw new SetupError('This computer has no LAN address. Connect to a network, or set LAN_ADDRESS.');
   return address;
 }

@@ -38,7 +38,11 @@ function buildClientServices({ isServingLan, publicHost, ports }: DevOptions, ur
     env,
   });
   // Expo listens on "localhost", which Node otherwise may resolve to ::1 alone.
-  const expoEnvironment = { ...EXPO_ENVIRONMENT, EXPO_PUBLIC_API_URL: urls.api, NODE_OPTIONS: '--dns-result-order=ipv4first' };
+  const expoEnvironment = {
+    ...EXPO_ENVIRONMENT,
+    EXPO_PUBLIC_API_URL: urls.api,
+    NODE_OPTIONS: '--dns-result-order=ipv4first',
+  };
   const metroHost = isServingLan ? 'lan' : 'localhost';
   return [
     buildService('preview', 'dev/preview', `expo start --host localhost --port ${ports.preview}`, expoEnvironment),
@@ -46,9 +50,14 @@ function buildClientServices({ isServingLan, publicHost, ports }: DevOptions, ur
       ...expoEnvironment,
       REACT_NATIVE_PACKAGER_HOSTNAME: publicHost,
     }),
-    buildService('console', 'apps/console', `vite --host ${LOOPBACK_HOST} --port ${ports.console} --strictPort --logLevel warn`, {
-      VITE_API_URL: urls.api,
-    }),
+    buildService(
+      'console',
+      'apps/console',
+      `vite --host ${LOOPBACK_HOST} --port ${ports.console} --strictPort --logLevel warn`,
+      {
+        VITE_API_URL: urls.api,
+      },
+    ),
   ];
 }
 

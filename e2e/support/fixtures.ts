@@ -80,7 +80,9 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   openConsole: async ({ openContext, consoleUrl }, use) => {
     await use(async (user, path = '/') => {
       const localStorage = user ? [{ name: CONSOLE_TOKEN_KEY, value: user.token }] : [];
-      const context = await openContext({ storageState: { cookies: [], origins: [{ origin: getApiUrl(), localStorage }] } });
+      const context = await openContext({
+        storageState: { cookies: [], origins: [{ origin: getApiUrl(), localStorage }] },
+      });
       const page = await context.newPage();
       await page.goto(consoleUrl + path);
       return page;

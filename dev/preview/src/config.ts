@@ -7,4 +7,6 @@ export const API_URL = metaApiUrl ?? process.env.EXPO_PUBLIC_API_URL ?? 'http://
 export const PHONE_NUMBER = Number(new URLSearchParams(location.search).get('phone') ?? 1);
 
 /** Names the phone's window and prefixes its storage, so that each tab's phone has its own state. */
-export const PHONE_ID = window.name.startsWith(PHONE_WINDOW_NAME) ? window.name : `${PHONE_WINDOW_NAME}-${PHONE_NUMBER}`;
+export const PHONE_ID = window.name.startsWith(PHONE_WINDOW_NAME)
+  ? window.name
+  : `${PHONE_WINDOW_NAME}-${PHONE_NUMBER}`;

@@ -5,14 +5,23 @@ import { location, toLocationFix } from './location';
 jest.mock('expo-location');
 
 function buildPosition(coords = {}) {
-  return { timestamp: 1000.4, coords: { latitude: 38.9, longitude: -77, heading: 90, speed: 8, accuracy: 5, ...coords } };
+  return {
+    timestamp: 1000.4,
+    coords: { latitude: 38.9, longitude: -77, heading: 90, speed: 8, accuracy: 5, ...coords },
+  };
 }
 
 beforeEach(() => jest.resetAllMocks());
 afterEach(() => jest.useRealTimers());
 
 it('converts a position to a fix', () => {
-  expect(toLocationFix(buildPosition())).toEqual({ lat: 38.9, lng: -77, heading: 90, accuracyMeters: 5, timestamp: 1000 });
+  expect(toLocationFix(buildPosition())).toEqual({
+    lat: 38.9,
+    lng: -77,
+    heading: 90,
+    accuracyMeters: 5,
+    timestamp: 1000,
+  });
 });
 
 it.each([

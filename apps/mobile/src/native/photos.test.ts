@@ -4,7 +4,10 @@ import { launchImageLibraryAsync } from 'expo-image-picker';
 import { photos } from './photos';
 
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
-jest.mock('expo-image-manipulator', () => ({ ImageManipulator: { manipulate: jest.fn() }, SaveFormat: { JPEG: 'jpeg' } }));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
 // A saved file's URI ends in its byte count.
 jest.mock('expo-file-system', () => ({
   File: jest.fn((uri) => ({ size: Number(uri.split('/').at(-1)), delete: () => {} })),

@@ -8,12 +8,17 @@ import { launcher } from './launcher';
 import { secureStorage } from './secure-storage';
 
 jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn(), addEventListener: jest.fn() }));
-jest.mock('expo-secure-store', () => ({ AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'after-first-unlock', setItemAsync: jest.fn() }));
+jest.mock('expo-secure-store', () => ({
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'after-first-unlock',
+  setItemAsync: jest.fn(),
+}));
 
 it('stores secrets so that a locked iPhone can read them', async () => {
   await secureStorage.setItem('session', 'token');
 
-  expect(SecureStore.setItemAsync).toHaveBeenCalledWith('session', 'token', { keychainAccessible: 'after-first-unlock' });
+  expect(SecureStore.setItemAsync).toHaveBeenCalledWith('session', 'token', {
+    keychainAccessible: 'after-first-unlock',
+  });
 });
 
 it('probes the API for reachability', () => {
@@ -26,14 +31,17 @@ it.each([
   { isConnected: true, isInternetReachable: null, expected: true },
   { isConnected: true, isInternetReachable: false, expected: false },
   { isConnected: false, isInternetReachable: null, expected: false },
-])('reports isConnected=$isConnected isInternetReachable=$isInternetReachable as $expected', ({ expected, ...state }) => {
-  const listener = jest.fn();
-  createConnectivity('https://api.example.com').subscribe(listener);
+])(
+  'reports isConnected=$isConnected isInternetReachable=$isInternetReachable as $expected',
+  ({ expected, ...state }) => {
+    const listener = jest.fn();
+    createConnectivity('https://api.example.com').subscribe(listener);
 
-  NetInfo.addEventListener.mock.lastCall[0](state);
+    NetInfo.addEventListener.mock.lastCall[0](state);
 
-  expect(listener).toHaveBeenCalledWith(expected);
-});
+    expect(listener).toHaveBeenCalledWith(expected);
+  },
+);
 
 it('does not count an inactive app as backgrounded', () => {
   const listener = jest.fn();

@@ -24,7 +24,8 @@ function advance(start: Coordinate, waypoints: Coordinate[]): Coordinate {
   let remainingMeters = STEP_METERS;
   for (let waypoint = waypoints[0]; waypoint; waypoint = waypoints[0]) {
     const distanceMeters = getDistanceMeters(position, waypoint);
-    if (distanceMeters > remainingMeters) return interpolateCoordinate(position, waypoint, remainingMeters / distanceMeters);
+    if (distanceMeters > remainingMeters)
+      return interpolateCoordinate(position, waypoint, remainingMeters / distanceMeters);
     remainingMeters -= distanceMeters;
     position = waypoint;
     waypoints.shift();

@@ -24,7 +24,9 @@
   border: 0;
   border-radius: 16px;
   background: light-dark(#f2f2f2, #2a2a2c);
-  font: 600 16px/21px system-ui, sans-serif;
+  font:
+    600 16px/21px system-ui,
+    sans-serif;
   text-align: center;
 }
 

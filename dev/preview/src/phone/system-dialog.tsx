@@ -4,7 +4,12 @@ import { createRoot } from 'react-dom/client';
 type SystemDialog = { title: string; cancelLabel: string; confirmLabel: string; content?: ReactNode };
 
 /** Shows a prompt of the operating system above the app. Resolves to its form's data, or null when cancelled. */
-export function showSystemDialog({ title, cancelLabel, confirmLabel, content }: SystemDialog): Promise<FormData | null> {
+export function showSystemDialog({
+  title,
+  cancelLabel,
+  confirmLabel,
+  content,
+}: SystemDialog): Promise<FormData | null> {
   const dialog = document.createElement('dialog');
   dialog.className = 'system-dialog';
   dialog.ariaLabel = title;

@@ -53,7 +53,11 @@ export function DeviceSection() {
   return (
     <Section title="Device">
       <Switch label="Signal" isOn={device.isConnected} onChange={(isConnected) => setState({ isConnected })} />
-      <Switch label="App in the foreground" isOn={device.isForeground} onChange={(isForeground) => setState({ isForeground })} />
+      <Switch
+        label="App in the foreground"
+        isOn={device.isForeground}
+        onChange={(isForeground) => setState({ isForeground })}
+      />
       <Select
         label="Camera sees"
         options={SUBJECT_LABELS}

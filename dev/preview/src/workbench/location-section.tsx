@@ -48,7 +48,11 @@ export function LocationSection() {
         {position && <div className="gps-dot" />}
       </div>
       <p>Drag the map to move the phone.</p>
-      <Switch label="GPS fix" isOn={position !== null} onChange={(hasFix) => jumpTo(hasFix ? DEFAULT_POSITION : null)} />
+      <Switch
+        label="GPS fix"
+        isOn={position !== null}
+        onChange={(hasFix) => jumpTo(hasFix ? DEFAULT_POSITION : null)}
+      />
       <StopControls label="Pickup" stop={stops.pickup} />
       <StopControls label="Drop-off" stop={stops.dropoff} />
     </Section>

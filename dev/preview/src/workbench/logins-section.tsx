@@ -36,8 +36,12 @@ export function LoginsSection() {
   });
   return (
     <Section title="Test logins">
-      {logins?.map((login) => <LoginRow key={login.email} {...login} />)}
-      <p>{isError ? 'The API is not answering. Start it with npm run dev.' : 'The code appears here after Send code.'}</p>
+      {logins?.map((login) => (
+        <LoginRow key={login.email} {...login} />
+      ))}
+      <p>
+        {isError ? 'The API is not answering. Start it with npm run dev.' : 'The code appears here after Send code.'}
+      </p>
     </Section>
   );
 }

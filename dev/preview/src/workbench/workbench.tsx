@@ -38,7 +38,12 @@ export function Workbench() {
           </header>
           <LoginsSection />
           <Section title="Display">
-            <Segmented label="Theme" options={{ dark: 'Dark', light: 'Light' }} value={colorScheme} onChange={setColorScheme} />
+            <Segmented
+              label="Theme"
+              options={{ dark: 'Dark', light: 'Light' }}
+              value={colorScheme}
+              onChange={setColorScheme}
+            />
             <Segmented label="Width" options={PHONE_SIZES} value={size} onChange={setSize} />
             <div className="button-row">
               <button onClick={() => setLaunchCount(launchCount + 1)}>Restart the app</button>

@@ -87,7 +87,9 @@ export function NativeMap(scene: MapScene) {
       onRegionChangeComplete={(_region, details) => void handleRegionChangeComplete(details)}
     >
       {scene.boundary && <BoundaryLine boundary={scene.boundary} colorScheme={colorScheme} />}
-      {scene.areas?.map((area) => <AreaCircle key={area.kind} area={area} colorScheme={colorScheme} />)}
+      {scene.areas?.map((area) => (
+        <AreaCircle key={area.kind} area={area} colorScheme={colorScheme} />
+      ))}
       <RouteAndTruck
         truck={scene.truck}
         route={scene.route}
