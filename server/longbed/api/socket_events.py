@@ -7,6 +7,7 @@ from pydantic import Field
 
 from longbed.core.schemas import ApiModel, RequestModel
 from longbed.domains.jobs.schemas import JobStatusEvent
+from longbed.domains.ledger.schemas import EarningsUpdatedEvent
 from longbed.domains.matching.schemas import OfferExpiredEvent, OfferNewEvent
 from longbed.domains.messaging.schemas import MessageNewEvent, MessageSendEvent, ThreadUpdatedEvent
 from longbed.domains.tracking.schemas import DriverPositionEvent, LocationPingEvent
@@ -32,6 +33,7 @@ class SocketErrorEvent(ApiModel):
 
 type ServerEvent = Annotated[
     DriverPositionEvent
+    | EarningsUpdatedEvent
     | HeartbeatAckEvent
     | JobStatusEvent
     | MessageNewEvent

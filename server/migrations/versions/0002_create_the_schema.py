@@ -126,6 +126,41 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("map_import_id", "first_street_id", "second_street_id", name=op.f("pk_intersections")),
     )
     op.create_table(
+        "payment_methods",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("gateway_reference", sa.Text(), nullable=False),
+        sa.Column("brand", sa.Text(), nullable=False),
+        sa.Column("last_four", sa.Text(), nullable=False),
+        sa.Column("expiry_month", sa.Integer(), nullable=False),
+        sa.Column("expiry_year", sa.Integer(), nullable=False),
+        sa.Column("is_default", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("removed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_payment_methods_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payment_methods")),
+        sa.UniqueConstraint("user_id", "gateway_reference", name=op.f("uq_payment_methods_user_id_gateway_reference")),
+    )
+    op.create_table(
+        "payout_accounts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("driver_id", sa.Uuid(), nullable=False),
+        sa.Column("gateway_reference", sa.Text(), nullable=False),
+        sa.Column("bank_name", sa.Text(), nullable=False),
+        sa.Column("last_four", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("replaced_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["driver_id"], ["users.id"], name=op.f("fk_payout_accounts_driver_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payout_accounts")),
+    )
+    op.create_index(
+        "uq_payout_accounts_current_driver_id",
+        "payout_accounts",
+        ["driver_id"],
+        unique=True,
+        postgresql_where=sa.text("replaced_at IS NULL"),
+    )
+    op.create_table(
         "saved_addresses",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -202,6 +237,34 @@ def upgrade() -> None:
     op.create_index(
         "ix_driver_profiles_status_submitted_at", "driver_profiles", ["status", "submitted_at", "user_id"], unique=False
     )
+    op.create_table(
+        "payouts",
+        sa.Column("driver_id", sa.Uuid(), nullable=False),
+        sa.Column("period_end", sa.Date(), nullable=False),
+        sa.Column("amount_cents", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "sent", "failed", name="payoutstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("account_id", sa.Uuid(), nullable=True),
+        sa.Column("attempt_id", sa.Uuid(), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("retry_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("retry_count", sa.Integer(), nullable=False),
+        sa.CheckConstraint("amount_cents > 0", name=op.f("ck_payouts_amount_is_positive")),
+        sa.ForeignKeyConstraint(["account_id"], ["payout_accounts.id"], name=op.f("fk_payouts_account_id")),
+        sa.ForeignKeyConstraint(["driver_id"], ["users.id"], name=op.f("fk_payouts_driver_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payouts")),
+        sa.UniqueConstraint("driver_id", "period_end", name=op.f("uq_payouts_driver_id_period_end")),
+    )
+    op.create_index("ix_payouts_created_at", "payouts", ["created_at", "id"], unique=False)
+    op.create_index(
+        "ix_payouts_retry_at", "payouts", ["retry_at"], unique=False, postgresql_where=sa.text("retry_at IS NOT NULL")
+    )
+    op.create_index("ix_payouts_status_created_at", "payouts", ["status", "created_at", "id"], unique=False)
     op.create_table(
         "quotes",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -412,6 +475,46 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("job_id", name=op.f("pk_job_progress")),
     )
     op.create_table(
+        "ledger_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("driver_id", sa.Uuid(), nullable=False),
+        sa.Column("job_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "fare_share", "tip", "cancellation_share", "adjustment", name="ledgerkind", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("amount_cents", sa.Integer(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("payout_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(["driver_id"], ["users.id"], name=op.f("fk_ledger_entries_driver_id")),
+        sa.ForeignKeyConstraint(["job_id"], ["jobs.id"], name=op.f("fk_ledger_entries_job_id")),
+        sa.ForeignKeyConstraint(["payout_id"], ["payouts.id"], name=op.f("fk_ledger_entries_payout_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ledger_entries")),
+    )
+    op.create_index(
+        "ix_ledger_entries_driver_id_created_at", "ledger_entries", ["driver_id", "created_at", "id"], unique=False
+    )
+    op.create_index(op.f("ix_ledger_entries_job_id"), "ledger_entries", ["job_id"], unique=False)
+    op.create_index(op.f("ix_ledger_entries_payout_id"), "ledger_entries", ["payout_id"], unique=False)
+    op.create_index(
+        "ix_ledger_entries_unclaimed_driver_id",
+        "ledger_entries",
+        ["driver_id"],
+        unique=False,
+        postgresql_where=sa.text("payout_id IS NULL"),
+    )
+    op.create_index(
+        "uq_ledger_entries_job_id_kind",
+        "ledger_entries",
+        ["job_id", "kind"],
+        unique=True,
+        postgresql_where=sa.text("kind != 'adjustment'"),
+    )
+    op.create_table(
         "location_pings",
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("job_id", sa.Uuid(), nullable=False),
@@ -466,6 +569,75 @@ def upgrade() -> None:
     )
     op.create_index(
         "uq_offers_pending_job_id", "offers", ["job_id"], unique=True, postgresql_where=sa.text("status = 'pending'")
+    )
+    op.create_table(
+        "payments",
+        sa.Column("quote_id", sa.Uuid(), nullable=False),
+        sa.Column("job_id", sa.Uuid(), nullable=True),
+        sa.Column("method_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "purpose", sa.Enum("charge", "tip", name="paymentpurpose", native_enum=False, length=40), nullable=False
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "authorizing",
+                "authorized",
+                "declined",
+                "capturing",
+                "captured",
+                "voiding",
+                "voided",
+                name="paymentstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("amount_cents", sa.Integer(), nullable=False),
+        sa.Column("capture_cents", sa.Integer(), nullable=False),
+        sa.Column("authorization_reference", sa.Text(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "decline_reason",
+            sa.Enum(
+                "declined",
+                "insufficient_funds",
+                "invalid_token",
+                "invalid_account",
+                "authorization_closed",
+                "amount_too_large",
+                name="declinereason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("captured_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("retry_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("retry_count", sa.Integer(), nullable=False),
+        sa.CheckConstraint(
+            "capture_cents BETWEEN 0 AND amount_cents", name=op.f("ck_payments_capture_within_authorization")
+        ),
+        sa.ForeignKeyConstraint(["job_id"], ["jobs.id"], name=op.f("fk_payments_job_id")),
+        sa.ForeignKeyConstraint(["method_id"], ["payment_methods.id"], name=op.f("fk_payments_method_id")),
+        sa.ForeignKeyConstraint(["quote_id"], ["quotes.id"], name=op.f("fk_payments_quote_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
+    )
+    op.create_index(op.f("ix_payments_job_id"), "payments", ["job_id"], unique=False)
+    op.create_index(op.f("ix_payments_method_id"), "payments", ["method_id"], unique=False)
+    op.create_index(op.f("ix_payments_quote_id"), "payments", ["quote_id"], unique=False)
+    op.create_index(
+        "ix_payments_retry_at", "payments", ["retry_at"], unique=False, postgresql_where=sa.text("retry_at IS NOT NULL")
+    )
+    op.create_index(
+        "uq_payments_open_quote_id_purpose",
+        "payments",
+        ["quote_id", "purpose"],
+        unique=True,
+        postgresql_where=sa.text("status IN ('authorizing', 'authorized', 'capturing')"),
     )
     op.create_table(
         "photos",
@@ -576,9 +748,38 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("read_at IS NULL"),
     )
+    op.create_table(
+        "refunds",
+        sa.Column("request_id", sa.Uuid(), nullable=False),
+        sa.Column("job_id", sa.Uuid(), nullable=False),
+        sa.Column("payment_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "succeeded", "failed", name="refundstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("amount_cents", sa.Integer(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("retry_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("retry_count", sa.Integer(), nullable=False),
+        sa.CheckConstraint("amount_cents > 0", name=op.f("ck_refunds_amount_is_positive")),
+        sa.ForeignKeyConstraint(["job_id"], ["jobs.id"], name=op.f("fk_refunds_job_id")),
+        sa.ForeignKeyConstraint(["payment_id"], ["payments.id"], name=op.f("fk_refunds_payment_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_refunds")),
+        sa.UniqueConstraint("request_id", "payment_id", name=op.f("uq_refunds_request_id_payment_id")),
+    )
+    op.create_index(op.f("ix_refunds_job_id"), "refunds", ["job_id"], unique=False)
+    op.create_index(
+        "ix_refunds_retry_at", "refunds", ["retry_at"], unique=False, postgresql_where=sa.text("retry_at IS NOT NULL")
+    )
 
 
 def downgrade() -> None:
+    op.drop_index("ix_refunds_retry_at", table_name="refunds", postgresql_where=sa.text("retry_at IS NOT NULL"))
+    op.drop_index(op.f("ix_refunds_job_id"), table_name="refunds")
+    op.drop_table("refunds")
     op.drop_index("ix_messages_unread_recipient_id", table_name="messages", postgresql_where=sa.text("read_at IS NULL"))
     op.drop_index("ix_messages_thread_id_sent_at", table_name="messages")
     op.drop_table("messages")
@@ -592,6 +793,16 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_photos_job_id"), table_name="photos")
     op.drop_index(op.f("ix_photos_attached_at"), table_name="photos")
     op.drop_table("photos")
+    op.drop_index(
+        "uq_payments_open_quote_id_purpose",
+        table_name="payments",
+        postgresql_where=sa.text("status IN ('authorizing', 'authorized', 'capturing')"),
+    )
+    op.drop_index("ix_payments_retry_at", table_name="payments", postgresql_where=sa.text("retry_at IS NOT NULL"))
+    op.drop_index(op.f("ix_payments_quote_id"), table_name="payments")
+    op.drop_index(op.f("ix_payments_method_id"), table_name="payments")
+    op.drop_index(op.f("ix_payments_job_id"), table_name="payments")
+    op.drop_table("payments")
     op.drop_index("uq_offers_pending_job_id", table_name="offers", postgresql_where=sa.text("status = 'pending'"))
     op.drop_index("uq_offers_pending_driver_id", table_name="offers", postgresql_where=sa.text("status = 'pending'"))
     op.drop_index(op.f("ix_offers_job_id"), table_name="offers")
@@ -600,6 +811,18 @@ def downgrade() -> None:
     op.drop_index("ix_location_pings_recorded_at", table_name="location_pings", postgresql_using="brin")
     op.drop_index(op.f("ix_location_pings_driver_id"), table_name="location_pings")
     op.drop_table("location_pings")
+    op.drop_index(
+        "uq_ledger_entries_job_id_kind", table_name="ledger_entries", postgresql_where=sa.text("kind != 'adjustment'")
+    )
+    op.drop_index(
+        "ix_ledger_entries_unclaimed_driver_id",
+        table_name="ledger_entries",
+        postgresql_where=sa.text("payout_id IS NULL"),
+    )
+    op.drop_index(op.f("ix_ledger_entries_payout_id"), table_name="ledger_entries")
+    op.drop_index(op.f("ix_ledger_entries_job_id"), table_name="ledger_entries")
+    op.drop_index("ix_ledger_entries_driver_id_created_at", table_name="ledger_entries")
+    op.drop_table("ledger_entries")
     op.drop_table("job_progress")
     op.drop_index(op.f("ix_job_events_job_id"), table_name="job_events")
     op.drop_table("job_events")
@@ -622,11 +845,22 @@ def downgrade() -> None:
     op.drop_table("jobs")
     op.drop_index(op.f("ix_quotes_customer_id"), table_name="quotes")
     op.drop_table("quotes")
+    op.drop_index("ix_payouts_status_created_at", table_name="payouts")
+    op.drop_index("ix_payouts_retry_at", table_name="payouts", postgresql_where=sa.text("retry_at IS NOT NULL"))
+    op.drop_index("ix_payouts_created_at", table_name="payouts")
+    op.drop_table("payouts")
     op.drop_index("ix_driver_profiles_status_submitted_at", table_name="driver_profiles")
     op.drop_table("driver_profiles")
     op.drop_table("service_areas")
     op.drop_index(op.f("ix_saved_addresses_user_id"), table_name="saved_addresses")
     op.drop_table("saved_addresses")
+    op.drop_index(
+        "uq_payout_accounts_current_driver_id",
+        table_name="payout_accounts",
+        postgresql_where=sa.text("replaced_at IS NULL"),
+    )
+    op.drop_table("payout_accounts")
+    op.drop_table("payment_methods")
     op.drop_table("intersections")
     op.drop_index("ix_indexed_addresses_position", table_name="indexed_addresses", postgresql_using="gist")
     op.drop_table("indexed_addresses")
