@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withInfoPlist } from 'expo/config-plugins';
 
 type Plugins = NonNullable<ExpoConfig['plugins']>;
 
@@ -85,6 +86,8 @@ const config: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     googleServicesFile: GOOGLE_SERVICES_PLIST,
     config: { usesNonExemptEncryption: false },
+    // Plain HTTP is allowed only on the local network, where the dev server is.
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
   },
   android: {
     package: APPLICATION_ID,
@@ -109,4 +112,8 @@ const config: ExpoConfig = {
   extra: { hasFirebase },
 };
 
-export default config;
+// expo-task-manager always adds the "fetch" background mode, which the app does not use.
+export default withInfoPlist(config, (plistConfig) => {
+  plistConfig.modResults.UIBackgroundModes = ['location'];
+  return plistConfig;
+});

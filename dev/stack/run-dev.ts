@@ -63,7 +63,8 @@ function buildClientServices({ isServingLan, publicHost, ports }: DevOptions, ur
 
 async function printSummaryWhenReady(urls: Urls, { isServingLan }: DevOptions): Promise<void> {
   await Promise.all(Object.values(urls).map(waitForUrl));
-  const logins = (await (await fetch(`${urls.api}/dev/logins`)).json()) as { role: string; email: string }[];
+  const response = await fetch(`${urls.api}/dev/logins`);
+  const { items: logins } = (await response.json()) as { items: { role: string; email: string }[] };
   const phoneHint = isServingLan ? 'anyone on this network can sign in' : 'for a phone: npm run dev -- --lan';
   console.log(`
 Longbed is running. Press Ctrl-C to stop it.

@@ -1,4 +1,5 @@
-import { renderToStaticMarkup } from 'react-dom/server';
+import { flushSync } from 'react-dom';
+import { createRoot } from 'react-dom/client';
 
 import { TruckIllustration } from '@/components';
 import type { DeviceImage } from '@/device';
@@ -49,19 +50,30 @@ function InsuranceCard() {
   );
 }
 
-export function getSceneUrl(subject: CameraSubject): string {
-  const markup = renderToStaticMarkup(
-    <svg xmlns="http://www.w3.org/2000/svg" width={WIDTH} height={HEIGHT}>
+/** What the camera sees. It covers its parent. */
+export function Scene({ subject }: { subject: CameraSubject }) {
+  return (
+    <svg viewBox={`0 0 ${WIDTH} ${HEIGHT}`} preserveAspectRatio="xMidYMid slice" width={WIDTH} height={HEIGHT} style={{ position: 'absolute', width: '100%', height: '100%' }}>
       {subject === 'document' ? <InsuranceCard /> : <Street load={subject} />}
-    </svg>,
+    </svg>
   );
+}
+
+function renderSceneUrl(subject: CameraSubject): string {
+  const container = document.createElement('div');
+  const root = createRoot(container);
+  flushSync(() => root.render(<Scene subject={subject} />));
+  const svg = container.firstElementChild!;
+  svg.removeAttribute('style');
+  const markup = new XMLSerializer().serializeToString(svg);
+  root.unmount();
   return `data:image/svg+xml,${encodeURIComponent(markup)}`;
 }
 
 /** Returns a data URL, which survives a reload as a persisted file survives a restart. */
 export async function drawPicture(subject: CameraSubject): Promise<DeviceImage> {
   const scene = new Image();
-  scene.src = getSceneUrl(subject);
+  scene.src = renderSceneUrl(subject);
   await scene.decode();
 
   const canvas = Object.assign(document.createElement('canvas'), { width: WIDTH, height: HEIGHT });
