@@ -12,8 +12,12 @@ from longbed.core.errors import ConflictError, NotFoundError
 from longbed.core.outbox import publish_event
 from longbed.domains.drivers.eligibility import get_local_date
 from longbed.domains.drivers.models import DriverProfile, DriverStatus
+from longbed.domains.drivers.schemas import DriverUpdatedEvent
 from longbed.domains.notifications.service import enqueue_email, enqueue_push
 from longbed.domains.users.schemas import UserUpdatedEvent
+from longbed.core.settings import Settings
+from longbed.domains.photos.models import Photo, PhotoPurpose
+from longbed.domains.photos.service import delete_photos
 
 
 class DriverStateError(ConflictError):
@@ -50,6 +54,7 @@ def require_status(profile: DriverProfile, *statuses: DriverStatus) -> None:
 
 def publish_profile_update(session: AsyncSession, profile: DriverProfile) -> None:
     publish_event(session, UserUpdatedEvent(), user_ids=[profile.user_id])
+    publish_event(session, DriverUpdatedEvent(driver_id=profile.user_id), include_ops=True)
 
 
 def notify_driver(session: AsyncSession, profile: DriverProfile, *, title: str, body: str) -> None:
@@ -58,3 +63,16 @@ def notify_driver(session: AsyncSession, profile: DriverProfile, *, title: str, 
     enqueue_push(session, user_id=profile.user_id, title=title, body=body, path="apply")
     if profile.user.email is not None:
         enqueue_email(session, Email(recipient=profile.user.email, subject=title, text=body))
+
+
+async def delete_replaced_documents(session: AsyncSession, settings: Settings, profile: DriverProfile) -> None:
+    """Delete the truck and insurance photos that the profile once used and no longer does."""
+    photo_ids = [profile.truck_photo_id, profile.insurance_photo_id, profile.renewal_photo_id]
+    await delete_photos(
+        session,
+        settings,
+        Photo.owner_id == profile.user_id,
+        Photo.purpose.in_([PhotoPurpose.TRUCK, PhotoPurpose.INSURANCE]),
+        Photo.attached_at.is_not(None),
+        Photo.id.not_in([photo_id for photo_id in photo_ids if photo_id is not None]),
+    )

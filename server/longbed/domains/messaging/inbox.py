@@ -13,7 +13,7 @@ from longbed.core.schemas import Page
 from longbed.core.settings import Settings
 from longbed.domains.audit.service import forbid_own_record, record_audit_entry
 from longbed.domains.jobs.service import get_job
-from longbed.domains.messaging.job_chat import has_deleted_account, match_any_party
+from longbed.domains.messaging.job_chat import match_any_party
 from longbed.domains.messaging.messages import find_sent_message
 from longbed.domains.messaging.models import IS_SUPPORT_THREAD, SupportTopic, Thread, ThreadStatus
 from longbed.domains.messaging.schemas import (
@@ -100,7 +100,7 @@ async def start_thread_with_user(
     session: AsyncSession, settings: Settings, *, agent: User, request: CreateOpsThreadRequest
 ) -> Thread:
     await get_job(session, match_any_party(request.user_id), job_id=request.job_id)
-    if await has_deleted_account(session, request.user_id):
+    if (await session.get_one(User, request.user_id)).deleted_at is not None:
         raise NotFoundError(f"user_id={request.user_id} deleted their account")
     thread = await insert_thread(
         session, thread_id=request.id, user_id=request.user_id, job_id=request.job_id, topic=SupportTopic.GENERAL

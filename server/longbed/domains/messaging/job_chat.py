@@ -49,21 +49,24 @@ def match_any_party(user_id: UUID) -> ColumnElement[bool]:
     return match_current_party(user_id) | has_accepted
 
 
-def is_within_grace_period(job: Job) -> bool:
+def is_chat_open(job: Job, counterpart: User) -> bool:
     ended_at = job.delivered_at or job.cancelled_at
-    return ended_at is None or get_current_time() < ended_at + CHAT_GRACE_PERIOD
+    return counterpart.deleted_at is None and (ended_at is None or get_current_time() < ended_at + CHAT_GRACE_PERIOD)
+
+
+async def find_counterpart(session: AsyncSession, *, job: Job, user: User) -> User | None:
+    counterpart_id = job.driver_id if user.id == job.customer_id else job.customer_id
+    return None if counterpart_id is None else await session.get_one(User, counterpart_id)
 
 
 async def describe_job_chat(session: AsyncSession, *, job_id: UUID, user: User) -> JobChatResponse:
     job = await get_job(session, match_current_party(user.id), job_id=job_id)
-    is_customer = user.id == job.customer_id
-    counterpart_id = job.driver_id if is_customer else job.customer_id
-    counterpart = None if counterpart_id is None else await session.get_one(User, counterpart_id)
+    counterpart = await find_counterpart(session, job=job, user=user)
     return JobChatResponse(
-        viewer_role="customer" if is_customer else "driver",
+        viewer_role="customer" if user.id == job.customer_id else "driver",
         counterpart_first_name=None if counterpart is None else counterpart.first_name,
         item_description=job.item_description,
-        is_open=counterpart is not None and counterpart.deleted_at is None and is_within_grace_period(job),
+        is_open=counterpart is not None and is_chat_open(job, counterpart),
     )
 
 
@@ -78,53 +81,34 @@ async def list_chat_messages(
     )
 
 
-async def get_or_create_chat(session: AsyncSession, *, job: Job, driver_id: UUID) -> Thread:
-    thread = await session.scalar(select(Thread).where(Thread.job_id == job.id, Thread.driver_id == driver_id))
+async def get_or_create_chat(session: AsyncSession, *, job: Job) -> Thread:
+    thread = await session.scalar(select(Thread).where(Thread.job_id == job.id, Thread.driver_id == job.driver_id))
     if thread is None:
-        thread = Thread(user_id=job.customer_id, job_id=job.id, driver_id=driver_id)
+        thread = Thread(user_id=job.customer_id, job_id=job.id, driver_id=job.driver_id)
         session.add(thread)
         await session.flush()
     return thread
 
 
-async def has_deleted_account(session: AsyncSession, *user_ids: UUID) -> bool:
-    return bool(await session.scalar(select(exists().where(User.id.in_(user_ids), User.deleted_at.is_not(None)))))
-
-
 async def send_chat_message(
     session: AsyncSession, settings: Settings, *, job_id: UUID, sender: User, request: SendMessageRequest
 ) -> MessageResponse:
-    """Store and deliver a message. The job's lock serializes the sends of its chats.
-
-    A replaced driver's queued message is stored for ops and not delivered: a refusal would block the Start Job that
-    is queued behind it.
-    """
-    job = await lock_job(session, match_any_party(sender.id), job_id=job_id)
+    """Store and deliver a message. The job's lock serializes the sends of its chat."""
+    job = await lock_job(session, match_current_party(sender.id), job_id=job_id)
     message = await find_sent_message(session, message_id=request.id, sender=sender)
-    recipient_id = None
     if message is None:
-        driver_id = job.driver_id if sender.id == job.customer_id else sender.id
-        if (
-            driver_id is None
-            or not is_within_grace_period(job)
-            or await has_deleted_account(session, job.customer_id, driver_id)
-        ):
+        recipient = await find_counterpart(session, job=job, user=sender)
+        if recipient is None or not is_chat_open(job, recipient):
             raise ChatClosedError(f"the chat of job_id={job_id} is closed in status={job.status}")
-        if driver_id == job.driver_id:
-            recipient_id = driver_id if sender.id == job.customer_id else job.customer_id
-        thread = await get_or_create_chat(session, job=job, driver_id=driver_id)
+        thread = await get_or_create_chat(session, job=job)
         message = await append_message(
-            session, thread=thread, sender=sender, recipient_id=recipient_id, request=request
+            session, thread=thread, sender=sender, recipient_id=recipient.id, request=request
         )
-        if recipient_id is not None:
-            preview = thread.last_message_preview
-            enqueue_push(
-                session, user_id=recipient_id, title=sender.first_name, body=preview, path=f"jobs/{job.id}/chat"
-            )
-    response = build_message_response(settings, message)
-    event = MessageNewEvent(channel="job", channel_id=job.id, message=response)
-    publish_event(session, event, user_ids=[sender.id, recipient_id])
-    return response
+        preview = thread.last_message_preview
+        enqueue_push(session, user_id=recipient.id, title=sender.first_name, body=preview, path=f"jobs/{job.id}/chat")
+        event = MessageNewEvent(channel="job", channel_id=job.id, message=build_message_response(settings, message))
+        publish_event(session, event, user_ids=[sender.id, recipient.id])
+    return build_message_response(settings, message)
 
 
 async def list_all_job_chats(session: AsyncSession, settings: Settings, *, job_id: UUID) -> list[OpsJobChat]:

@@ -68,7 +68,7 @@ class Message(Base):
     id: Mapped[PrimaryKey]
     thread_id: Mapped[UUID] = mapped_column(ForeignKey("threads.id", ondelete="CASCADE"))
     sender_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
-    # None for a message to ops, and for a replaced driver's late message, which only ops sees.
+    # None for a message to ops.
     recipient_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     body: Mapped[str]
     photo_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)

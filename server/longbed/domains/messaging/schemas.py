@@ -8,6 +8,7 @@ from longbed.core.schemas import ApiModel, RequestModel
 from longbed.domains.messaging.models import SupportTopic, ThreadStatus
 from longbed.domains.photos.schemas import PhotoResponse
 from longbed.domains.photos.service import MAX_PHOTOS_PER_PURPOSE
+from longbed.domains.quotes.models import SizeTier
 
 MAX_MESSAGE_LENGTH = 2000
 
@@ -111,6 +112,7 @@ class SupportThreadSummary(ApiModel):
 class ThreadJob(ApiModel):
     id: UUID
     item_description: str
+    size_tier: SizeTier
     created_at: datetime
     photos: list[PhotoResponse]
 

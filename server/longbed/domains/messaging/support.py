@@ -101,11 +101,10 @@ async def send_thread_message(
             title = f"{sender.first_name} from Longbed Support"
             preview = thread.last_message_preview
             enqueue_push(session, user_id=thread.user_id, title=title, body=preview, path=f"support/{thread.id}")
-    response = build_message_response(settings, message)
-    if message.thread_id == thread.id:
+        response = build_message_response(settings, message)
         event = MessageNewEvent(channel="support", channel_id=thread.id, message=response)
         publish_event(session, event, user_ids=[thread.user_id], include_ops=True)
-    return response
+    return build_message_response(settings, message)
 
 
 async def send_support_message(
@@ -161,6 +160,7 @@ async def build_thread_job(
     return ThreadJob(
         id=job.id,
         item_description=job.item_description,
+        size_tier=job.quote.size_tier,
         created_at=job.convert_to_area_time(job.created_at),
         photos=[
             build_photo_response(settings, photo)
