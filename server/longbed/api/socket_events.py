@@ -6,6 +6,7 @@ from typing import Annotated, Literal
 from pydantic import Field
 
 from longbed.core.schemas import ApiModel, RequestModel
+from longbed.domains.drivers.schemas import DriverUpdatedEvent
 from longbed.domains.jobs.schemas import JobStatusEvent
 from longbed.domains.ledger.schemas import EarningsUpdatedEvent
 from longbed.domains.matching.schemas import OfferExpiredEvent, OfferNewEvent
@@ -34,6 +35,7 @@ class SocketErrorEvent(ApiModel):
 type ServerEvent = Annotated[
     DriverPositionEvent
     | EarningsUpdatedEvent
+    | DriverUpdatedEvent
     | HeartbeatAckEvent
     | JobStatusEvent
     | MessageNewEvent

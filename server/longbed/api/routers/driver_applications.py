@@ -23,8 +23,8 @@ router = APIRouter(prefix="/driver-applications", tags=["drivers"])
 async def create_driver_application(
     body: CreateApplicationRequest, session: Session, context: Context, user: CurrentUser
 ) -> DriverProfileResponse:
-    """Apply to drive, or apply again after a rejection. The user's payout account is saved beforehand."""
-    return build_profile_response(await submit_application(session, context.settings, user=user, request=body))
+    """Apply to drive, or apply again after a rejection."""
+    return build_profile_response(await submit_application(session, context, user=user, request=body))
 
 
 @router.post("/age-check", status_code=204)

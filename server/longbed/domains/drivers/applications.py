@@ -6,6 +6,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from longbed.core.clock import get_current_time
+from longbed.core.context import AppContext
 from longbed.core.errors import InvalidRequestError
 from longbed.core.settings import Settings
 from longbed.domains.drivers.eligibility import REMINDER_LEAD_DAYS, check_age, check_insurance, get_local_date
@@ -25,7 +26,7 @@ from longbed.domains.drivers.schemas import (
     DriverRecord,
     InsuranceRequest,
 )
-from longbed.domains.payouts.models import PayoutAccount
+from longbed.domains.payouts.accounts import attach_bank_account, save_payout_account
 from longbed.domains.photos.models import PhotoPurpose
 from longbed.domains.photos.service import attach_photos
 from longbed.domains.service_areas.models import ServiceArea
@@ -48,10 +49,6 @@ class NoServiceAreaError(InvalidRequestError):
     code = "no_service_area"
 
 
-class BankAccountRequiredError(InvalidRequestError):
-    code = "bank_account_required"
-
-
 async def get_application_area(session: AsyncSession, *, service_area_id: UUID | None) -> ServiceArea:
     statement = select(ServiceArea).where(ServiceArea.is_active).order_by(ServiceArea.name).limit(1)
     if service_area_id is not None:
@@ -67,23 +64,18 @@ async def check_applicant_age(session: AsyncSession, *, request: AgeCheckRequest
     check_age(request.date_of_birth, today=get_local_date(area.timezone))
 
 
-async def has_bank_account(session: AsyncSession, *, user_id: UUID) -> bool:
-    return await session.get(PayoutAccount, user_id) is not None
-
-
 async def submit_application(
-    session: AsyncSession, settings: Settings, *, user: User, request: CreateApplicationRequest
+    session: AsyncSession, context: AppContext, *, user: User, request: CreateApplicationRequest
 ) -> DriverProfile:
     """Store a first application, or a new one after a rejection. Repeating the submitted one changes nothing."""
     area = await get_application_area(session, service_area_id=request.service_area_id)
     today = get_local_date(area.timezone)
     check_age(request.date_of_birth, today=today)
     check_insurance(request.insurance_expires_on, today=today)
-    if not await has_bank_account(session, user_id=user.id):
-        raise BankAccountRequiredError(f"user_id={user.id} has no payout account")
+    bank_account = await attach_bank_account(context.gateways.payment, user_id=user.id, token=request.bank_token)
 
     # A first application has no profile row to lock.
-    await session.refresh(user, with_for_update={"key_share": True})
+    user = await session.get_one(User, user.id, with_for_update={"key_share": True})
     profile = await find_profile(session, driver_id=user.id, should_lock=True)
     values = {name: getattr(request, name) for name in PROFILE_FIELDS}
     if profile is None:
@@ -103,8 +95,8 @@ async def submit_application(
     profile.background_check = BackgroundCheck.PENDING
     profile.submitted_at = get_current_time()
     session.add(profile)
-    await session.flush()
-    await delete_replaced_documents(session, settings, profile)
+    await save_payout_account(session, driver_id=user.id, bank_account=bank_account)
+    await delete_replaced_documents(session, context.settings, profile)
     publish_profile_update(session, profile)
     return profile
 

@@ -10,7 +10,6 @@ from sqlalchemy.orm import contains_eager
 from longbed.core.pagination import fetch_page
 from longbed.core.schemas import Page
 from longbed.core.settings import Settings
-from longbed.domains.drivers.applications import has_bank_account
 from longbed.domains.drivers.eligibility import MIN_DRIVER_AGE, compute_age, is_insured
 from longbed.domains.drivers.models import BackgroundCheck, DriverProfile
 from longbed.domains.drivers.profiles import get_driver_date
@@ -21,6 +20,7 @@ from longbed.domains.drivers.schemas import (
     OpsDriverSummary,
     PendingRenewal,
 )
+from longbed.domains.payouts.accounts import find_payout_account
 from longbed.domains.photos.storage import build_photo_url
 from longbed.domains.tracking.models import DriverPresence
 from longbed.domains.users.models import User
@@ -104,6 +104,6 @@ async def build_driver_response(session: AsyncSession, settings: Settings, profi
             is_old_enough=age is not None and age >= MIN_DRIVER_AGE,
             is_insured=is_insured(profile.insurance_expires_on, today=today),
             is_check_clear=profile.background_check == BackgroundCheck.CLEAR,
-            has_bank_account=await has_bank_account(session, user_id=profile.user_id),
+            has_bank_account=await find_payout_account(session, driver_id=profile.user_id) is not None,
         ),
     )

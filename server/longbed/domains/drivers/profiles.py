@@ -10,14 +10,14 @@ from sqlalchemy.orm import joinedload
 from longbed.core.email import Email
 from longbed.core.errors import ConflictError, NotFoundError
 from longbed.core.outbox import publish_event
+from longbed.core.settings import Settings
 from longbed.domains.drivers.eligibility import get_local_date
 from longbed.domains.drivers.models import DriverProfile, DriverStatus
 from longbed.domains.drivers.schemas import DriverUpdatedEvent
 from longbed.domains.notifications.service import enqueue_email, enqueue_push
-from longbed.domains.users.schemas import UserUpdatedEvent
-from longbed.core.settings import Settings
 from longbed.domains.photos.models import Photo, PhotoPurpose
 from longbed.domains.photos.service import delete_photos
+from longbed.domains.users.schemas import UserUpdatedEvent
 
 
 class DriverStateError(ConflictError):

@@ -49,6 +49,8 @@ class CreateApplicationRequest(AgeCheckRequest, InsuranceRequest):
     truck_year: Annotated[int, Field(ge=MIN_TRUCK_YEAR), AfterValidator(reject_future_model_year)]
     plate: Annotated[str, Field(max_length=20), AfterValidator(normalize_plate)]
     truck_photo_id: UUID
+    # From the payment gateway's tokenization URL.
+    bank_token: str = Field(min_length=1, max_length=500)
     has_consented_to_background_check: Literal[True]
     has_accepted_driver_terms: Literal[True]
 
