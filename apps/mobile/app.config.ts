@@ -84,14 +84,14 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
-    googleServicesFile: GOOGLE_SERVICES_PLIST,
+    googleServicesFile: hasFirebase ? GOOGLE_SERVICES_PLIST : undefined,
     config: { usesNonExemptEncryption: false },
     // Plain HTTP is allowed only on the local network, where the dev server is.
     infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
   },
   android: {
     package: APPLICATION_ID,
-    googleServicesFile: GOOGLE_SERVICES_JSON,
+    googleServicesFile: hasFirebase ? GOOGLE_SERVICES_JSON : undefined,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
