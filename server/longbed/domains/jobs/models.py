@@ -121,6 +121,8 @@ class JobEvent(Base):
     reason: Mapped[str | None]
     distance_from_stop_m: Mapped[int | None]
     device_time: Mapped[datetime | None]
+    # The thread that a late step opened.
+    support_thread_id: Mapped[UUID | None]
     created_at: Mapped[CreationTime]
 
     job: Mapped[Job] = relationship(lazy="raise")

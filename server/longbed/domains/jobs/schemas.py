@@ -53,6 +53,13 @@ class ReasonRequest(RequestModel):
     reason: Reason
 
 
+class EndJobRequest(ReasonRequest):
+    """Ops' terms for ending a job. Neither amount may exceed the fare."""
+
+    charge_cents: int = Field(ge=0)
+    driver_pay_cents: int = Field(ge=0)
+
+
 class JobDriver(ApiModel):
     first_name: str
     truck: str

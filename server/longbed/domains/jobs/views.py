@@ -114,6 +114,13 @@ async def build_job_response(session: AsyncSession, settings: Settings, job: Job
     return response
 
 
+async def build_own_job_response(
+    session: AsyncSession, settings: Settings, job: Job, *, driver_id: UUID
+) -> JobResponse | None:
+    """Return `job` as the driver sees it, or None once they have withdrawn or been replaced."""
+    return await build_job_response(session, settings, job, viewer_id=driver_id) if job.driver_id == driver_id else None
+
+
 def build_job_driver(driver: User, profile: DriverProfile) -> JobDriver:
     return JobDriver(
         first_name=driver.first_name,

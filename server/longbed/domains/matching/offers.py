@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from longbed.core.clock import get_current_time
@@ -13,6 +13,7 @@ from longbed.core.outbox import enqueue_task, publish_event
 from longbed.core.settings import Settings
 from longbed.domains.jobs.models import Job
 from longbed.domains.jobs.privacy import AREA_RADIUS_M, conceal_polyline, conceal_stop, round_coordinate
+from longbed.domains.jobs.service import lock_job
 from longbed.domains.matching.candidates import lock_next_candidate
 from longbed.domains.matching.models import IS_OFFER_PENDING, Offer, OfferStatus
 from longbed.domains.matching.schemas import OfferArea, OfferExpiredEvent, OfferNewEvent, OfferResponse
@@ -55,6 +56,14 @@ async def find_pending_job_offer(session: AsyncSession, *, job_id: UUID) -> Offe
 
 async def find_pending_driver_offer(session: AsyncSession, *, driver_id: UUID) -> Offer | None:
     return await session.scalar(select(Offer).where(Offer.driver_id == driver_id, IS_OFFER_PENDING))
+
+
+async def lock_accepted_job(session: AsyncSession, *, job_id: UUID, driver_id: UUID) -> Job:
+    """Lock a job that the driver once accepted, whether or not they are still its driver."""
+    has_accepted = exists().where(
+        Offer.job_id == job_id, Offer.driver_id == driver_id, Offer.status == OfferStatus.ACCEPTED
+    )
+    return await lock_job(session, has_accepted, job_id=job_id)
 
 
 def close_offer(session: AsyncSession, offer: Offer, status: OfferStatus) -> None:

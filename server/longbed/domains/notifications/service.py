@@ -17,3 +17,8 @@ def enqueue_push(session: AsyncSession, *, user_id: UUID, title: str, body: str,
 
 def enqueue_email(session: AsyncSession, email: Email) -> None:
     enqueue_task(session, "send_email", EMAIL_ADAPTER.dump_json(email).decode())
+
+
+def enqueue_device_removal(session: AsyncSession, *, user_id: UUID, token: str | None = None) -> None:
+    """Stop notifying the user's device `token` after the commit, or all of their devices when it is None."""
+    enqueue_task(session, "unregister_device", user_id, *([token] if token else []))

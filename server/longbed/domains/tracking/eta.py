@@ -1,12 +1,14 @@
 from datetime import timedelta
+from uuid import UUID
 
-from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from longbed.core.clock import get_current_time
 from longbed.core.context import AppContext
+from longbed.core.geo import Located
 from longbed.core.routing import NoRouteError
 from longbed.domains.jobs.models import Job
+from longbed.domains.jobs.notifications import notify_customer
 from longbed.domains.tracking.models import DriverPresence, JobProgress
 from longbed.domains.tracking.rules import is_at_stop
 from longbed.domains.tracking.schemas import Eta
@@ -24,7 +26,7 @@ def build_eta(job: Job, progress: JobProgress) -> Eta | None:
 
 
 async def refresh_eta(
-    session: AsyncSession, context: AppContext, *, job: Job, progress: JobProgress, presence: DriverPresence
+    session: AsyncSession, context: AppContext, *, job: Job, progress: JobProgress, position: Located
 ) -> None:
     """Route from the driver to the job's next stop. A driver who is off the road network has no ETA."""
     progress.eta_computed_at = get_current_time()
@@ -32,7 +34,7 @@ async def refresh_eta(
         route = await context.gateways.routing.compute_route(
             session,
             service_area_id=job.quote.service_area_id,
-            origin=presence,
+            origin=position,
             destination=job.next_stop,
             is_origin_vehicle=True,
         )
@@ -49,9 +51,33 @@ async def start_leg(session: AsyncSession, context: AppContext, *, job: Job) -> 
     stop = job.next_stop
     progress = JobProgress(job_id=job.id, stop_lat=stop.lat, stop_lng=stop.lng)
     progress.arrived_at = get_current_time() if is_at_stop(presence, stop) else None
-    await refresh_eta(session, context, job=job, progress=progress, presence=presence)
+    progress.is_arrival_notified = progress.arrived_at is not None
+    await refresh_eta(session, context, job=job, progress=progress, position=presence)
     return await session.merge(progress)
 
 
-async def end_tracking(session: AsyncSession, *, job: Job) -> None:
-    await session.execute(delete(JobProgress).where(JobProgress.job_id == job.id))
+async def refresh_progress(
+    session: AsyncSession, context: AppContext, *, job_id: UUID, position: Located, is_eta_due: bool
+) -> Eta | None:
+    """Record an arrival at or a departure from the next stop, and return the new ETA if one `is_eta_due`."""
+    # A locked row is being replaced or deleted by a job step, which may also lock the driver's row.
+    progress = await session.get(JobProgress, job_id, with_for_update={"skip_locked": True})
+    if progress is None:
+        return None
+    job = await session.get_one(Job, job_id)
+    if not is_at_stop(position, job.next_stop):
+        progress.arrived_at = None
+    elif progress.arrived_at is None:
+        progress.arrived_at = get_current_time()
+        notify_arrival(session, job, progress)
+    if not is_eta_due:
+        return None
+    await refresh_eta(session, context, job=job, progress=progress, position=position)
+    return build_eta(job, progress)
+
+
+def notify_arrival(session: AsyncSession, job: Job, progress: JobProgress) -> None:
+    # A position that wavers around the arrival radius must not notify again.
+    if not progress.is_arrival_notified:
+        progress.is_arrival_notified = True
+        notify_customer(session, job, title="Your truck is arriving", body=f"It's almost at {job.next_stop.label}.")

@@ -33,6 +33,7 @@ class JobProgress(Base):
     stop_lng: Mapped[float]
     # Since when the driver has been within the arrival radius; None while outside it.
     arrived_at: Mapped[datetime | None]
+    is_arrival_notified: Mapped[bool]
     eta_at: Mapped[datetime | None]
     polyline: Mapped[str | None]
     eta_computed_at: Mapped[datetime]

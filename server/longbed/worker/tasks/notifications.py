@@ -11,8 +11,13 @@ async def send_push(context: AppContext, user_id: str, payload_json: str) -> Non
         await context.gateways.push.send(UUID(user_id), PushPayload.model_validate_json(payload_json))
 
 
+async def unregister_device(context: AppContext, user_id: str, token: str | None = None) -> None:
+    if context.gateways.push is not None:
+        await context.gateways.push.unregister(UUID(user_id), token)
+
+
 async def send_email(context: AppContext, email_json: str) -> None:
     await context.gateways.email.send(EMAIL_ADAPTER.validate_json(email_json))
 
 
-TASKS = [TaskDefinition(send_push), TaskDefinition(send_email)]
+TASKS = [TaskDefinition(send_push), TaskDefinition(unregister_device), TaskDefinition(send_email)]

@@ -1,0 +1,71 @@
+"""Going Online and Offline, and the state that a driver's phone keeps in step with."""
+
+from uuid import UUID
+
+from sqlalchemy import bindparam, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
+
+from longbed.core.clock import get_current_time
+from longbed.core.errors import ConflictError, ForbiddenError
+from longbed.core.geo import Coordinate
+from longbed.core.settings import Settings
+from longbed.domains.drivers.models import DriverStatus
+from longbed.domains.jobs.models import Job, match_statuses
+from longbed.domains.jobs.service import find_active_job, get_job
+from longbed.domains.jobs.states import ACTIVE_STATUSES
+from longbed.domains.jobs.views import build_job_response
+from longbed.domains.matching.candidates import lock_driver_profile
+from longbed.domains.matching.models import IS_OFFER_PENDING, Offer
+from longbed.domains.matching.offers import build_offer_response
+from longbed.domains.matching.schemas import DriverState
+from longbed.domains.messaging.unread import count_unread_job_messages
+from longbed.domains.tracking.models import DriverPresence
+from longbed.domains.tracking.presence import set_offline, set_online
+from longbed.workflows.driver_eligibility import suspend_if_uninsured
+
+SELECT_DRIVER_STATE = (
+    select(DriverPresence.is_online, Job, Offer)
+    .select_from(DriverPresence)
+    .outerjoin(Job, (Job.driver_id == DriverPresence.driver_id) & match_statuses(ACTIVE_STATUSES))
+    .outerjoin(Offer, (Offer.driver_id == DriverPresence.driver_id) & IS_OFFER_PENDING)
+    .options(joinedload(Job.quote, innerjoin=False))
+    .where(DriverPresence.driver_id == bindparam("driver_id"))
+)
+
+
+class DriverNotApprovedError(ForbiddenError):
+    code = "driver_not_approved"
+
+
+class JobInProgressError(ConflictError):
+    code = "job_in_progress"
+
+
+async def bring_driver_online(session: AsyncSession, *, driver_id: UUID, position: Coordinate) -> None:
+    profile = await lock_driver_profile(session, driver_id=driver_id)
+    await suspend_if_uninsured(session, driver_id=driver_id)
+    if profile.status != DriverStatus.APPROVED:
+        raise DriverNotApprovedError(f"a driver with status={profile.status} cannot go Online")
+    await set_online(session, driver_id=driver_id, position=position)
+
+
+async def take_driver_offline(session: AsyncSession, *, driver_id: UUID) -> None:
+    await lock_driver_profile(session, driver_id=driver_id)
+    active_job = await find_active_job(session, driver_id=driver_id)
+    if active_job is not None:
+        raise JobInProgressError(f"the driver is working on job_id={active_job.id}")
+    await set_offline(session, driver_id=driver_id)
+
+
+async def build_driver_state(session: AsyncSession, settings: Settings, *, driver_id: UUID) -> DriverState:
+    row = (await session.execute(SELECT_DRIVER_STATE, {"driver_id": driver_id})).first()
+    is_online, job, offer = row or (False, None, None)
+    state = DriverState(is_online=is_online, offer=None, job=None, unread_message_count=0)
+    if job is not None:
+        state.job = await build_job_response(session, settings, job, viewer_id=driver_id)
+        state.unread_message_count = await count_unread_job_messages(session, job_id=job.id, user_id=driver_id)
+    elif is_online and offer is not None and offer.expires_at > get_current_time():
+        offered_job = await get_job(session, job_id=offer.job_id)
+        state.offer = await build_offer_response(session, settings, offer=offer, job=offered_job)
+    return state

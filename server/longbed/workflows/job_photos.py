@@ -1,0 +1,79 @@
+"""The driver's pickup and delivery photos."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from longbed.core.clock import get_current_time
+from longbed.core.errors import ConflictError
+from longbed.core.geo import Coordinate, compute_distance_m
+from longbed.core.settings import Settings
+from longbed.domains.jobs.models import Job
+from longbed.domains.jobs.service import JobStateError, mark_job_changed
+from longbed.domains.jobs.states import PICKUP_STATUSES, JobStatus
+from longbed.domains.matching.offers import lock_accepted_job
+from longbed.domains.photos.models import Photo, PhotoPurpose
+from longbed.domains.photos.schemas import JobPhotoUpload
+from longbed.domains.photos.service import MAX_PHOTOS_PER_PURPOSE, delete_photos, read_uploaded_photo, store_photo
+from longbed.domains.users.models import User
+
+
+class TooManyPhotosError(ConflictError):
+    code = "too_many_photos"
+
+
+def match_driver_photos(*, job_id: UUID, driver_id: UUID, purpose: PhotoPurpose) -> ColumnElement[bool]:
+    return (Photo.job_id == job_id) & (Photo.owner_id == driver_id) & (Photo.purpose == purpose)
+
+
+def get_open_purpose(job: Job) -> PhotoPurpose | None:
+    """Return the purpose of the photos that the job's next step needs."""
+    if job.status in PICKUP_STATUSES:
+        return PhotoPurpose.PICKUP
+    return PhotoPurpose.DELIVERY if job.status == JobStatus.LOADED else None
+
+
+async def add_job_photo(
+    session: AsyncSession, settings: Settings, *, job_id: UUID, driver: User, upload: JobPhotoUpload
+) -> Photo:
+    """Store a photo. One that a queue sends after a cancellation or replacement is kept as evidence."""
+    content = await read_uploaded_photo(upload.file)
+    job = await lock_accepted_job(session, job_id=job_id, driver_id=driver.id)
+    purpose = PhotoPurpose(upload.purpose)
+    is_current_driver = job.driver_id == driver.id
+    if is_current_driver and purpose == PhotoPurpose.DELIVERY and job.status in PICKUP_STATUSES:
+        raise JobStateError(f"a job in status={job.status} takes no delivery photo")
+    is_same_step = match_driver_photos(job_id=job.id, driver_id=driver.id, purpose=purpose)
+    photo_ids = set(await session.scalars(select(Photo.id).where(is_same_step)))
+    if len(photo_ids | {upload.id}) > MAX_PHOTOS_PER_PURPOSE:
+        raise TooManyPhotosError(f"the job already has photo_count={len(photo_ids)} with purpose={purpose}")
+
+    now = get_current_time()
+    photo = Photo(
+        id=upload.id,
+        owner_id=driver.id,
+        purpose=purpose,
+        job_id=job.id,
+        attached_at=now,
+        taken_at=min(upload.taken_at, now),
+    )
+    if upload.lat is not None and upload.lng is not None:
+        stop = job.quote.pickup if purpose == PhotoPurpose.PICKUP else job.quote.dropoff
+        photo.lat, photo.lng = upload.lat, upload.lng
+        photo.distance_from_stop_m = round(compute_distance_m(Coordinate(lat=upload.lat, lng=upload.lng), stop))
+    if is_current_driver and upload.id not in photo_ids:
+        mark_job_changed(session, job)
+    return await store_photo(session, settings, photo=photo, content=content)
+
+
+async def remove_job_photo(
+    session: AsyncSession, settings: Settings, *, job_id: UUID, driver: User, photo_id: UUID
+) -> None:
+    """Delete a photo for a retake. Once its step is done or the driver has left the job, it stays as proof."""
+    job = await lock_accepted_job(session, job_id=job_id, driver_id=driver.id)
+    purpose = get_open_purpose(job)
+    if job.driver_id == driver.id and purpose is not None:
+        is_open_step = match_driver_photos(job_id=job.id, driver_id=driver.id, purpose=purpose)
+        await delete_photos(session, settings, is_open_step, Photo.id == photo_id)
+        mark_job_changed(session, job)
