@@ -20,6 +20,7 @@ from longbed.core.context import AppContext, Gateways
 from longbed.core.database import create_database_engine
 from longbed.core.settings import Settings
 from longbed.domains.metadata import load_metadata
+from tests.factories.sockets import serve_app
 from tests.fakes.email import FakeEmailGateway
 from tests.fakes.payments import FakePaymentGateway
 from tests.fakes.publisher import RecordingPublisher
@@ -120,3 +121,9 @@ def app(context):
 async def client(app):
     async with AsyncClient(transport=ASGITransport(app), base_url="http://api.test") as client:
         yield client
+
+
+@pytest.fixture
+async def socket_url(app):
+    async with serve_app(app) as url:
+        yield url

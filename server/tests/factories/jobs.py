@@ -78,3 +78,15 @@ async def create_delivered_job(client, context, **options):
     haul = await create_loaded_job(client, context, **options)
     await finish_step(client, haul, "complete")
     return haul
+
+
+def build_ping(position, *, recorded_at=None, job_id=None):
+    return dict(position, recordedAt=(recorded_at or get_current_time()).isoformat(), jobId=job_id)
+
+
+async def send_pings(client, driver, pings):
+    return (await client.post("/driver/pings", json={"pings": pings}, headers=driver.headers)).raise_for_status().json()
+
+
+async def send_ping(client, driver, position, **ping_options):
+    return await send_pings(client, driver, [build_ping(position, **ping_options)])
