@@ -6,7 +6,7 @@ from pydantic import Field
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dev.payment_methods import add_test_card
+from dev.payment_methods import add_test_bank_account, add_test_card
 from longbed.core.clock import get_current_time
 from longbed.core.context import AppContext
 from longbed.core.schemas import ApiModel
@@ -51,6 +51,8 @@ async def get_or_create_account(context: AppContext, template: AccountTemplate) 
         await session.flush()
         if template.role == Role.DRIVER:
             await add_driver_profile(session, user=user, truck=template.truck)
+    if template.role == Role.DRIVER:
+        await add_test_bank_account(context, user_id=user.id)
     if template.has_card:
         await add_test_card(context, user_id=user.id)
     return user
