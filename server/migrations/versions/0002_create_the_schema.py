@@ -54,6 +54,30 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
         sa.UniqueConstraint("phone", name=op.f("uq_users_phone")),
     )
+    op.create_index(
+        "ix_users_display_name_trigrams",
+        "users",
+        ["display_name"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"display_name": "gin_trgm_ops"},
+    )
+    op.create_index(
+        "ix_users_email_trigrams",
+        "users",
+        ["email"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"email": "gin_trgm_ops"},
+    )
+    op.create_index(
+        "ix_users_phone_trigrams",
+        "users",
+        ["phone"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"phone": "gin_trgm_ops"},
+    )
     op.create_table(
         "audit_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -291,6 +315,14 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_quotes")),
     )
     op.create_index(op.f("ix_quotes_customer_id"), "quotes", ["customer_id"], unique=False)
+    op.create_index(
+        "ix_quotes_stop_labels_trigrams",
+        "quotes",
+        [sa.literal_column("((pickup ->> 'label') || ' | ' || (dropoff ->> 'label'))").label("stop_labels")],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"stop_labels": "gin_trgm_ops"},
+    )
     op.create_table(
         "jobs",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -372,6 +404,17 @@ def upgrade() -> None:
     op.create_index("ix_jobs_customer_id_created_at", "jobs", ["customer_id", "created_at", "id"], unique=False)
     op.create_index("ix_jobs_driver_id_created_at", "jobs", ["driver_id", "created_at", "id"], unique=False)
     op.create_index(
+        "ix_jobs_end_time", "jobs", [sa.literal_column("coalesce(delivered_at, cancelled_at)")], unique=False
+    )
+    op.create_index(
+        "ix_jobs_item_description_trigrams",
+        "jobs",
+        ["item_description"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"item_description": "gin_trgm_ops"},
+    )
+    op.create_index(
         "ix_jobs_open_customer_id",
         "jobs",
         ["customer_id"],
@@ -379,6 +422,13 @@ def upgrade() -> None:
         postgresql_where=sa.text(
             "status IN ('assigned', 'en_route_pickup', 'loaded', 'scheduled', 'searching', 'unmatched')"
         ),
+    )
+    op.create_index(
+        "ix_jobs_payment_failed_created_at",
+        "jobs",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("payment_status IN ('authorization_failed', 'payment_failed')"),
     )
     op.create_index("ix_jobs_status_created_at", "jobs", ["status", "created_at", "id"], unique=False)
     op.create_index(
@@ -835,16 +885,34 @@ def downgrade() -> None:
     )
     op.drop_index("ix_jobs_status_created_at", table_name="jobs")
     op.drop_index(
+        "ix_jobs_payment_failed_created_at",
+        table_name="jobs",
+        postgresql_where=sa.text("payment_status IN ('authorization_failed', 'payment_failed')"),
+    )
+    op.drop_index(
         "ix_jobs_open_customer_id",
         table_name="jobs",
         postgresql_where=sa.text(
             "status IN ('assigned', 'en_route_pickup', 'loaded', 'scheduled', 'searching', 'unmatched')"
         ),
     )
+    op.drop_index(
+        "ix_jobs_item_description_trigrams",
+        table_name="jobs",
+        postgresql_using="gin",
+        postgresql_ops={"item_description": "gin_trgm_ops"},
+    )
+    op.drop_index("ix_jobs_end_time", table_name="jobs")
     op.drop_index("ix_jobs_driver_id_created_at", table_name="jobs")
     op.drop_index("ix_jobs_customer_id_created_at", table_name="jobs")
     op.drop_index("ix_jobs_created_at", table_name="jobs")
     op.drop_table("jobs")
+    op.drop_index(
+        "ix_quotes_stop_labels_trigrams",
+        table_name="quotes",
+        postgresql_using="gin",
+        postgresql_ops={"stop_labels": "gin_trgm_ops"},
+    )
     op.drop_index(op.f("ix_quotes_customer_id"), table_name="quotes")
     op.drop_table("quotes")
     op.drop_index("ix_payouts_status_created_at", table_name="payouts")
@@ -872,6 +940,18 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_audit_entries_target_id"), table_name="audit_entries")
     op.drop_index("ix_audit_entries_created_at", table_name="audit_entries")
     op.drop_table("audit_entries")
+    op.drop_index(
+        "ix_users_phone_trigrams", table_name="users", postgresql_using="gin", postgresql_ops={"phone": "gin_trgm_ops"}
+    )
+    op.drop_index(
+        "ix_users_email_trigrams", table_name="users", postgresql_using="gin", postgresql_ops={"email": "gin_trgm_ops"}
+    )
+    op.drop_index(
+        "ix_users_display_name_trigrams",
+        table_name="users",
+        postgresql_using="gin",
+        postgresql_ops={"display_name": "gin_trgm_ops"},
+    )
     op.drop_table("users")
     op.drop_table("sms_outbox")
     op.drop_table("sign_in_codes")

@@ -1,0 +1,49 @@
+import re
+from collections.abc import Iterable
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, CompoundSelect, SQLColumnExpression, func, or_, select, union
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from longbed.domains.drivers.models import DriverProfile
+from longbed.domains.ops.schemas import Person, PersonMatch
+from longbed.domains.users.models import User
+
+PHONE_FRAGMENT_PATTERN = re.compile(r"[\d\s().+-]+")
+MIN_PHONE_DIGIT_COUNT = 4
+PLATE_SEPARATOR_PATTERN = "[ -]"
+
+
+def match_substring(column: SQLColumnExpression[str | None], text: str) -> ColumnElement[bool]:
+    """Match `text` literally and in any case, with ILIKE, which trigram indexes serve."""
+    return column.icontains(text, autoescape=True)
+
+
+def select_matching_user_ids(text: str) -> CompoundSelect[UUID]:
+    """Select the users whose name, email, phone or plate contains `text`, however a phone or plate is punctuated."""
+    conditions = [match_substring(User.display_name, text), match_substring(User.email, text)]
+    digits = re.sub(r"\D", "", text)
+    if PHONE_FRAGMENT_PATTERN.fullmatch(text) and len(digits) >= MIN_PHONE_DIGIT_COUNT:
+        conditions.append(match_substring(User.phone, digits))
+    bare_plate = func.regexp_replace(DriverProfile.plate, PLATE_SEPARATOR_PATTERN, "", "g")
+    bare_text = re.sub(PLATE_SEPARATOR_PATTERN, "", text) or text
+    return union(
+        select(User.id).where(or_(*conditions)),
+        select(DriverProfile.user_id).where(match_substring(bare_plate, bare_text)),
+    )
+
+
+async def search_people(session: AsyncSession, *, text: str, limit: int) -> list[PersonMatch]:
+    rows = await session.execute(
+        select(User.id, User.display_name, User.email, User.phone, DriverProfile.plate)
+        .outerjoin(DriverProfile, DriverProfile.user_id == User.id)
+        .where(User.id.in_(select_matching_user_ids(text)), User.deleted_at.is_(None))
+        .order_by(DriverProfile.plate.is_(None), User.display_name, User.id)
+        .limit(limit)
+    )
+    return [PersonMatch.model_validate(row) for row in rows]
+
+
+async def load_people(session: AsyncSession, user_ids: Iterable[UUID | None]) -> dict[UUID | None, Person]:
+    users = await session.scalars(select(User).where(User.id.in_(set(user_ids) - {None})))
+    return {user.id: Person.model_validate(user) for user in users}
