@@ -54,6 +54,11 @@ export default defineConfig([
     },
   },
   {
+    // These run in Node, where process.env is a real object and not inlined by Metro.
+    files: ['dev/stack/**', 'e2e/**', '**/*.config.*'],
+    rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' },
+  },
+  {
     // Playwright fixtures take a `use` callback and an object pattern that may be empty.
     files: ['e2e/**'],
     rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' },

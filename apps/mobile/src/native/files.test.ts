@@ -2,7 +2,7 @@ import { File, Paths } from 'expo-file-system';
 
 import { files } from './files';
 
-jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+jest.mock('expo-crypto', () => ({ randomUUID: () => jest.requireActual('node:crypto').randomUUID() }));
 
 async function persistCachedPhoto() {
   const cachedFile = new File(Paths.cache, 'photo.jpg');

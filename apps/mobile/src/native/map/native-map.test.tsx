@@ -6,8 +6,8 @@ import { NativeMap } from './native-map';
 const mockMap = { fitToCoordinates: jest.fn(), setCamera: jest.fn(), getCamera: jest.fn(), onRender: jest.fn() };
 
 jest.mock('react-native-maps', () => {
-  const { useImperativeHandle } = require('react');
-  const { View } = require('react-native');
+  const { useImperativeHandle } = jest.requireActual('react');
+  const { View } = jest.requireActual('react-native');
   function MapView({ ref, ...props }) {
     mockMap.onRender();
     useImperativeHandle(ref, () => mockMap);
