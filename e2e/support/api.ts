@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { readFileSync } from 'node:fs';
+import { createReadStream } from 'node:fs';
 
 import type { Coordinate } from '@longbed/shared';
 import { expect } from '@playwright/test';
@@ -10,7 +10,7 @@ export const PICKUP_ADDRESS = '924 5th St NE';
 export const DROPOFF_ADDRESS = '7420 12th St NW';
 
 const METERS_PER_DEGREE_OF_LATITUDE = 111_195;
-const PHOTO_BYTES = readFileSync(new URL('./photo.jpg', import.meta.url));
+const PHOTO_URL = new URL('./photo.jpg', import.meta.url);
 
 export type Role = 'customer' | 'driver' | 'ops';
 
@@ -69,7 +69,7 @@ export async function findStop(user: TestUser, address: string) {
 /** Posts a photo with `fields` to `url`, and returns the photo's id. */
 export async function uploadPhoto(user: TestUser, url: string, fields: object): Promise<string> {
   const id = randomUUID();
-  await user.http.postForm(url, { id, ...fields, file: new File([PHOTO_BYTES], 'photo.jpg', { type: 'image/jpeg' }) });
+  await user.http.postForm(url, { id, ...fields, file: createReadStream(PHOTO_URL) });
   return id;
 }
 
