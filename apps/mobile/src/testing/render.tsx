@@ -4,7 +4,7 @@ import './socket';
 import type { UserResponse } from '@longbed/api-client';
 import { NavigationContainer, useRoute } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, cleanup, render } from '@testing-library/react-native';
+import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
 import type { ComponentType, ReactElement } from 'react';
 import { Text } from 'react-native';
 
@@ -72,6 +72,12 @@ export function renderScreen(
 
 export function renderWithProviders(element: ReactElement, options?: RenderOptions) {
   return renderScreen(() => element, options);
+}
+
+/** Waits for the button to appear, presses it, and flushes the updates that follow. */
+export async function pressButton(name: string | RegExp) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
 }
 
 /** Returns the name and params of the focused route. */

@@ -5,6 +5,8 @@ import { StyleSheet } from 'react-native';
 import { Avatar, Card, Icon, IconButton, Row, Stack, StatusPill, Text } from '@/components';
 import { spacing } from '@/theme';
 
+import { ShareButton } from './share-button';
+
 export function DriverCard({ jobId, driver }: { jobId: string; driver: JobDriver }) {
   const navigation = useNavigation();
   const rating = driver.ratingAverage?.toFixed(1);
@@ -31,6 +33,7 @@ export function DriverCard({ jobId, driver }: { jobId: string; driver: JobDriver
         </Text>
       </Stack>
       <Row gap="sm">
+        <ShareButton jobId={jobId} />
         <IconButton
           icon="chatbubble-outline"
           label={`Message ${driver.firstName}`}
