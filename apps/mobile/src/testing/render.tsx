@@ -77,7 +77,7 @@ export function renderWithProviders(element: ReactElement, options?: RenderOptio
 /** Waits for the button to appear, presses it, and flushes the updates that follow. */
 export async function pressButton(name: string | RegExp) {
   const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+  await act(async () => void fireEvent.press(button));
 }
 
 /** Returns the name and params of the focused route. */
