@@ -1,3 +1,5 @@
+import { DriverRuntime } from '@/features/driver/components/driver-runtime';
+import { NotificationCenter } from '@/features/notifications/notification-center';
 import { QueueRunner } from '@/features/offline-queue/components/queue-runner';
 import { ServerSync } from '@/realtime/server-sync';
 
@@ -7,6 +9,8 @@ export function RootMounts() {
     <>
       <ServerSync />
       <QueueRunner />
+      <NotificationCenter />
+      <DriverRuntime />
     </>
   );
 }

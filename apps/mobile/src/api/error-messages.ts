@@ -25,6 +25,13 @@ export const errorMessages: Record<string, string> = {
   // Jobs
 
   // Driving
+  driver_not_approved: 'Your driving is paused, so you can’t go Online.',
+  job_in_progress: 'Finish your haul first.',
+  offer_closed: 'This offer is no longer available.',
+  photo_required: 'Add at least one photo first.',
+  pickup_wait_too_short: 'Wait at the pickup a little longer before you cancel.',
+  too_many_photos: 'This step already has all the photos it can take.',
+  unsendable: 'This couldn’t be sent from your phone.',
 
   // Payments
 

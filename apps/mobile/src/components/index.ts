@@ -21,6 +21,7 @@ export * from './overlay';
 export * from './pressable';
 export * from './progress';
 export * from './query-state';
+export * from './recenterable-map';
 export * from './screen';
 export * from './skeleton';
 export * from './states';

@@ -1,3 +1,4 @@
+import { ActiveJobScreen } from '@/features/active-job/screens/active-job-screen';
 import { JobScreen } from '@/features/job/screens/job-screen';
 
 import { MainDrawer } from './main-drawer';
@@ -11,6 +12,7 @@ export function AppStack() {
       {/* Booking */}
 
       {/* Jobs */}
+      <RootStack.Screen name="ActiveJob" component={ActiveJobScreen} />
       <RootStack.Screen name="Job" component={JobScreen} getId={({ params }) => params.jobId} />
 
       {/* Money */}

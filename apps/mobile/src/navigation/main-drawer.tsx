@@ -2,6 +2,7 @@ import { createDrawerNavigator } from '@react-navigation/drawer';
 import { useWindowDimensions } from 'react-native';
 
 import { MenuButton } from '@/components';
+import { DriverHomeScreen } from '@/features/driver/screens/driver-home-screen';
 import { useSessionStore } from '@/session/session-store';
 import { useTheme } from '@/theme';
 
@@ -35,7 +36,7 @@ export function MainDrawer() {
       }}
     >
       {mode === 'driver' ? (
-        <Drawer.Screen name="DriverHome" component={MenuButton} />
+        <Drawer.Screen name="DriverHome" component={DriverHomeScreen} />
       ) : (
         <Drawer.Screen name="Home" component={MenuButton} />
       )}

@@ -4,6 +4,7 @@ import type { ComponentType } from 'react';
 import { TextInput } from 'react-native';
 
 import { App } from '@/app';
+import { defineLocationTask } from '@/features/location/location-task';
 
 import { useDeviceStore } from '../device-store';
 import { createPreviewAdapters } from './adapters';
@@ -21,6 +22,7 @@ export function createPhone(): ComponentType {
   startDriveSimulation();
 
   const adapters = createPreviewAdapters();
+  defineLocationTask(adapters);
   return function Phone() {
     return <App adapters={adapters} />;
   };

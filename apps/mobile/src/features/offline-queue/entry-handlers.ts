@@ -1,7 +1,19 @@
+import {
+  jobCompleteHandler,
+  jobPhotoHandler,
+  jobPhotoRemovalHandler,
+  jobStartHandler,
+} from '@/features/active-job/job-entries';
+
 import type { EntryHandler, QueuedWrite, StoredEntry } from './entry';
 
 /** Every kind of write that waits for a connection. The keys are stored on the device, so they are never renamed. */
-export const entryHandlers = {};
+export const entryHandlers = {
+  job_photo: jobPhotoHandler,
+  job_photo_removal: jobPhotoRemovalHandler,
+  job_start: jobStartHandler,
+  job_complete: jobCompleteHandler,
+};
 
 type EntryHandlers = typeof entryHandlers;
 

@@ -18,7 +18,7 @@ export type StoredEntry<Kind extends string = string, Payload = unknown> = Queue
 /** How one kind of entry reaches the server. It may run in a headless task, so it uses no component. */
 export type EntryHandler<Payload> = {
   /** Makes the request and caches its response. It runs again after a lost response, so it must be idempotent. */
-  send: (entry: QueuedWrite<Payload>, adapters: DeviceAdapters) => Promise<void>;
+  send: (entry: QueuedWrite<Payload>, adapters: DeviceAdapters, userId: string) => Promise<void>;
   /** Runs once the entry has left the queue, whether it was sent or discarded. */
   release?: (entry: QueuedWrite<Payload>, adapters: DeviceAdapters) => Promise<void>;
 };

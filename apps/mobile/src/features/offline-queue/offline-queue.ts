@@ -14,7 +14,7 @@ export const getOfflineQueue = createUserScope((adapters, userId) => {
     storage: adapters.storage,
     storageKey: `offline-queue:${userId}`,
     isAuthorized: () => isSignedInAs(userId),
-    send: (entry) => getHandler(entry).send(entry, adapters),
+    send: (entry) => getHandler(entry).send(entry, adapters, userId),
     release: async (entry) => getHandler(entry).release?.(entry, adapters),
     recordError: adapters.crashReporter.recordError,
   });

@@ -1,0 +1,79 @@
+import { getCodeMessage } from '@/api/errors';
+import { Banner, MapNotice, showActionSheet } from '@/components';
+import type { QueueEntry } from '@/features/offline-queue/entry-handlers';
+import { useIsQueueStalled, useOfflineQueue, useQueuedEntries } from '@/features/offline-queue/hooks/use-offline-queue';
+import { useConnectionState } from '@/realtime/hooks';
+
+import { describeEntries, JOB_ENTRY_KINDS, type JobEntry } from '../job-progress';
+
+/** Describes the job entries on their way to the server, or the lack of a signal. Null when there is nothing to say. */
+function usePendingWork() {
+  const entries = useQueuedEntries(JOB_ENTRY_KINDS);
+  const isStalled = useIsQueueStalled();
+  const isReconnecting = useConnectionState() === 'reconnecting';
+  // A refusal has its own banner, and blocks the entries after it.
+  if (entries.length === 0 || entries.some(({ errorCode }) => errorCode !== null)) return null;
+
+  const work = describeEntries(entries);
+  if (!isReconnecting && !isStalled) {
+    return { tone: 'info', icon: 'cloud-upload-outline', label: `Sending ${work}` } as const;
+  }
+  const label = isReconnecting ? `No signal. ${work} will send when you’re back.` : `Still trying to send ${work}`;
+  return { tone: 'warning', icon: 'cloud-offline-outline', label } as const;
+}
+
+/** Floats over the map of a job. */
+export function PendingWorkNotice() {
+  const pendingWork = usePendingWork();
+  const isReconnecting = useConnectionState() === 'reconnecting';
+
+  if (pendingWork) return <MapNotice {...pendingWork} />;
+  return isReconnecting ? <MapNotice icon="cloud-offline-outline" label="No signal. You can keep working." /> : null;
+}
+
+export function PendingWorkBanner() {
+  const pendingWork = usePendingWork();
+
+  return pendingWork && <Banner tone={pendingWork.tone} icon={pendingWork.icon} title={pendingWork.label} />;
+}
+
+const refusalTitles: Record<JobEntry['kind'], string> = {
+  job_photo: 'A photo wasn’t accepted',
+  job_photo_removal: 'A photo wasn’t removed',
+  job_start: 'Start Job didn’t go through',
+  job_complete: 'Mark Complete didn’t go through',
+};
+
+/** Shows the oldest refused job entry, with the two ways to unblock its job. */
+export function RefusedWorkBanner() {
+  const queue = useOfflineQueue();
+  const entries = useQueuedEntries(JOB_ENTRY_KINDS);
+  const refusedEntry = entries.find(({ errorCode }) => errorCode !== null);
+  if (!refusedEntry?.errorCode) return null;
+
+  const { id, kind, groupId, errorCode } = refusedEntry;
+  const wording = { title: refusalTitles[kind], message: getCodeMessage(errorCode) };
+  const isStep = kind === 'job_start' || kind === 'job_complete';
+  // What follows a step depends on it, and would be refused without it.
+  const discardedEntries: QueueEntry[] = isStep
+    ? entries.slice(entries.indexOf(refusedEntry)).filter((entry) => entry.groupId === groupId)
+    : [refusedEntry];
+
+  function offerFixes() {
+    void showActionSheet({
+      ...wording,
+      actions: [
+        { label: 'Try again', icon: 'refresh', onPress: () => queue.retry(id) },
+        {
+          label: isStep ? 'Redo this step' : 'Skip it',
+          description: discardedEntries.length > 1 ? 'You’ll also redo what you did after it.' : undefined,
+          icon: 'arrow-undo-outline',
+          isDestructive: true,
+          onPress: () => queue.discard((entry) => discardedEntries.some((discarded) => discarded.id === entry.id)),
+        },
+      ],
+    });
+  }
+
+  return <Banner tone="danger" {...wording} action={{ label: 'Fix', onPress: offerFixes }} />;
+}

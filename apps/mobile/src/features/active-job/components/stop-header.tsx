@@ -1,0 +1,76 @@
+import type { Eta, JobResponse } from '@longbed/api-client';
+import { formatDuration, formatStopDetails, formatTime, joinDetails } from '@longbed/shared';
+import { useNavigation } from '@react-navigation/native';
+
+import { useCountdown } from '@/api/use-countdown';
+import { IconButton, ListRow, Row, Stack, Text } from '@/components';
+import type { StopKind } from '@/features/driver/driver-state';
+
+import { useHandoff } from '../hooks/use-handoff';
+import { stopWordings } from '../stop-wordings';
+
+type StopProps = { job: JobResponse; stopKind: StopKind };
+
+/** Renders nothing once the estimate has passed, as it does without a signal. */
+function ArrivalEstimate({ eta }: { eta: Eta }) {
+  const remainingSeconds = useCountdown(eta.arrivesAt);
+
+  return remainingSeconds > 0 ? (
+    <Text variant="bodyStrong" color="accentText" isTabular>
+      {joinDetails(formatDuration(remainingSeconds / 60), `arrive ${formatTime(eta.arrivesAt)}`)}
+    </Text>
+  ) : null;
+}
+
+export function StopHeader({ job, stopKind, hasArrived }: StopProps & { hasArrived: boolean }) {
+  const navigation = useNavigation();
+  const { openDirections } = useHandoff();
+  const stop = job[stopKind];
+
+  return (
+    <Row gap="sm">
+      <Stack isFlexible>
+        {!hasArrived && job.eta?.stop === stopKind && <ArrivalEstimate eta={job.eta} />}
+        <Text variant="title" role="heading">
+          {stop.label}
+        </Text>
+        <Text color="textSecondary">
+          {joinDetails(stopWordings[stopKind].name, formatStopDetails(stop) || stop.neighborhood)}
+        </Text>
+      </Stack>
+      <IconButton
+        icon="chatbubble-outline"
+        label={`Message ${job.customerFirstName}`}
+        onPress={() => navigation.navigate('JobChat', { jobId: job.id })}
+      />
+      {hasArrived && (
+        <IconButton icon="navigate" label="Navigate" color="accentText" onPress={() => openDirections(stop)} />
+      )}
+    </Row>
+  );
+}
+
+/** The person to meet at the stop, when the customer named one. */
+export function StopContact({ job, stopKind }: StopProps) {
+  const { openDialer } = useHandoff();
+  const { contactName, contactPhone } = job[stopKind];
+  if (!contactName && !contactPhone) return null;
+
+  const role = `${stopWordings[stopKind].name} contact`;
+  return (
+    <ListRow
+      icon="person-outline"
+      title={contactName ?? role}
+      subtitle={contactName && role}
+      trailing={
+        contactPhone && (
+          <IconButton
+            icon="call-outline"
+            label={`Call ${contactName ?? role.toLowerCase()}`}
+            onPress={() => openDialer(contactPhone)}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,85 @@
+
+import { Banner, Button, ErrorBanner, Icon, Row, Text, type ColorName, type IconName } from '@/components';
+import { useDevice, usePermission } from '@/device';
+import { useConnectionState } from '@/realtime/hooks';
+
+import { useDriverService } from '../hooks/use-driver';
+import { useGoOnline, type LocationProblem } from '../hooks/use-go-online';
+import { SettingsBanner } from './settings-banner';
+
+const locationProblems: Record<LocationProblem, { title: string; message: string }> = {
+  denied: {
+    title: 'Allow location all the time',
+    message: 'We can’t send you nearby hauls without it, so you’re still Offline.',
+  },
+  revoked: {
+    title: 'Location access was turned off',
+    message: 'We took you Offline. Allow location all the time to go back Online.',
+  },
+  no_fix: {
+    title: 'We can’t find your location',
+    message: 'Turn on location services, or move outdoors, and try again.',
+  },
+};
+
+function StatusLine({ icon, color, label }: { icon: IconName; color: ColorName; label: string }) {
+  return (
+    <Row gap="sm" role="status" aria-live="polite">
+      <Icon name={icon} color={color} />
+      <Text color="textSecondary" style={{ flexShrink: 1 }}>
+        {label}
+      </Text>
+    </Row>
+  );
+}
+
+export function OnlineControls() {
+  const { notifications, haptics } = useDevice();
+  const driver = useDriverService();
+  const isReconnecting = useConnectionState() === 'reconnecting';
+  const { status: notificationStatus } = usePermission(notifications.permission);
+
+  function goOffline() {
+    haptics.play('impact');
+    driver.goOffline();
+  }
+
+  return (
+    <>
+      {notificationStatus === 'denied' && (
+        <SettingsBanner
+          icon="notifications-off-outline"
+          title="Notifications are off"
+          message="You’ll miss offers while you’re in another app."
+        />
+      )}
+      {isReconnecting ? (
+        <StatusLine icon="cloud-offline-outline" color="warning" label="No signal. Offers resume when you’re back." />
+      ) : (
+        <StatusLine icon="radio-outline" color="success" label="Looking for hauls near you" />
+      )}
+      <Button label="Go Offline" variant="outline" size="large" onPress={goOffline} />
+    </>
+  );
+}
+
+export function OfflineControls() {
+  const { launcher } = useDevice();
+  const { goOnline, isPending, error, locationProblem, isBlocked } = useGoOnline();
+
+
+  return (
+    <>
+      {locationProblem && <Banner tone="warning" icon="location-outline" {...locationProblems[locationProblem]} />}
+      <ErrorBanner error={error} onRetry={goOnline} />
+      {!locationProblem && !error && (
+        <StatusLine icon="moon-outline" color="textSecondary" label="Go Online to get haul offers" />
+      )}
+      {isBlocked ? (
+        <Button label="Open Settings" size="large" onPress={() => launcher.openSettings()} />
+      ) : (
+        <Button label="Go Online" size="large" isLoading={isPending} onPress={goOnline} />
+      )}
+    </>
+  );
+}

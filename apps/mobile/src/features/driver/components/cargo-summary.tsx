@@ -1,0 +1,38 @@
+import type { OfferResponse } from '@longbed/api-client';
+import { sizeTierLabels } from '@longbed/shared';
+import { StyleSheet } from 'react-native';
+
+import { Row, Stack, StatusPill, Text, TruckIllustration } from '@/components';
+import { PhotoStrip } from '@/features/photos/components/photo-strip';
+import { toDisplayPhotos } from '@/features/photos/local-photo';
+
+const THUMBNAIL_SIZE = 72;
+
+type CargoSummaryProps = { cargo: Pick<OfferResponse, 'itemDescription' | 'sizeTier' | 'hasLiftingHelp' | 'photos'> };
+
+/** What is to be moved: its photos, description, size, and whether the driver lifts it alone. */
+export function CargoSummary({ cargo }: CargoSummaryProps) {
+  const photos = toDisplayPhotos(cargo.photos.filter(({ purpose }) => purpose === 'item'));
+
+  return (
+    <Stack gap="md">
+      <Row gap="md">
+        {photos.length === 1 ? (
+          <PhotoStrip photos={photos} />
+        ) : (
+          <TruckIllustration load={cargo.sizeTier} width={THUMBNAIL_SIZE} />
+        )}
+        <Stack isFlexible align="flex-start">
+          <Text variant="bodyStrong">{cargo.itemDescription}</Text>
+          <Text variant="caption" color="textSecondary" style={styles.help}>
+            {cargo.hasLiftingHelp ? 'Someone will help lift' : 'No one to help lift'}
+          </Text>
+          <StatusPill label={sizeTierLabels[cargo.sizeTier]} tone="info" />
+        </Stack>
+      </Row>
+      {photos.length > 1 && <PhotoStrip photos={photos} />}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ help: { marginBottom: 4 } });

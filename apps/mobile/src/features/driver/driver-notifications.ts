@@ -1,0 +1,83 @@
+import type { OfferResponse } from '@longbed/api-client';
+import { formatCount, formatMiles, formatMoney, joinDetails } from '@longbed/shared';
+
+import type { DeviceAdapters } from '@/device';
+import { showInBackground, type AppNotification } from '@/features/notifications/local-notification';
+
+import { selectActiveJob, selectPendingOffer, type LocalDriverState } from './driver-state';
+
+const OFFER_NOTIFICATION_ID = 'offer';
+
+type Describe = (state: LocalDriverState, previousState: LocalDriverState) => AppNotification | null;
+
+function summarizeOffer({ itemDescription, pickupDistanceKm }: OfferResponse): string {
+  return joinDetails(itemDescription, `${formatMiles(pickupDistanceKm)} away`);
+}
+
+const describeNewOffer: Describe = (state, previousState) => {
+  const offer = selectPendingOffer(state);
+  if (!offer || offer.id === previousState.offer?.id) return null;
+  const title = `New haul: earn ${formatMoney(offer.payCents)}`;
+  return { id: OFFER_NOTIFICATION_ID, title, body: summarizeOffer(offer), path: '' };
+};
+
+const describeLostJob: Describe = ({ assignment }, previousState) => {
+  const job = selectActiveJob(previousState);
+  if (!job || assignment?.job.id !== job.id) return null;
+  if (!assignment.isReleased && assignment.job.status !== 'cancelled') return null;
+  return {
+    id: `job:${job.id}`,
+    title: assignment.isReleased ? 'Your haul was reassigned' : 'Your haul was cancelled',
+    body: `You no longer need to move ${job.customerFirstName}’s item. Tap for details.`,
+    path: `active-job/${job.id}`,
+  };
+};
+
+const describeNewMessages: Describe = (state, previousState) => {
+  const job = selectActiveJob(state);
+  if (!job || state.unreadMessageCount <= previousState.unreadMessageCount) return null;
+  return {
+    id: `chat:${job.id}`,
+    title: job.customerFirstName,
+    body: formatCount(state.unreadMessageCount, 'new message'),
+    path: `jobs/${job.id}/chat`,
+  };
+};
+
+const describeSupersededStep: Describe = ({ supersededStep }, previousState) => {
+  if (!supersededStep || supersededStep.jobId === previousState.supersededStep?.jobId) return null;
+  return {
+    id: `job:${supersededStep.jobId}`,
+    title: 'Your haul changed while you had no signal',
+    body: 'We kept your photos, and support will settle your pay.',
+    path: `support/${supersededStep.supportThreadId}`,
+  };
+};
+
+const describeForcedOffline: Describe = (state, previousState) => {
+  if (state.isOnline || !previousState.isOnline) return null;
+  return { id: 'offline', title: 'You’re Offline', body: 'You won’t get offers. Tap to go back Online.', path: '' };
+};
+
+const describers = [
+  describeNewOffer,
+  describeLostJob,
+  describeNewMessages,
+  describeSupersededStep,
+  describeForcedOffline,
+];
+
+/** Raises a notification for each change that a driver who is in another app must know of. */
+export function notifyDriverOfChanges(
+  adapters: DeviceAdapters,
+  state: LocalDriverState,
+  previousState: LocalDriverState,
+): void {
+  for (const describe of describers) {
+    const notification = describe(state, previousState);
+    if (notification) showInBackground(adapters, notification);
+  }
+  if (selectPendingOffer(previousState) && !selectPendingOffer(state)) {
+    adapters.notifications.dismiss(OFFER_NOTIFICATION_ID).catch(adapters.crashReporter.recordError);
+  }
+}

@@ -1,0 +1,62 @@
+import type { ClientConfig, JobResponse, OfferResponse } from '@longbed/api-client';
+
+export type StopKind = 'pickup' | 'dropoff';
+
+export type OfferPhase = 'pending' | 'expired' | 'cancelled' | 'dismissed';
+
+/** The driver's latest job. It stays after the job ends, until the driver has seen how it ended. */
+export type Assignment = {
+  job: JobResponse;
+  /** The driver withdrew or was replaced, so the server no longer shows them the job. */
+  isReleased: boolean;
+  /** The driver closed the job's summary. */
+  isDismissed: boolean;
+  arrivedAt: StopKind | null;
+};
+
+/** A queued step that reached the server after the job was cancelled or reassigned. */
+export type SupersededStep = { jobId: string; supportThreadId: string };
+
+/** What the phone knows of a driver's day. Screens and the background task both read it. */
+export type LocalDriverState = {
+  isLoaded: boolean;
+  /** Counts local changes that make the response of an earlier request stale. */
+  revision: number;
+  config: ClientConfig | null;
+  isOnline: boolean;
+  /** Go Offline has stopped the tracking, and the server does not know yet. */
+  hasPendingOffline: boolean;
+  wasPermissionRevoked: boolean;
+  offer: OfferResponse | null;
+  offerPhase: OfferPhase;
+  assignment: Assignment | null;
+  supersededStep: SupersededStep | null;
+  unreadMessageCount: number;
+};
+
+export const initialDriverState: LocalDriverState = {
+  isLoaded: false,
+  revision: 0,
+  config: null,
+  isOnline: false,
+  hasPendingOffline: false,
+  wasPermissionRevoked: false,
+  offer: null,
+  offerPhase: 'dismissed',
+  assignment: null,
+  supersededStep: null,
+  unreadMessageCount: 0,
+};
+
+export function isActiveStatus(status: JobResponse['status']): boolean {
+  return status === 'assigned' || status === 'en_route_pickup' || status === 'loaded';
+}
+
+/** Returns the job that the server last reported as under way. A queued Mark Complete does not end it. */
+export function selectActiveJob({ assignment }: Pick<LocalDriverState, 'assignment'>): JobResponse | null {
+  return assignment && !assignment.isReleased && isActiveStatus(assignment.job.status) ? assignment.job : null;
+}
+
+export function selectPendingOffer({ offer, offerPhase }: LocalDriverState): OfferResponse | null {
+  return offerPhase === 'pending' ? offer : null;
+}

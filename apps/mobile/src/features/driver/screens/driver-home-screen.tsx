@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Button, ItemCard, MapScreen, MenuButton } from '@/components';
+import { PendingWorkBanner, RefusedWorkBanner } from '@/features/active-job/components/queue-notices';
+import { SupersededStepBanner } from '@/features/active-job/components/superseded-step-banner';
+import { useJobInProgress, type JobInProgress } from '@/features/active-job/hooks/use-job-in-progress';
+import { stopWordings } from '@/features/active-job/stop-wordings';
+
+import { OfflineControls, OnlineControls } from '../components/availability-controls';
+import { DriverMap } from '../components/driver-map';
+import { PresencePill } from '../components/presence-pill';
+import { useDriverState } from '../hooks/use-driver';
+
+export function DriverHomeScreen() {
+  const isLoaded = useDriverState((state) => state.isLoaded);
+  const isOnline = useDriverState((state) => state.isOnline);
+  const jobInProgress = useJobInProgress();
+  const controls = isOnline ? <OnlineControls /> : <OfflineControls />;
+
+  return (
+    <MapScreen
+      renderMap={(padding) => <DriverMap padding={padding} />}
+      topLeft={<MenuButton />}
+      topCenter={isLoaded && <PresencePill isOnline={isOnline} />}
+      footer={isLoaded && (jobInProgress ? <JobShortcut {...jobInProgress} /> : controls)}
+    >
+      <SupersededStepBanner />
+      <RefusedWorkBanner />
+      <PendingWorkBanner />
+    </MapScreen>
+  );
+}
+
+/** Takes the place of Go Offline, which a job rules out. */
+function JobShortcut({ job, stopKind }: JobInProgress) {
+  const navigation = useNavigation();
+
+  return (
+    <>
+      <ItemCard
+        sizeTier={job.sizeTier}
+        title={job.itemDescription}
+        subtitle={`${stopWordings[stopKind].name} at ${job[stopKind].label}`}
+      />
+      <Button
+        label="Back to your haul"
+        size="large"
+        onPress={() => navigation.navigate('ActiveJob', { jobId: job.id })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import type { DeviceAdapters, LocationFix } from '@/device';
+import { getDriverStore } from '@/features/driver/driver-store';
+import { getOfflineQueue } from '@/features/offline-queue/offline-queue';
+import { initializeServices } from '@/services';
+import { useSessionStore } from '@/session/session-store';
+
+import { getPingReporter } from './ping-reporter';
+
+async function runLocationTask(adapters: DeviceAdapters, fixes: LocationFix[]): Promise<void> {
+  // This rejects while the keychain is locked, which is not a sign-out: the updates continue.
+  await initializeServices(adapters);
+  const { status, user } = useSessionStore.getState();
+  if (status !== 'signed_in' || !user) return adapters.backgroundLocation.stopUpdates();
+
+  const driver = getDriverStore(adapters, user.id);
+  await driver.hydration;
+  if (!driver.store.getState().isOnline) return adapters.backgroundLocation.stopUpdates();
+
+  const reportFixes = getPingReporter(adapters, user.id);
+  await Promise.all([reportFixes(fixes), getOfflineQueue(adapters, user.id).drainIfDue()]);
+}
+
+/**
+ * Defines the task that reports the driver's position and drains the offline queue. It reads all of its state from
+ * storage, since a headless start mounts no component.
+ */
+export function defineLocationTask(adapters: DeviceAdapters): void {
+  adapters.backgroundLocation.defineTask((fixes) =>
+    runLocationTask(adapters, fixes).catch(adapters.crashReporter.recordError),
+  );
+}

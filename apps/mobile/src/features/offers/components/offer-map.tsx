@@ -1,0 +1,31 @@
+import type { OfferResponse } from '@longbed/api-client';
+import { decodePolyline, type MapArea, type MapPadding } from '@longbed/shared';
+import { useMemo, useState } from 'react';
+
+import { useDevice } from '@/device';
+import { usePositionStore } from '@/features/location/hooks/use-position';
+
+export function OfferMap({ offer, padding }: { offer: OfferResponse; padding: MapPadding }) {
+  const { Map } = useDevice();
+  const { store: truck } = usePositionStore();
+  const [startPosition] = useState(() => truck.getState().position);
+  const route = useMemo(() => decodePolyline(offer.polyline), [offer.polyline]);
+  const areas = useMemo(
+    () =>
+      (['pickup', 'dropoff'] as const).map((kind): MapArea => {
+        const { lat, lng, radiusM } = offer[kind];
+        return { kind, center: { lat, lng }, radiusMeters: radiusM };
+      }),
+    [offer],
+  );
+
+  return (
+    <Map
+      camera={{ fit: startPosition ? [startPosition, ...route] : route }}
+      padding={padding}
+      route={route}
+      areas={areas}
+      truck={truck}
+    />
+  );
+}
