@@ -1,3 +1,4 @@
+export * from './errors';
 export * from './generated/@tanstack/react-query.gen';
 export { createClient, formDataBodySerializer, type Client } from './generated/client';
 export { client } from './generated/client.gen';
