@@ -3,7 +3,7 @@ from typing import Annotated
 
 import typer
 
-from dev.database import drop_database
+from dev.database import delete_redis_keys, drop_database
 from dev.preparation import prepare_stack
 from dev.settings import load_dev_settings
 from dev.simulation.fleet import run_fleet
@@ -19,8 +19,10 @@ def run_prepare(has_activity: Annotated[bool, typer.Option("--activity/--no-acti
 
 @cli.command("drop")
 def run_drop() -> None:
-    """Drop the database at DATABASE_URL."""
-    drop_database(load_dev_settings().database_url)
+    """Drop the database at DATABASE_URL, and delete the Redis keys of REDIS_NAMESPACE."""
+    settings = load_dev_settings()
+    drop_database(settings.database_url)
+    asyncio.run(delete_redis_keys(settings))
 
 
 @cli.command("simulate")

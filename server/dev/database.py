@@ -1,6 +1,8 @@
 from sqlalchemy import Connection, NullPool, create_engine, text
 
+from longbed.core.broker import create_redis_client
 from longbed.core.database import CONNECT_TIMEOUT_S, parse_database_url
+from longbed.core.settings import Settings
 
 
 def connect_to_cluster(database_url: str) -> Connection:
@@ -28,3 +30,9 @@ def drop_database(database_url: str) -> None:
         connection.execute(
             text(f"DROP DATABASE IF EXISTS {quote_database_name(connection, database_url)} WITH (FORCE)")
         )
+
+
+async def delete_redis_keys(settings: Settings) -> None:
+    async with create_redis_client(settings) as redis:
+        async for key in redis.scan_iter(f"{settings.redis_namespace}:*", count=10_000):
+            await redis.delete(key)

@@ -25,6 +25,8 @@ def load_dev_settings() -> Settings:
         "email_sender": "Longbed <hello@longbed.example>",
         "has_sms_relay": True,
         "payment_tokenization_url": f"{public_url}/dev/payment-tokens",
+        "requests_per_user_per_minute": 100_000,
+        "requests_per_address_per_minute": 100_000,
         "sign_in_requests_per_identifier_per_hour": 1000,
         "sign_in_requests_per_address_per_hour": 100_000,
     }

@@ -11,7 +11,7 @@ import time_machine
 from httpx import ASGITransport, AsyncClient
 from sqlalchemy import make_url, text
 
-from dev.database import create_database, drop_database
+from dev.database import create_database, delete_redis_keys, drop_database
 from dev.push import FakePushGateway
 from dev.settings import DEFAULT_DATABASE_URL
 from longbed.api.app import create_app
@@ -71,8 +71,14 @@ def clock():
 
 
 @pytest.fixture
-def settings(database_url, tmp_path):
-    return Settings(
+def setting_overrides():
+    """Parametrize this name to run a test with other settings."""
+    return {}
+
+
+@pytest.fixture
+def settings(database_url, tmp_path, setting_overrides):
+    settings = Settings(
         database_url=database_url,
         redis_namespace=f"longbed-test-{uuid4().hex[:12]}",
         token_secret="test-only-secret-0123456789abcdefghij",
@@ -83,6 +89,7 @@ def settings(database_url, tmp_path):
         has_sms_relay=True,
         payment_tokenization_url="http://api.test/payment-tokens",
     )
+    return settings.model_copy(update=setting_overrides)
 
 
 @pytest.fixture
@@ -100,8 +107,7 @@ async def context(settings, gateways, engine, clock):
     async with create_redis_client(settings) as redis:
         context = AppContext(settings, gateways, engine, redis, RedisPublisher(settings, redis))
         yield replace(context, publisher=RecordingPublisher(context.publisher))
-        async for key in redis.scan_iter(f"{settings.redis_namespace}:*", count=10_000):
-            await redis.delete(key)
+    await delete_redis_keys(settings)
     await delete_all_rows(engine)
 
 

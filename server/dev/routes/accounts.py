@@ -24,6 +24,11 @@ class SignInCodeResponse(ApiModel):
     code: str
 
 
+class LoginResponse(AccountTemplate):
+    # The latest sign-in code.
+    code: str | None
+
+
 class CreateUserRequest(RequestModel):
     role: Role = Role.CUSTOMER
     display_name: str | None = None
@@ -31,8 +36,7 @@ class CreateUserRequest(RequestModel):
     has_card: bool = True
 
 
-@router.get("/sign-in-code")
-async def get_sign_in_code(identifier: str, session: Session, context: Context) -> SignInCodeResponse:
+async def find_sign_in_code(session: Session, context: Context, *, identifier: str) -> str | None:
     parsed_identifier = parse_identifier(identifier)
     if parsed_identifier.channel == "email":
         text = await find_emailed_code(context.settings, context.redis, address=parsed_identifier.value)
@@ -43,14 +47,25 @@ async def get_sign_in_code(identifier: str, session: Session, context: Context) 
             .order_by(SmsOutboxMessage.created_at.desc())
         )
     match = CODE_PATTERN.match(text or "")
-    if match is None:
+    return None if match is None else match[0]
+
+
+@router.get("/sign-in-code")
+async def get_sign_in_code(identifier: str, session: Session, context: Context) -> SignInCodeResponse:
+    code = await find_sign_in_code(session, context, identifier=identifier)
+    if code is None:
         raise NotFoundError("no code was sent to this identifier")
-    return SignInCodeResponse(code=match[0])
+    return SignInCodeResponse(code=code)
 
 
 @router.get("/logins")
-async def list_test_logins() -> Page[AccountTemplate]:
-    return Page(items=TEST_LOGINS)
+async def list_test_logins(session: Session, context: Context) -> Page[LoginResponse]:
+    return Page(
+        items=[
+            LoginResponse(**dict(login), code=await find_sign_in_code(session, context, identifier=login.email))
+            for login in TEST_LOGINS
+        ]
+    )
 
 
 @router.post("/users")

@@ -7,7 +7,9 @@ from fastapi.middleware.cors import CORSMiddleware
 from longbed.api import routers
 from longbed.api.console_files import mount_console
 from longbed.api.errors import ErrorResponse, add_error_handlers
-from longbed.api.server_time import SERVER_TIME_HEADER, ServerTimeMiddleware
+from longbed.api.middleware.request_limits import RequestLimitsMiddleware
+from longbed.api.middleware.request_log import REQUEST_ID_HEADER, RequestLogMiddleware
+from longbed.api.middleware.response_headers import SERVER_TIME_HEADER, ResponseHeadersMiddleware
 from longbed.api.socket_hub import open_socket_hub
 from longbed.core.context import Gateways, open_context
 from longbed.core.modules import import_submodules
@@ -40,12 +42,15 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     app.router.lifespan_context = run_lifespan
     if settings.console_directory is not None:
         mount_console(app, directory=settings.console_directory)
-    app.add_middleware(ServerTimeMiddleware)
+    # The last one added is the outermost.
+    app.add_middleware(RequestLimitsMiddleware)
+    app.add_middleware(ResponseHeadersMiddleware)
+    app.add_middleware(RequestLogMiddleware)
     app.add_middleware(
         CORSMiddleware,
         allow_origins=settings.cors_origins,
         allow_methods=["*"],
         allow_headers=["*"],
-        expose_headers=[SERVER_TIME_HEADER, "Retry-After"],
+        expose_headers=[SERVER_TIME_HEADER, REQUEST_ID_HEADER, "Retry-After"],
     )
     return app

@@ -1,14 +1,17 @@
 from longbed.core.context import AppContext
 from longbed.core.errors import RateLimitedError
 
+# A script, so that the counter and its expiry are set atomically in one round trip.
+COUNT_USE_SCRIPT = """
+local use_count = redis.call('INCR', KEYS[1])
+if use_count == 1 then redis.call('EXPIRE', KEYS[1], ARGV[1]) end
+return use_count
+"""
+
 
 async def enforce_rate_limit(context: AppContext, *, name: str, subject: str, limit: int, window_s: int) -> None:
     """Count one use by `subject` across all processes, and raise once it exceeds `limit` within `window_s`."""
     key = f"{context.settings.redis_namespace}:rate:{name}:{subject}"
-    async with context.redis.pipeline() as pipeline:
-        pipeline.incr(key)
-        pipeline.expire(key, window_s, nx=True)
-        pipeline.ttl(key)
-        use_count, _, remaining_s = await pipeline.execute()
-    if use_count > limit:
-        raise RateLimitedError(f"{name} exceeds limit={limit} per window_s={window_s}", retry_after_s=remaining_s)
+    if await context.redis.eval(COUNT_USE_SCRIPT, 1, key, window_s) > limit:
+        retry_after_s = max(1, await context.redis.ttl(key))
+        raise RateLimitedError(f"{name} exceeds limit={limit} per window_s={window_s}", retry_after_s=retry_after_s)

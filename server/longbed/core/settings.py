@@ -38,6 +38,10 @@ class Settings(BaseSettings):
     push_gateway: str | None = None
     payment_tokenization_url: str
 
+    requests_per_user_per_minute: int = 1200
+    requests_per_address_per_minute: int = 6000
+    ping_retention_days: int = 90
+
     sign_in_code_lifetime_s: int = 10 * 60
     sign_in_resend_delay_s: int = 30
     sign_in_requests_per_identifier_per_hour: int = 10

@@ -1,6 +1,7 @@
 from fastapi import APIRouter, Request
 
 from longbed.api.dependencies import Context, Session
+from longbed.api.middleware.request_limits import get_client_address
 from longbed.domains.auth.codes import consume_code, send_code
 from longbed.domains.auth.schemas import CodeRequest, CodeResponse, SessionResponse, VerifyCodeRequest
 from longbed.domains.auth.sessions import create_session_token
@@ -14,8 +15,7 @@ router = APIRouter(tags=["auth"])
 @router.post("/auth/request")
 async def request_code(body: CodeRequest, request: Request, session: Session, context: Context) -> CodeResponse:
     identifier = parse_identifier(body.identifier)
-    client_address = request.client.host if request.client else "unknown"
-    await send_code(session, context, identifier=identifier, client_address=client_address)
+    await send_code(session, context, identifier=identifier, client_address=get_client_address(request))
     return CodeResponse(
         identifier=identifier.value, channel=identifier.channel, resend_delay_s=context.settings.sign_in_resend_delay_s
     )

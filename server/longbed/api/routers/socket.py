@@ -9,6 +9,7 @@ from redis.exceptions import RedisError
 from sqlalchemy.exc import SQLAlchemyError
 
 from longbed.api.dependencies import Context
+from longbed.api.middleware.request_limits import enforce_request_rate
 from longbed.api.socket_events import ClientEvent, HeartbeatAckEvent, ServerEvent, SocketErrorEvent
 from longbed.api.socket_handlers import handle_client_event
 from longbed.api.socket_hub import CloseCode, SocketHub, Subscriber
@@ -71,14 +72,14 @@ async def receive_events(
 
 
 async def handle_message(context: AppContext, principal: Principal, *, text: str) -> ServerEvent | None:
+    user = principal.user
     try:
-        event = CLIENT_EVENT_ADAPTER.validate_json(text)
+        await enforce_request_rate(context, subject=str(user.id), limit=context.settings.requests_per_user_per_minute)
+        return await handle_client_event(context, user=user, event=CLIENT_EVENT_ADAPTER.validate_json(text))
     except ValidationError as error:
         return SocketErrorEvent(code=InvalidRequestError.code, message=error.errors()[0]["msg"])
-    try:
-        return await handle_client_event(context, user=principal.user, event=event)
     except AppError as error:
         return SocketErrorEvent(code=error.code, message=str(error))
     except (SQLAlchemyError, RedisError):
-        logger.exception("the socket event of type=%s failed", event.type)
+        logger.exception("a socket event failed")
         return SocketErrorEvent(code=UnavailableError.code, message="the event was not applied; send it again")

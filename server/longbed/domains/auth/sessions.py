@@ -1,6 +1,7 @@
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from functools import cache
+from typing import Any
 from uuid import UUID
 
 import jwt
@@ -45,12 +46,15 @@ async def create_session_token(session: AsyncSession, settings: Settings, *, use
     return jwt.encode(claims, load_token_key(settings.token_secret), TOKEN_ALGORITHM)
 
 
-async def authenticate_token(session: AsyncSession, settings: Settings, *, token: str) -> Principal:
+def decode_token(settings: Settings, token: str) -> dict[str, Any]:
     try:
-        claims = jwt.decode(token, load_token_key(settings.token_secret), [TOKEN_ALGORITHM])
+        return jwt.decode(token, load_token_key(settings.token_secret), [TOKEN_ALGORITHM])
     except jwt.InvalidTokenError:
         raise UnauthenticatedError("token is malformed or expired") from None
-    auth_session_id = UUID(claims["sid"])
+
+
+async def authenticate_token(session: AsyncSession, settings: Settings, *, token: str) -> Principal:
+    auth_session_id = UUID(decode_token(settings, token)["sid"])
     row = (await session.execute(SELECT_SESSION_USER, {"auth_session_id": auth_session_id})).first()
     if row is None:
         raise UnauthenticatedError("the token's session is revoked")

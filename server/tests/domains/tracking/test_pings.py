@@ -1,10 +1,12 @@
 import random
 from datetime import timedelta
 
+import pytest
 from sqlalchemy import func, select
 
 from longbed.core.clock import get_current_time
 from longbed.domains.tracking.models import DriverPresence, LocationPing
+from longbed.worker.tasks.tracking import purge_old_pings
 from tests.factories.areas import PICKUP, move_north
 from tests.factories.jobs import (
     build_ping,
@@ -132,3 +134,15 @@ async def test_wavering_arrival_notifies_customer_once(client, context, publishe
     await publisher.run_tasks(context)
 
     assert [payload.title for _, payload in context.gateways.push.sent].count("Your truck is arriving") == 1
+
+
+@pytest.mark.parametrize(("age_days", "expected_count"), [(90, 1), (91, 0)])
+async def test_pings_are_kept_90_days(client, context, clock, age_days, expected_count):
+    haul = await create_assigned_job(client, context)
+    await send_ping(client, haul.driver, PICKUP)
+    clock.shift(timedelta(days=age_days))
+
+    await purge_old_pings(context)
+
+    async with context.open_session() as session:
+        assert await session.scalar(select(func.count()).select_from(LocationPing)) == expected_count
