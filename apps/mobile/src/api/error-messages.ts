@@ -14,6 +14,7 @@ export const errorMessages: Record<string, string> = {
   unavailable: 'Longbed is briefly unavailable. Try again in a moment.',
 
   // Sign-in
+  email_unavailable: 'We can’t send email right now. Try again in a few minutes.',
   code_expired: 'That code has expired or was tried too often. Send a new one.',
   invalid_identifier: 'Enter a US phone number or an email address.',
   phone_sign_in_unavailable: 'We can’t text codes right now. Use your email address instead.',
@@ -22,7 +23,15 @@ export const errorMessages: Record<string, string> = {
   // Booking
   out_of_service_area: 'Not in our area yet',
 
+  // Photos
+  invalid_photo: 'We can’t read that photo. Try another one.',
+  photo_not_found: 'One of your photos has expired. Remove it and add it again.',
+  photo_too_large: 'That photo is too large. Try another one.',
+
   // Jobs
+  cancellation_fee_changed: 'The cancellation fee just changed. Take another look.',
+  driver_not_replaceable: 'Your driver is back on the map, so we can’t replace them now.',
+  job_state_changed: 'This haul just moved on, so that’s no longer possible.',
 
   // Driving
   driver_not_approved: 'Your driving is paused, so you can’t go Online.',

@@ -2,7 +2,7 @@ import { signOut as revokeSession } from '@longbed/api-client';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { getErrorStatus } from '@/api/errors';
+import { getErrorStatus, isRetryableError } from '@/api/errors';
 import { confirm, showErrorToast, showToast } from '@/components';
 import { useDevice, type DeviceAdapters } from '@/device';
 
@@ -48,7 +48,7 @@ async function signOut({ notifications }: DeviceAdapters): Promise<void> {
     await revokeSession({ body: { deviceToken: deviceToken?.token } });
   } catch (error) {
     // Only a refusal keeps the session. An unreachable server must not lock the user into the account.
-    if (getErrorStatus(error) === 409) throw error;
+    if (!isRetryableError(error) && getErrorStatus(error) !== 401) throw error;
   }
   await signOutLocally();
 }
