@@ -16,12 +16,12 @@ from longbed.domains.notifications.service import enqueue_push
 from longbed.domains.payments.methods import find_default_payment_method
 from longbed.domains.payments.models import Payment, PaymentMethod, PaymentPurpose, PaymentStatus
 from longbed.domains.payments.service import (
+    compute_due_cents,
     create_payment,
     find_open_payment,
     list_payments,
     request_capture,
     set_payment_status,
-    sum_captured_cents,
 )
 
 
@@ -73,10 +73,6 @@ async def collect_charge(session: AsyncSession, *, job: Job) -> list[Payment]:
                 create_payment(session, quote_id=job.quote_id, job_id=job.id, method=method, amount_cents=due_cents)
             )
     return pending_payments
-
-
-def compute_due_cents(job: Job, charge_payments: Sequence[Payment]) -> int:
-    return (job.charge_cents or 0) - sum_captured_cents(charge_payments)
 
 
 def can_capture(hold: Payment, *, amount_cents: int) -> bool:

@@ -14,6 +14,7 @@ from longbed.domains.ledger.service import append_ledger_entry
 from longbed.domains.notifications.service import enqueue_push
 from longbed.domains.payments.models import PENDING_PAYMENT_STATUSES, Payment, PaymentPurpose, PaymentStatus
 from longbed.domains.payments.service import (
+    compute_due_cents,
     list_payments,
     lock_payment,
     record_payment_outcome,
@@ -22,7 +23,7 @@ from longbed.domains.payments.service import (
     set_payment_status,
 )
 from longbed.workflows.authorization_renewal import record_renewal_outcome
-from longbed.workflows.job_settlement import collect_charge, compute_due_cents, enqueue_payments, fail_charge
+from longbed.workflows.job_settlement import collect_charge, enqueue_payments, fail_charge
 
 
 async def execute_payment_operation(session: AsyncSession, gateway: PaymentGateway, *, payment_id: UUID) -> Payment:

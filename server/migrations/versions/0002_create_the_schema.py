@@ -725,6 +725,19 @@ def upgrade() -> None:
     op.create_index(op.f("ix_photos_job_id"), "photos", ["job_id"], unique=False)
     op.create_index(op.f("ix_photos_owner_id"), "photos", ["owner_id"], unique=False)
     op.create_table(
+        "ratings",
+        sa.Column("job_id", sa.Uuid(), nullable=False),
+        sa.Column("driver_id", sa.Uuid(), nullable=False),
+        sa.Column("stars", sa.Integer(), nullable=False),
+        sa.Column("comment", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("stars BETWEEN 1 AND 5", name=op.f("ck_ratings_stars_in_range")),
+        sa.ForeignKeyConstraint(["driver_id"], ["users.id"], name=op.f("fk_ratings_driver_id")),
+        sa.ForeignKeyConstraint(["job_id"], ["jobs.id"], name=op.f("fk_ratings_job_id")),
+        sa.PrimaryKeyConstraint("job_id", name=op.f("pk_ratings")),
+    )
+    op.create_index(op.f("ix_ratings_driver_id"), "ratings", ["driver_id"], unique=False)
+    op.create_table(
         "threads",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -841,6 +854,8 @@ def downgrade() -> None:
     op.drop_index("ix_threads_status_status_changed_at", table_name="threads")
     op.drop_index(op.f("ix_threads_driver_id"), table_name="threads")
     op.drop_table("threads")
+    op.drop_index(op.f("ix_ratings_driver_id"), table_name="ratings")
+    op.drop_table("ratings")
     op.drop_index(op.f("ix_photos_owner_id"), table_name="photos")
     op.drop_index(op.f("ix_photos_job_id"), table_name="photos")
     op.drop_index(op.f("ix_photos_attached_at"), table_name="photos")

@@ -22,6 +22,7 @@ from tests.fakes.payment_tokens import Behavior, has_behavior, parse_token
 
 HOLD_LIFETIME = timedelta(days=7)
 SHORT_HOLD_LIFETIME = timedelta(days=1)
+HISTORY_CONDITION = "decline_reason IS NULL AND (idempotency_key = ? OR reference = ?)"
 SCHEMA = """
     PRAGMA synchronous = OFF;
     CREATE TABLE IF NOT EXISTS calls (
@@ -141,9 +142,7 @@ class FakePaymentGateway:
                 if astuple(first_call)[:4] != astuple(call)[:4]:
                     raise ValueError(f"idempotency_key={call.idempotency_key} was reused with other parameters")
                 return first_call, False
-            history = select_calls(
-                connection, "decline_reason IS NULL AND (idempotency_key = ?1 OR reference = ?1)", call.reference
-            )
+            history = select_calls(connection, HISTORY_CONDITION, call.reference, call.reference)
             call = replace(call, decline_reason=DECISIONS[call.operation](call, history))
             connection.execute("INSERT INTO calls VALUES (?, ?, ?, ?, ?, ?)", astuple(call))
             return call, has_behavior((history or [call])[0].reference, Behavior.TIME_OUT)

@@ -13,7 +13,7 @@ from longbed.core.database import CreationTime, PrimaryKey
 
 RETRY_DELAY = timedelta(seconds=20)
 MAX_RETRY_DELAY = timedelta(minutes=10)
-CLAIM_BATCH_SIZE = 20
+CLAIM_BATCH_SIZE = 200
 
 
 class GatewayIntent:

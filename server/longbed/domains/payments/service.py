@@ -64,15 +64,34 @@ async def lock_payment(session: AsyncSession, *, payment_id: UUID) -> Payment:
 
 async def list_payments(session: AsyncSession, *, quote_id: UUID, purpose: PaymentPurpose) -> Sequence[Payment]:
     statement = select(Payment).where(Payment.quote_id == quote_id, Payment.purpose == purpose)
-    return (await session.scalars(statement.order_by(Payment.created_at))).all()
+    return (
+        await session.scalars(statement.order_by(Payment.created_at).execution_options(populate_existing=True))
+    ).all()
+
+
+async def list_job_payments(session: AsyncSession, *, job_id: UUID) -> Sequence[Payment]:
+    """Return the job's charges and then its tips, oldest first."""
+    statement = select(Payment).where(Payment.job_id == job_id).order_by(Payment.purpose, Payment.created_at)
+    return (await session.scalars(statement)).all()
 
 
 def find_open_payment(payments: Sequence[Payment]) -> Payment | None:
     return next((payment for payment in payments if payment.status in OPEN_PAYMENT_STATUSES), None)
 
 
+def require_no_open_payment(payments: Sequence[Payment]) -> None:
+    if (payment := find_open_payment(payments)) is not None:
+        raise PaymentPendingError(f"payment_id={payment.id} has status={payment.status}; retry when it has ended")
+
+
 def sum_captured_cents(payments: Sequence[Payment]) -> int:
     return sum(payment.capture_cents for payment in payments if payment.status == PaymentStatus.CAPTURED)
+
+
+def compute_due_cents(job: Job, payments: Sequence[Payment]) -> int:
+    """Return the part of the job's charge that `payments` have not captured."""
+    charges = [payment for payment in payments if payment.purpose == PaymentPurpose.CHARGE]
+    return (job.charge_cents or 0) - sum_captured_cents(charges)
 
 
 async def send_payment_call(gateway: PaymentGateway, payment: Payment) -> PaymentOutcome:
