@@ -1,3 +1,4 @@
+import { BookingRecovery } from '@/features/booking/components/booking-recovery';
 import { DriverRuntime } from '@/features/driver/components/driver-runtime';
 import { NotificationCenter } from '@/features/notifications/notification-center';
 import { QueueRunner } from '@/features/offline-queue/components/queue-runner';
@@ -9,6 +10,7 @@ export function RootMounts() {
     <>
       <ServerSync />
       <QueueRunner />
+      <BookingRecovery />
       <NotificationCenter />
       <DriverRuntime />
     </>

@@ -21,7 +21,12 @@ export const errorMessages: Record<string, string> = {
   wrong_code: 'That code isn’t right. Check it and try again.',
 
   // Booking
+  no_road_nearby: 'A truck can’t get to one of the stops. Move the pin closer to a street.',
   out_of_service_area: 'Not in our area yet',
+  route_not_found: 'We can’t find a road between these stops. Move a pin to a nearby street.',
+  saved_address_limit_reached: 'You’ve saved as many addresses as we can keep. Remove one first.',
+  saved_address_name_taken: 'You already have an address with that name.',
+  slot_unavailable: 'We need more notice for a scheduled haul. Pick a later time, or book it for now.',
 
   // Photos
   invalid_photo: 'We can’t read that photo. Try another one.',

@@ -1,4 +1,13 @@
 import { ActiveJobScreen } from '@/features/active-job/screens/active-job-screen';
+import { SavedAddressScreen } from '@/features/addresses/screens/saved-address-screen';
+import { SavedAddressesScreen } from '@/features/addresses/screens/saved-addresses-screen';
+import { PinDropScreen } from '@/features/booking/screens/pin-drop-screen';
+import { QuoteScreen } from '@/features/booking/screens/quote-screen';
+import { SaveStopScreen } from '@/features/booking/screens/save-stop-screen';
+import { StopDetailsScreen } from '@/features/booking/screens/stop-details-screen';
+import { WhatScreen } from '@/features/booking/screens/what-screen';
+import { WhenScreen } from '@/features/booking/screens/when-screen';
+import { WhereScreen } from '@/features/booking/screens/where-screen';
 import { JobScreen } from '@/features/job/screens/job-screen';
 
 import { MainDrawer } from './main-drawer';
@@ -10,6 +19,15 @@ export function AppStack() {
       <RootStack.Screen name="Main" component={MainDrawer} />
 
       {/* Booking */}
+      <RootStack.Screen name="NewJobWhere" component={WhereScreen} />
+      <RootStack.Screen name="PinDrop" component={PinDropScreen} />
+      <RootStack.Screen name="StopDetails" component={StopDetailsScreen} />
+      <RootStack.Screen name="SaveStop" component={SaveStopScreen} />
+      <RootStack.Screen name="NewJobWhat" component={WhatScreen} />
+      <RootStack.Screen name="NewJobWhen" component={WhenScreen} />
+      <RootStack.Screen name="Quote" component={QuoteScreen} />
+      <RootStack.Screen name="SavedAddresses" component={SavedAddressesScreen} />
+      <RootStack.Screen name="SavedAddress" component={SavedAddressScreen} />
 
       {/* Jobs */}
       <RootStack.Screen name="ActiveJob" component={ActiveJobScreen} />

@@ -1,8 +1,8 @@
 import { createDrawerNavigator } from '@react-navigation/drawer';
 import { useWindowDimensions } from 'react-native';
 
-import { MenuButton } from '@/components';
 import { DriverHomeScreen } from '@/features/driver/screens/driver-home-screen';
+import { HomeScreen } from '@/features/home/screens/home-screen';
 import { useSessionStore } from '@/session/session-store';
 import { useTheme } from '@/theme';
 
@@ -38,7 +38,7 @@ export function MainDrawer() {
       {mode === 'driver' ? (
         <Drawer.Screen name="DriverHome" component={DriverHomeScreen} />
       ) : (
-        <Drawer.Screen name="Home" component={MenuButton} />
+        <Drawer.Screen name="Home" component={HomeScreen} />
       )}
     </Drawer.Navigator>
   );

@@ -19,10 +19,12 @@ export type RootStackParamList = {
   NewJobWhere: undefined;
   PinDrop: { stop: StopKind };
   StopDetails: { stop: StopKind };
+  SaveStop: { stop: StopKind };
   NewJobWhat: undefined;
   NewJobWhen: undefined;
   Quote: undefined;
   SavedAddresses: undefined;
+  SavedAddress: { addressId: string } | undefined;
 
   Job: { jobId: string };
   JobChat: { jobId: string };

@@ -1,0 +1,155 @@
+import type { Place } from '@longbed/api-client';
+import { joinDetails, type Coordinate } from '@longbed/shared';
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { getCodeMessage } from '@/api/errors';
+import {
+  BackButton,
+  Button,
+  Card,
+  ErrorBanner,
+  IconButton,
+  IconTile,
+  MapScreen,
+  RowText,
+  Skeleton,
+  Stack,
+  StatusPill,
+  Text,
+} from '@/components';
+import { useDevice } from '@/device';
+import { spacing } from '@/theme';
+
+import { createPinnedStop, toCoordinate, type DraftStop, type PinOrigin, type StopKind } from '../draft-stop';
+import { useLocalArea } from '../hooks/use-local-area';
+import { useUserPosition } from '../hooks/use-user-position';
+import { getReverseLookupOptions } from '../reverse-lookup';
+import { CenterPin } from './center-pin';
+
+const DOOR_ZOOM = 17;
+const AREA_ZOOM = 13;
+
+function getDoorCamera(door: Coordinate) {
+  return { center: toCoordinate(door), zoom: DOOR_ZOOM };
+}
+
+type PinPickerProps = {
+  title: string;
+  kind: StopKind;
+  /** Without it, the pin starts at the user, or at the center of the area when they are not in it. */
+  origin?: PinOrigin;
+  onConfirm: (stop: DraftStop) => void;
+  onBack?: () => void;
+};
+
+/** A full screen on which the user moves the map under a pin. */
+export function PinPicker({ title, kind, origin, onConfirm, onBack }: PinPickerProps) {
+  const { Map } = useDevice();
+  const { position, locate } = useUserPosition();
+  const { area, isInside } = useLocalArea(origin?.stop ?? position);
+  // Set at the first drag at the latest, so that a late GPS fix cannot move the map from under the pin.
+  const [fixedCamera, setFixedCamera] = useState(origin && getDoorCamera(origin.stop));
+  const [draggedCenter, setDraggedCenter] = useState<Coordinate>();
+  const [isDragging, setIsDragging] = useState(false);
+  const [recenterCount, setRecenterCount] = useState(0);
+
+  const areaCamera = area && { center: area.center, zoom: AREA_ZOOM };
+  const camera = fixedCamera ?? (position && isInside ? getDoorCamera(position) : areaCamera);
+  const center = draggedCenter ?? camera?.center;
+  const lookup = useQuery(getReverseLookupOptions(center));
+  const place = isDragging ? undefined : lookup.data;
+  const stop = place && createPinnedStop(place, origin);
+
+  async function moveToUser() {
+    const fix = await locate();
+    if (!fix) return;
+    setFixedCamera(getDoorCamera(fix));
+    setDraggedCenter(undefined);
+    setRecenterCount(recenterCount + 1);
+  }
+
+  return (
+    <MapScreen
+      topLeft={<BackButton onPress={onBack} />}
+      topRight={<IconButton icon="locate" label="Move the pin to my location" variant="floating" onPress={moveToUser} />}
+      renderMap={(padding) => (
+        <>
+          <Map
+            camera={camera ?? { fit: [] }}
+            cameraKey={recenterCount}
+            padding={padding}
+            boundary={area?.boundary}
+            userPosition={position}
+            onDragStart={() => {
+              setFixedCamera(camera);
+              setIsDragging(true);
+            }}
+            onCenterChange={(newCenter) => {
+              setFixedCamera(camera);
+              setDraggedCenter(newCenter);
+              setIsDragging(false);
+            }}
+          />
+          <CenterPin kind={kind} padding={padding} isLifted={isDragging} />
+        </>
+      )}
+      footer={<Button label="Use this spot" disabled={!place?.inServiceArea} onPress={() => stop && onConfirm(stop)} />}
+    >
+      <Stack>
+        <Text variant="title" role="heading">
+          {title}
+        </Text>
+        <Text color="textSecondary">
+          {origin?.source === 'house_number'
+            ? 'We only know roughly where that number is. Move the map to put the pin on the door.'
+            : 'Move the map to put the pin on the door.'}
+        </Text>
+      </Stack>
+      {lookup.isError && !lookup.isFetching ? (
+        <ErrorBanner error={lookup.error} onRetry={() => lookup.refetch()} />
+      ) : (
+        <PinAddressCard place={place} label={stop?.label} />
+      )}
+    </MapScreen>
+  );
+}
+
+function PinAddressCard({ place, label }: { place?: Place; label?: string }) {
+  if (!place || !label) {
+    return (
+      <Card accessibilityLabel="Looking up the address" style={styles.card}>
+        <IconTile name="location-outline" />
+        <Stack gap="sm" isFlexible>
+          <Skeleton width="60%" height={14} />
+          <Skeleton width="40%" height={10} />
+        </Stack>
+      </Card>
+    );
+  }
+  return (
+    <Card testID="pin-address" style={styles.card}>
+      {place.inServiceArea ? (
+        <>
+          <IconTile name="location-outline" />
+          <RowText title={label} subtitle={joinDetails(place.neighborhood, place.postcode)} />
+          <StatusPill label="In our area" tone="success" />
+        </>
+      ) : (
+        <>
+          <IconTile name="map-outline" tone="warning" />
+          <RowText
+            title={getCodeMessage('out_of_service_area')}
+            titleColor="warning"
+            subtitle="Move the pin inside the dashed line."
+          />
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { minHeight: 70, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 14 },
+});

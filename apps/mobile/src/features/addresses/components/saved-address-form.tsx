@@ -1,0 +1,92 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { zSaveAddressRequest, type SavedAddressResponse } from '@longbed/api-client';
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
+import { z } from 'zod';
+
+import { Button, Chip, confirm, ErrorBanner, FormField, IconButton, Row, Screen, showToast, Stack } from '@/components';
+import { useDiscardGuard } from '@/navigation/use-discard-guard';
+
+import type { DraftStop } from '../draft-stop';
+import { getSavedAddressIcon, useAddressBook } from '../hooks/use-address-book';
+import { useSavedAddressActions } from '../hooks/use-saved-address-actions';
+import { stopDetailsSchema, toStopDetailsValues } from '../stop-details-form';
+import { StopCard } from './stop-card';
+import { StopDetailsFields } from './stop-details-fields';
+
+const SUGGESTED_NAMES = ['Home', 'Work', 'Storage'];
+
+const savedAddressSchema = stopDetailsSchema.extend({
+  name: z
+    .string()
+    .trim()
+    .min(1, 'Give this address a name.')
+    .refine((name) => name === '' || zSaveAddressRequest.shape.name.safeParse(name).success, 'Use a shorter name.'),
+});
+
+type SavedAddressFormProps = {
+  stop: DraftStop;
+  /** The address that is being edited. Without it the form saves a new one. */
+  address?: SavedAddressResponse;
+};
+
+export function SavedAddressForm({ stop, address }: SavedAddressFormProps) {
+  const { saved } = useAddressBook();
+  const { save, remove } = useSavedAddressActions(address);
+  const form = useForm({
+    resolver: zodResolver(savedAddressSchema),
+    defaultValues: { name: address?.name ?? '', ...toStopDetailsValues(stop) },
+  });
+  const typedName = useWatch({ control: form.control, name: 'name' });
+  const leave = useDiscardGuard(form.formState.isDirty);
+  const unusedNames = SUGGESTED_NAMES.filter((name) => !saved.some(({ title }) => title === name));
+
+  function finish(message: string) {
+    showToast(message, 'success');
+    leave();
+  }
+
+  const submit = form.handleSubmit(({ name, ...details }) =>
+    save.mutate({ name, stop: { ...stop, ...details } }, { onSuccess: () => finish(`Saved as ${name}`) }),
+  );
+
+  async function askToRemove() {
+    const title = `Remove ${address?.name}?`;
+    if (await confirm({ title, message: stop.label, confirmLabel: 'Remove', isDestructive: true })) {
+      remove.mutate(undefined, { onSuccess: () => finish('Address removed') });
+    }
+  }
+
+  return (
+    <Screen
+      title={address ? 'Edit address' : 'Save this address'}
+      headerRight={address && <IconButton icon="trash-outline" label="Remove address" onPress={askToRemove} />}
+      footer={
+        <>
+          <ErrorBanner error={save.error ?? remove.error} />
+          <Button label="Save address" isLoading={save.isPending} disabled={remove.isPending} onPress={submit} />
+        </>
+      }
+    >
+      <StopCard stop={stop} />
+      <Stack gap="xs">
+        <FormField control={form.control} name="name" label="Name" placeholder="Mom’s house" autoCapitalize="words" />
+        {!address && (
+          <Row gap="sm">
+            {unusedNames.map((name) => (
+              <Chip
+                key={name}
+                label={name}
+                icon={getSavedAddressIcon(name)}
+                isSelected={name === typedName}
+                onPress={() => form.setValue('name', name, { shouldDirty: true, shouldValidate: true })}
+              />
+            ))}
+          </Row>
+        )}
+      </Stack>
+      <FormProvider {...form}>
+        <StopDetailsFields />
+      </FormProvider>
+    </Screen>
+  );
+}

@@ -1,0 +1,107 @@
+import type { Place } from '@longbed/api-client';
+import { formatMiles, joinDetails } from '@longbed/shared';
+import { StyleSheet, View } from 'react-native';
+
+import { getCodeMessage } from '@/api/errors';
+import { Banner, ErrorBanner, FadeIn, ListRow, Row, Skeleton, Stack, Text, type IconName } from '@/components';
+
+import type { AddressSearch } from '../hooks/use-address-search';
+
+const SKELETON_ROW_WIDTHS = ['62%', '48%', '55%'] as const;
+
+const placeIcons: Record<Place['kind'], IconName> = {
+  address: 'location-outline',
+  store: 'storefront-outline',
+  intersection: 'git-merge-outline',
+  street: 'map-outline',
+  pin: 'pin-outline',
+};
+
+export function OutOfAreaBanner() {
+  return (
+    <Banner
+      tone="warning"
+      icon="map-outline"
+      title={getCodeMessage('out_of_service_area')}
+      message="We can’t pick up or drop off at that address. Try another one."
+    />
+  );
+}
+
+function describePlace({ name, streetAddress, neighborhood, postcode, inServiceArea, isApproximate }: Place): string {
+  const locality = [name && streetAddress, neighborhood];
+  if (!inServiceArea) return joinDetails(...locality, 'outside our area');
+  return joinDetails(...locality, isApproximate ? 'set the exact spot' : postcode);
+}
+
+function SuggestionSkeleton() {
+  return (
+    <FadeIn accessible role="progressbar" aria-label="Searching" delayMs={300}>
+      {SKELETON_ROW_WIDTHS.map((width) => (
+        <Row key={width} gap="md" style={styles.skeletonRow}>
+          <Skeleton width={36} height={36} />
+          <Stack gap="sm" isFlexible>
+            <Skeleton width={width} height={14} />
+            <Skeleton width="36%" height={10} />
+          </Stack>
+        </Row>
+      ))}
+    </FadeIn>
+  );
+}
+
+type SuggestionListProps = { search: AddressSearch; onSelect: (place: Place, unit: string | null) => void };
+
+export function SuggestionList({ search: { suggestions, isPending, error, retry }, onSelect }: SuggestionListProps) {
+  if (error) return <ErrorBanner error={error} onRetry={retry} />;
+  if (!suggestions || (isPending && suggestions.items.length === 0)) return <SuggestionSkeleton />;
+
+  const { items, unit, isOutOfArea } = suggestions;
+  if (items.length === 0 && !isOutOfArea) {
+    return (
+      <Banner
+        tone="neutral"
+        icon="search-outline"
+        title="No matches"
+        message="Check the spelling, try a store or a corner, or set it on the map."
+      />
+    );
+  }
+  return (
+    <View aria-busy={isPending} style={isPending && styles.pending}>
+      {isOutOfArea && <OutOfAreaBanner />}
+      {items.map((place, index) => (
+        <ListRow
+          key={place.placeId}
+          icon={placeIcons[place.kind]}
+          title={place.name ?? place.streetAddress}
+          titleColor={place.inServiceArea ? 'text' : 'textSecondary'}
+          subtitle={describePlace(place)}
+          trailing={
+            place.distanceM !== null && (
+              <Text variant="caption" color="textSecondary" isTabular>
+                {formatMiles(place.distanceM / 1000)}
+              </Text>
+            )
+          }
+          hasDivider={index < items.length - 1}
+          onPress={() => !isPending && onSelect(place, unit)}
+        />
+      ))}
+    </View>
+  );
+}
+
+export function AddressAttribution() {
+  return (
+    <Text variant="caption" color="textSecondary" align="center" style={styles.attribution}>
+      Addresses © OpenStreetMap contributors
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeletonRow: { height: 60 },
+  pending: { opacity: 0.6, pointerEvents: 'none' },
+  attribution: { marginTop: 'auto' },
+});

@@ -1,0 +1,79 @@
+import type { JobSummary } from '@longbed/api-client';
+import { formatPrice } from '@longbed/shared';
+import { useNavigation } from '@react-navigation/native';
+
+import { getErrorCode, getErrorMessage, isRetryableError } from '@/api/errors';
+import { invalidateOperations } from '@/api/query-client';
+import { Banner, EmptyState, ErrorBanner, ErrorState } from '@/components';
+
+import { isOutcomeUnknown } from '../hooks/use-confirm-booking';
+
+/** Takes the place of the price when the server gives none, and leads to the step that can fix it. */
+export function QuoteErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }) {
+  const navigation = useNavigation();
+
+  if (isRetryableError(error)) return <ErrorState error={error} onRetry={onRetry} />;
+  if (getErrorCode(error) === 'slot_unavailable') {
+    const pickAnotherTime = () => {
+      void invalidateOperations('getSlotCalendar');
+      navigation.goBack();
+    };
+    return (
+      <EmptyState
+        icon="calendar-outline"
+        title="That time is too soon now"
+        message={getErrorMessage(error)}
+        action={{ label: 'Pick another time', onPress: pickAnotherTime }}
+      />
+    );
+  }
+  // The contact's phone number is the one value that the server checks more strictly than the form.
+  const isContactRefused = getErrorCode(error) === 'invalid_request';
+  return (
+    <EmptyState
+      icon={isContactRefused ? 'call-outline' : 'map-outline'}
+      title="We can’t price this haul"
+      message={isContactRefused ? 'A contact’s phone number isn’t a valid US number.' : getErrorMessage(error)}
+      action={{ label: 'Edit the stops', onPress: () => navigation.navigate('NewJobWhere', undefined, { pop: true }) }}
+    />
+  );
+}
+
+export function RequoteBanner({ previousCents, priceCents }: { previousCents: number; priceCents: number }) {
+  return previousCents === priceCents ? (
+    <Banner tone="info" icon="refresh" message={`We refreshed your quote. It’s still ${formatPrice(priceCents)}.`} />
+  ) : (
+    <Banner
+      tone="warning"
+      title={`The price changed from ${formatPrice(previousCents)} to ${formatPrice(priceCents)}`}
+      message="Your quote expired, so we priced the route again."
+    />
+  );
+}
+
+export function UnpaidBanner({ job }: { job: JobSummary }) {
+  const navigation = useNavigation();
+
+  return (
+    <Banner
+      tone="danger"
+      title={`${formatPrice(job.chargeCents ?? job.fareCents)} is unpaid`}
+      message="Pay for your last haul to book another."
+      action={{ label: 'Pay now', onPress: () => navigation.navigate('Job', { jobId: job.id }) }}
+    />
+  );
+}
+
+export function ConfirmErrorBanner({ error }: { error: unknown }) {
+  if (isOutcomeUnknown(error)) {
+    return (
+      <Banner
+        tone="warning"
+        icon="cloud-offline-outline"
+        title="We didn’t hear back"
+        message="We’re checking whether it went through. You can confirm again: you won’t be booked twice."
+      />
+    );
+  }
+  return <ErrorBanner error={error} />;
+}

@@ -1,0 +1,61 @@
+import type { SizeTier, TierPrice } from '@longbed/api-client';
+import { formatPrice, sizeTierExamples, sizeTierLabels, sizeTiers } from '@longbed/shared';
+import { StyleSheet, View } from 'react-native';
+
+import { Row, SelectableCard, Skeleton, Text, TruckIllustration } from '@/components';
+import { useDevice } from '@/device';
+import { spacing } from '@/theme';
+
+type SizePickerProps = {
+  value: SizeTier | null;
+  prices: TierPrice[] | undefined;
+  isLoadingPrices: boolean;
+  onChange: (sizeTier: SizeTier) => void;
+};
+
+export function SizePicker({ value, prices, isLoadingPrices, onChange }: SizePickerProps) {
+  const { haptics } = useDevice();
+
+  return (
+    <View role="radiogroup" aria-label="Size" style={styles.grid}>
+      {sizeTiers.map((sizeTier) => {
+        const priceCents = prices?.find((tier) => tier.sizeTier === sizeTier)?.priceCents;
+        const price = priceCents === undefined ? undefined : formatPrice(priceCents);
+        const isSelected = sizeTier === value;
+        return (
+          <SelectableCard
+            key={sizeTier}
+            isSelected={isSelected}
+            accessibilityLabel={[sizeTierLabels[sizeTier], price, sizeTierExamples[sizeTier]].filter(Boolean).join(', ')}
+            onPress={() => {
+              haptics.play('selection');
+              onChange(sizeTier);
+            }}
+            style={styles.tile}
+          >
+            <TruckIllustration load={sizeTier} width={104} />
+            <Row justify="space-between" style={styles.heading}>
+              <Text variant="bodyStrong">{sizeTierLabels[sizeTier]}</Text>
+              {isLoadingPrices ? (
+                <Skeleton width={30} height={14} />
+              ) : (
+                <Text variant="bodyStrong" color={isSelected ? 'accentText' : 'text'} isTabular>
+                  {price}
+                </Text>
+              )}
+            </Row>
+            <Text variant="small" color="textSecondary">
+              {sizeTierExamples[sizeTier]}
+            </Text>
+          </SelectableCard>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  tile: { flexGrow: 1, flexBasis: '40%', padding: spacing.md },
+  heading: { flexWrap: 'wrap' },
+});

@@ -1,0 +1,71 @@
+import { createJob, getQuoteJob, type QuoteResponse } from '@longbed/api-client';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+
+import { getErrorCode, getErrorStatus, isNetworkError } from '@/api/errors';
+import { storeJob } from '@/api/job-cache';
+import { invalidateOperations } from '@/api/query-client';
+import { useDevice } from '@/device';
+
+import { buildJobRequest } from '../draft';
+import type { DraftStore } from '../draft-store';
+import { useDraftStore } from './use-draft';
+import { useFinishBooking } from './use-finish-booking';
+
+export const CONFIRM_MUTATION_KEY = ['confirmBooking'];
+
+type Confirmation = { quote: QuoteResponse; paymentMethodId: string };
+
+/** True when a failed Confirm may have created the job, or still may. */
+export function isOutcomeUnknown(error: unknown): boolean {
+  const status = getErrorStatus(error) ?? 0;
+  return isNetworkError(error) || status >= 500 || getErrorCode(error) === 'payment_pending';
+}
+
+/** Returns the id of the draft's job. The server makes one job per quote, so repeating a Confirm is safe. */
+async function sendConfirmation(store: DraftStore, { quote, paymentMethodId }: Confirmation): Promise<string> {
+  const earlierConfirmation = store.getState().pendingConfirmation;
+  if (earlierConfirmation && earlierConfirmation.quoteId !== quote.id) {
+    const { data } = await getQuoteJob({ path: { quote_id: earlierConfirmation.quoteId } });
+    if (data.jobId) return data.jobId;
+  }
+
+  // The write is awaited, so that the app knows of the request even if it is killed while waiting for the response.
+  await store.setState({ pendingConfirmation: { quoteId: quote.id, expiresAt: quote.expiresAt } });
+  try {
+    const { data: job } = await createJob({ body: buildJobRequest(store.getState(), quote.id, paymentMethodId) });
+    storeJob(job);
+    return job.id;
+  } catch (error) {
+    // A refusal answers this request only. An earlier, unanswered one is still pending.
+    if (!isOutcomeUnknown(error)) store.setState({ pendingConfirmation: earlierConfirmation });
+    throw error;
+  }
+}
+
+export function useConfirmBooking() {
+  const { haptics } = useDevice();
+  const queryClient = useQueryClient();
+  const store = useDraftStore();
+  const finishBooking = useFinishBooking();
+
+  const { mutate, isPending, error, reset } = useMutation({
+    mutationKey: CONFIRM_MUTATION_KEY,
+    mutationFn: (confirmation: Confirmation) => sendConfirmation(store, confirmation),
+    onSuccess: (jobId) => finishBooking(jobId),
+    onError: (confirmError) => {
+      haptics.play('error');
+      if (getErrorCode(confirmError) === 'unpaid_charge') void invalidateOperations('listJobs');
+      if (getErrorCode(confirmError) === 'payment_method_not_found') void invalidateOperations('listPaymentMethods');
+    },
+  });
+
+  function confirmBooking(confirmation: Confirmation, onQuoteExpired: () => void) {
+    // The second tap of a double tap can arrive before the button re-renders as busy.
+    if (queryClient.isMutating({ mutationKey: CONFIRM_MUTATION_KEY })) return;
+    mutate(confirmation, {
+      onError: (confirmError) => getErrorCode(confirmError) === 'quote_expired' && onQuoteExpired(),
+    });
+  }
+
+  return { confirmBooking, isConfirming: isPending, error, clearError: reset };
+}

@@ -1,0 +1,6 @@
+import { formatDuration, formatMiles, joinDetails } from '@longbed/shared';
+
+/** `6.3 mi · about 22 min` */
+export function describeRoute({ distanceKm, durationMin }: { distanceKm: number; durationMin: number }): string {
+  return joinDetails(formatMiles(distanceKm), `about ${formatDuration(durationMin)}`);
+}
