@@ -1,11 +1,9 @@
-import { listJobsOptions, type CreateQuoteRequest } from '@longbed/api-client';
+import { listJobsOptions, listPaymentMethodsOptions, type CreateQuoteRequest } from '@longbed/api-client';
 import { formatDayTime, formatPrice } from '@longbed/shared';
 import { useQuery } from '@tanstack/react-query';
 
 import { getErrorCode } from '@/api/errors';
 import { BackButton, Button, MapNotice, MapScreen, Text } from '@/components';
-import { CardPicker } from '@/features/payments/card-picker';
-import { useCardSelection } from '@/features/payments/use-card-selection';
 
 import { BookingReview } from '../components/booking-review';
 import { ConfirmErrorBanner, QuoteErrorState, RequoteBanner, UnpaidBanner } from '../components/quote-notices';
@@ -28,8 +26,8 @@ export function QuoteScreen() {
 }
 
 function QuoteView({ request }: { request: CreateQuoteRequest }) {
-  const { selectedCard, selectCard } = useCardSelection();
-  const { confirmBooking, isConfirming, error: confirmError, clearError } = useConfirmBooking();
+  const selectedCard = useQuery(listPaymentMethodsOptions()).data?.items[0];
+  const { confirmBooking, isConfirming, error: confirmError } = useConfirmBooking();
   const { quote, previousPriceCents, isValid, error: quoteError, requote } = useQuote(request, isConfirming);
   const previewPolyline = useTierPrices().data?.polyline;
   const unpaidJob = useQuery(listJobsOptions({ query: { filter: 'unpaid' } })).data?.items[0];
@@ -47,13 +45,6 @@ function QuoteView({ request }: { request: CreateQuoteRequest }) {
   const footer = (
     <>
       {renderNotice()}
-      <CardPicker
-        selectedCard={selectedCard}
-        onSelect={(card) => {
-          if (!isConfirming) clearError();
-          selectCard(card);
-        }}
-      />
       <Button
         label={isValid || isConfirming ? `Confirm · ${price}` : 'Getting your price'}
         isLoading={isConfirming}

@@ -9,7 +9,6 @@ import type { DraftStop } from '@/features/addresses/draft-stop';
 import { useAddressBook } from '@/features/addresses/hooks/use-address-book';
 import { hasContent, setStop } from '@/features/booking/draft';
 import { useDraft, useDraftStore } from '@/features/booking/hooks/use-draft';
-import { PaymentPrompts } from '@/features/payments/payment-prompt';
 
 import { DraftCard, FirstHaulCard, OpenJobCard } from '../components/home-cards';
 import { SearchEntry } from '../components/search-entry';
@@ -54,7 +53,6 @@ export function HomeScreen() {
         What are we hauling?
       </Text>
       <SearchEntry />
-      <PaymentPrompts />
       {!jobsQuery.data && <ErrorBanner error={jobsQuery.error} onRetry={jobsQuery.refetch} />}
       {openJobs.map((job) => (
         <OpenJobCard key={job.id} job={job} />

@@ -22,7 +22,7 @@ function describeStop(name: string, stop: Stop) {
   return { title: stop.label, subtitle: joinDetails(name, formatStopDetails(stop), stop.contactName) };
 }
 
-export function JobStops({ job }: JobProps) {
+export function JobStops({ job }: { job: Pick<JobResponse, 'pickup' | 'dropoff'> }) {
   return (
     <Card>
       <StopList pickup={describeStop('Pickup', job.pickup)} dropoff={describeStop('Drop-off', job.dropoff)} />
