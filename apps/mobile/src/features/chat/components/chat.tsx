@@ -1,0 +1,88 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { Chip, ChipRow, EmptyState, ErrorBanner, QueryState, showErrorToast, Skeleton, Stack } from '@/components';
+import { useTheme } from '@/theme';
+
+import type { ChatRow } from '../chat-rows';
+import { useConversation } from '../hooks/use-conversation';
+import { getConversationKey, type Conversation } from '../message-cache';
+import { Composer } from './composer';
+import { MessageRow } from './message-row';
+
+const STICK_TO_BOTTOM = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
+
+type ChatProps = {
+  conversation: Conversation;
+  emptyMessage: string;
+  quickReplies?: readonly string[];
+  /** Shown above the composer. */
+  notice?: ReactNode;
+  isReadOnly?: boolean;
+};
+
+/** The messages and composer of a job chat or a support thread. It fills a `Screen` that does not scroll. */
+export function Chat({ conversation, emptyMessage, quickReplies = [], notice, isReadOnly = false }: ChatProps) {
+  const { colors } = useTheme();
+  const listRef = useRef<FlashListRef<ChatRow>>(null);
+  const { query, rows, sendMessage } = useConversation(conversation);
+  const lastRow = rows.at(-1);
+  const pendingRowId = lastRow?.state === 'pending' ? lastRow.id : undefined;
+
+  // The list follows new messages only near its end, but the user's own message is always brought into view.
+  useEffect(() => {
+    if (pendingRowId) listRef.current?.scrollToEnd();
+  }, [pendingRowId]);
+
+  function loadEarlierMessages() {
+    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+  }
+
+  return (
+    <Stack gap="sm" isFlexible>
+      {rows.length > 0 && !query.data && <ErrorBanner error={query.error} onRetry={() => query.refetch()} />}
+      <Stack isFlexible>
+        {rows.length > 0 ? (
+          <FlashList
+            ref={listRef}
+            data={rows}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item }) => <MessageRow row={item} />}
+            maintainVisibleContentPosition={STICK_TO_BOTTOM}
+            onStartReached={loadEarlierMessages}
+            ListHeaderComponent={query.isFetchingNextPage ? <ActivityIndicator color={colors.textSecondary} /> : null}
+            showsVerticalScrollIndicator={false}
+            keyboardDismissMode="interactive"
+            keyboardShouldPersistTaps="handled"
+          />
+        ) : (
+          <QueryState query={query} skeleton={<ChatSkeleton />}>
+            {() => <EmptyState icon="chatbubbles-outline" title="No messages yet" message={emptyMessage} />}
+          </QueryState>
+        )}
+      </Stack>
+      {notice}
+      {!isReadOnly && quickReplies.length > 0 && (
+        <ChipRow>
+          {quickReplies.map((body) => (
+            <Chip key={body} label={body} onPress={() => sendMessage({ body, photos: [] }).catch(showErrorToast)} />
+          ))}
+        </ChipRow>
+      )}
+      {!isReadOnly && <Composer conversationKey={getConversationKey(conversation)} onSend={sendMessage} />}
+    </Stack>
+  );
+}
+
+export function ChatSkeleton() {
+  return (
+    <Stack gap="md">
+      <Skeleton width="64%" height={64} />
+      <Stack align="flex-end">
+        <Skeleton width="48%" height={42} />
+      </Stack>
+      <Skeleton width="56%" height={42} />
+    </Stack>
+  );
+}

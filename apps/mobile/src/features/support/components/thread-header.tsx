@@ -1,0 +1,42 @@
+import type { SupportThreadResponse } from '@longbed/api-client';
+import { formatDate, joinDetails } from '@longbed/shared';
+import { StyleSheet } from 'react-native';
+
+import { Card, ItemCard, ListRow, Stack, StatusPill } from '@/components';
+import { PhotoGrid } from '@/features/photos/components/photo-grid';
+import { toDisplayPhotos } from '@/features/photos/local-photo';
+
+import { threadStatusPills, topics } from '../topics';
+
+const PHOTO_HEIGHT = 52;
+
+/** What the thread is about. A damage report also shows the haul's pickup and delivery photos. */
+export function ThreadHeader({ thread: { job, topic, status, createdAt } }: { thread: SupportThreadResponse }) {
+  const { title, icon } = topics[topic];
+  const statusPill = <StatusPill {...threadStatusPills[status]} />;
+
+  if (!job) {
+    return (
+      <Card style={styles.topicCard}>
+        <ListRow icon={icon} title={title} subtitle={`Started ${formatDate(createdAt)}`} trailing={statusPill} />
+      </Card>
+    );
+  }
+
+  const proofPhotos = job.photos.filter(({ purpose }) => purpose !== 'item');
+  return (
+    <Stack gap="sm">
+      <ItemCard
+        sizeTier={job.sizeTier}
+        title={job.itemDescription}
+        subtitle={joinDetails(formatDate(job.createdAt), title)}
+        trailing={statusPill}
+      />
+      {topic === 'damage' && (
+        <PhotoGrid label="Pickup and delivery photos" photos={toDisplayPhotos(proofPhotos)} height={PHOTO_HEIGHT} />
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ topicCard: { paddingVertical: 0 } });
