@@ -1,3 +1,4 @@
+import { ChatSync } from '@/features/chat/components/chat-sync';
 import { BookingRecovery } from '@/features/booking/components/booking-recovery';
 import { DriverRuntime } from '@/features/driver/components/driver-runtime';
 import { NotificationCenter } from '@/features/notifications/notification-center';
@@ -10,6 +11,7 @@ export function RootMounts() {
     <>
       <ServerSync />
       <QueueRunner />
+      <ChatSync />
       <BookingRecovery />
       <NotificationCenter />
       <DriverRuntime />

@@ -50,4 +50,14 @@ export const errorMessages: Record<string, string> = {
   // Payments
 
   // Accounts and support
+  chat_closed: 'This chat has ended.',
+  damage_not_reportable: 'Damage can be reported once the item has been loaded.',
+  damage_window_closed: 'This haul ended over 14 days ago. Choose General help and we’ll see what we can do.',
+  deletion_blocked_by_job: 'You have a haul that’s booked or under way. Finish or cancel it first.',
+  deletion_blocked_by_charge: 'A charge for one of your hauls is still open. Settle it first.',
+  driver_state_changed: 'Your driver record changed a moment ago. Go back to see it.',
+  identifier_in_use: 'That already belongs to another Longbed account.',
+  insurance_expired: 'This card has expired. Use one that’s still valid.',
+  no_service_area: 'We aren’t taking applications right now.',
+  underage: 'You must be 21 or older to drive with Longbed.',
 };

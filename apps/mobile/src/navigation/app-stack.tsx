@@ -1,3 +1,7 @@
+import { JobChatScreen } from '@/features/chat/screens/job-chat-screen';
+import { NewSupportThreadScreen } from '@/features/support/screens/new-support-thread-screen';
+import { SupportScreen } from '@/features/support/screens/support-screen';
+import { SupportThreadScreen } from '@/features/support/screens/support-thread-screen';
 import { ActiveJobScreen } from '@/features/active-job/screens/active-job-screen';
 import { SavedAddressScreen } from '@/features/addresses/screens/saved-address-screen';
 import { SavedAddressesScreen } from '@/features/addresses/screens/saved-addresses-screen';
@@ -36,6 +40,10 @@ export function AppStack() {
       {/* Money */}
 
       {/* Account and support */}
+      <RootStack.Screen name="JobChat" component={JobChatScreen} getId={({ params }) => params.jobId} />
+      <RootStack.Screen name="Support" component={SupportScreen} />
+      <RootStack.Screen name="SupportThread" component={SupportThreadScreen} getId={({ params }) => params.threadId} />
+      <RootStack.Screen name="NewSupportThread" component={NewSupportThreadScreen} />
     </RootStack.Navigator>
   );
 }

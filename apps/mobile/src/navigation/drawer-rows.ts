@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { IconName } from '@/components';
+import { UnreadSupportBadge } from '@/features/support/components/unread-support-badge';
 import type { AppMode } from '@/session/session-store';
 
 export type DrawerRowConfig = {
@@ -11,7 +12,12 @@ export type DrawerRowConfig = {
   Badge?: ComponentType;
 };
 
-const supportRow: DrawerRowConfig = { label: 'Support', icon: 'chatbubbles-outline', route: 'Support' };
+const supportRow: DrawerRowConfig = {
+  label: 'Support',
+  icon: 'chatbubbles-outline',
+  route: 'Support',
+  Badge: UnreadSupportBadge,
+};
 
 /** The rows that follow Home. */
 export const drawerRows: Record<AppMode, DrawerRowConfig[]> = {

@@ -39,10 +39,13 @@ export type RootStackParamList = {
   BankDetails: undefined;
 
   ApplyToDrive: undefined;
+  RenewInsurance: undefined;
   Support: undefined;
   SupportThread: { threadId: string };
   NewSupportThread: { jobId?: string; topic?: string } | undefined;
   Profile: undefined;
+  EditName: undefined;
+  LinkIdentifier: { channel: 'phone' | 'email' };
   Terms: undefined;
   DeleteAccount: undefined;
 };

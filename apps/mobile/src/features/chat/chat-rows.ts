@@ -50,31 +50,27 @@ export function buildChatRows({ sentMessages, queuedEntries, userId }: ChatSourc
     ...[...sentMessages]
       .sort((first, second) => Date.parse(second.sentAt) - Date.parse(first.sentAt))
       .reverse()
-      .map(
-        ({ id, senderId, senderFirstName, body, photos, sentAt }): ChatMessage => ({
-          id,
-          isOwn: senderId === userId,
-          senderName: senderFirstName,
-          body,
-          photos: toDisplayPhotos(photos),
-          time: sentAt,
-          state: 'sent',
-        }),
-      ),
+      .map(({ id, senderId, senderFirstName, body, photos, sentAt }): ChatMessage => ({
+        id,
+        isOwn: senderId === userId,
+        senderName: senderFirstName,
+        body,
+        photos: toDisplayPhotos(photos),
+        time: sentAt,
+        state: 'sent',
+      })),
     ...queuedEntries
       .filter(({ id }) => !sentIds.has(id))
-      .map(
-        ({ id, payload, errorCode }): ChatMessage => ({
-          id,
-          isOwn: true,
-          senderName: '',
-          body: payload.body,
-          photos: payload.photos,
-          time: payload.createdAt,
-          state: errorCode === null ? 'pending' : 'failed',
-          errorCode: errorCode ?? undefined,
-        }),
-      ),
+      .map(({ id, payload, errorCode }): ChatMessage => ({
+        id,
+        isOwn: true,
+        senderName: '',
+        body: payload.body,
+        photos: payload.photos,
+        time: payload.createdAt,
+        state: errorCode === null ? 'pending' : 'failed',
+        errorCode: errorCode ?? undefined,
+      })),
   ];
   const days = messages.map(({ time }) => formatDay(time));
   return messages.map((message, index) => ({

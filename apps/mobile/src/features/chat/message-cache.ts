@@ -1,9 +1,4 @@
-import {
-  listJobMessages,
-  listSupportMessages,
-  type MessageNewEvent,
-  type MessageResponse,
-} from '@longbed/api-client';
+import { listJobMessages, listSupportMessages, type MessageNewEvent, type MessageResponse } from '@longbed/api-client';
 import { infiniteQueryOptions } from '@tanstack/react-query';
 
 import { queryClient } from '@/api/query-client';

@@ -1,3 +1,4 @@
+import { chatMessageHandler } from '@/features/chat/chat-message-handler';
 import {
   jobCompleteHandler,
   jobPhotoHandler,
@@ -9,6 +10,7 @@ import type { EntryHandler, QueuedWrite, StoredEntry } from './entry';
 
 /** Every kind of write that waits for a connection. The keys are stored on the device, so they are never renamed. */
 export const entryHandlers = {
+  chat_message: chatMessageHandler,
   job_photo: jobPhotoHandler,
   job_photo_removal: jobPhotoRemovalHandler,
   job_start: jobStartHandler,

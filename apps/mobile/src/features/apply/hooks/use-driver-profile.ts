@@ -1,4 +1,8 @@
-import { getDriverApplicationOptions, getDriverApplicationQueryKey, type DriverProfileResponse } from '@longbed/api-client';
+import {
+  getDriverApplicationOptions,
+  getDriverApplicationQueryKey,
+  type DriverProfileResponse,
+} from '@longbed/api-client';
 import { useQuery } from '@tanstack/react-query';
 
 import { queryClient } from '@/api/query-client';

@@ -31,7 +31,11 @@ export function JobChatScreen({ navigation, route }: ScreenProps<'JobChat'>) {
         isReadOnly={!isOpen}
         notice={
           !isOpen && (
-            <Banner tone="neutral" message="This chat has ended." action={{ label: 'Get help', onPress: openSupport }} />
+            <Banner
+              tone="neutral"
+              message="This chat has ended."
+              action={{ label: 'Get help', onPress: openSupport }}
+            />
           )
         }
       />

@@ -28,7 +28,9 @@ export function SupportThreadScreen({ route }: ScreenProps<'SupportThread'>) {
             conversation={{ channel: 'support', channelId: threadId }}
             emptyMessage="Tell us what happened."
             notice={
-              status === 'closed' && <Banner tone="neutral" message="This conversation is closed. Reply to reopen it." />
+              status === 'closed' && (
+                <Banner tone="neutral" message="This conversation is closed. Reply to reopen it." />
+              )
             }
           />
         )}
