@@ -13,6 +13,7 @@ from longbed.domains.map_import.basemap_builder import write_tiles
 from longbed.domains.map_import.extract import Extract, MapImportError
 from longbed.domains.map_import.extract_reader import read_extract
 from longbed.domains.map_import.index_builder import SearchIndex, build_search_index
+from longbed.domains.map_import.progress import show_step
 from longbed.domains.places.records import write_records
 from longbed.domains.routing.graph_builder import GraphBuildError, build_graph
 from longbed.domains.service_areas.basemap import MAX_ZOOM, MIN_ZOOM
@@ -20,7 +21,7 @@ from longbed.domains.service_areas.boundary import InvalidBoundaryError, parse_b
 from longbed.domains.service_areas.schemas import ImportStatistics
 
 # Increase it when the same input gives different output, so that fingerprints change.
-FORMAT_VERSION = 1
+FORMAT_VERSION = 2
 
 
 @dataclass(frozen=True)
@@ -55,27 +56,18 @@ def build_map(request: ImportRequest, import_directory: Path, progress: Progress
     boundary = _read_boundary(request.boundary_path)
     import_directory.mkdir(parents=True)
     roads_path = import_directory / "roads.osm.pbf"
-    extract = read_extract(
-        request.extract_path,
-        boundary=boundary,
-        roads_path=roads_path,
-        track=lambda objects: progress.track(objects, description="Reading the extract"),
-    )
+    with show_step(progress, "Reading the extract") as advance:
+        extract = read_extract(request.extract_path, boundary=boundary, roads_path=roads_path, on_object=advance)
     _require_roads(extract, boundary, request)
-
-    task_id = progress.add_task("Indexing addresses", total=1)
-    search_index = build_search_index(extract, boundary=boundary, area_name=request.name)
-    write_records(search_index.records, import_directory)
-    progress.advance(task_id)
-
-    task_id = progress.add_task("Building the road graph", total=1)
-    try:
-        build_graph(roads_path, import_directory, road_count=len(extract.roads))
-    except GraphBuildError as error:
-        raise MapImportError(f"The roads in {request.extract_path.name} do not form a network: {error}") from error
+    with show_step(progress, "Indexing addresses"):
+        search_index = build_search_index(extract, boundary=boundary, area_name=request.name)
+        write_records(search_index.records, import_directory)
+    with show_step(progress, "Building the road graph"):
+        try:
+            build_graph(roads_path, import_directory, road_count=len(extract.roads))
+        except GraphBuildError as error:
+            raise MapImportError(f"The roads in {request.extract_path.name} do not form a network: {error}") from error
     roads_path.unlink()
-    progress.advance(task_id)
-
     zooms = progress.track(range(MIN_ZOOM, MAX_ZOOM + 1), description="Drawing the basemap")
     tile_count = sum(write_tiles(extract, import_directory, zoom=zoom) for zoom in zooms)
     statistics = _build_statistics(extract, search_index, tile_count=tile_count)

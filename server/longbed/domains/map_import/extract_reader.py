@@ -1,7 +1,7 @@
 """Reads an .osm.pbf or .osm file in one pass, and copies its roads to a smaller file for the graph builder."""
 
 import sys
-from collections.abc import Callable, Iterable
+from collections.abc import Callable
 from pathlib import Path
 
 import osmium
@@ -21,14 +21,15 @@ def read_extract(
     *,
     boundary: shapely.MultiPolygon,
     roads_path: Path,
-    track: Callable[[Iterable[object]], Iterable[object]],
+    on_object: Callable[[], None],
 ) -> Extract:
-    """Read the objects in and around the boundary. track wraps the objects to report progress."""
+    """Read the objects in and around the boundary."""
     reader = _ObjectReader(boundary)
     try:
         objects = osmium.FileProcessor(extract_path).with_areas()
         objects.with_filter(osmium.filter.KeyFilter(*osm_tags.RELEVANT_KEYS))
-        for osm_object in track(objects):
+        for osm_object in objects:
+            on_object()
             reader.read_object(osm_object)
     except RuntimeError as error:
         raise MapImportError(

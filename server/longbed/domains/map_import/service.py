@@ -9,6 +9,7 @@ from sqlalchemy import delete, func, select
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
 from longbed.domains.map_import.builder import BuiltMap, ImportRequest, build_map
+from longbed.domains.map_import.progress import show_step
 from longbed.domains.places.address_table import insert_index_rows
 from longbed.domains.service_areas.boundary import convert_to_geojson
 from longbed.domains.service_areas.import_files import get_import_directory
@@ -28,9 +29,8 @@ async def import_map(engine: AsyncEngine, map_directory: Path, request: ImportRe
     async with AsyncSession(engine, expire_on_commit=False) as session, session.begin():
         try:
             built_map = await asyncio.to_thread(build_map, request, import_directory, progress)
-            task_id = progress.add_task("Writing the address index", total=1)
-            map_import, expired_import_id = await publish_map(session, built_map, map_import_id=map_import_id)
-            progress.advance(task_id)
+            with show_step(progress, "Writing the address index"):
+                map_import, expired_import_id = await publish_map(session, built_map, map_import_id=map_import_id)
         except BaseException:
             shutil.rmtree(import_directory, ignore_errors=True)
             raise

@@ -8,6 +8,9 @@ from itertools import product
 import shapely
 
 from longbed.domains.map_import.extract import Road, Site
+from longbed.domains.map_import.locality_builder import parse_postcode
+from longbed.domains.places.locality_index import build_name_key
+from longbed.domains.places.words import split_words
 from longbed.domains.places.records import Street
 from longbed.domains.places.street_names import StreetName, format_street_name, parse_street_name
 
@@ -47,7 +50,13 @@ def _group_by_name(roads: list[Road], sites: list[Site]) -> dict[StreetName, Str
     for site in sites:
         name = _parse_cached_street_name(site.street)
         groups[_complete_name(name, site, lines_by_words[name.words])].sites.append(site)
-    return {name: group for name, group in groups.items() if name.words}
+    return {name: group for name, group in groups.items() if _is_searchable(name)}
+
+
+def _is_searchable(name: StreetName) -> bool:
+    """A bare number names a parking aisle. With a direction it is a street, such as Utah's "400 South"."""
+    is_bare_number = "".join((name.predirection, *name.words, name.suffix, name.postdirection)).isdecimal()
+    return bool(name.words) and not is_bare_number
 
 
 def _complete_name(name: StreetName, site: Site, lines_by_name: dict[StreetName, shapely.Geometry]) -> StreetName:
@@ -107,5 +116,13 @@ def _build_street(street_id: int, name: StreetName, group: StreetGroup) -> Stree
     lines = shapely.MultiLineString([road.line for road in group.roads])
     extent = lines if group.roads else shapely.MultiPoint([(site.lng, site.lat) for site in group.sites])
     lng, lat = shapely.shortest_line(extent, extent.centroid).coords[0]
-    label = format_street_name(spellings.most_common(1)[0][0])
-    return Street(id=street_id, name=name, label=label, lat=round(lat, 6), lng=round(lng, 6), roads=lines)
+    return Street(
+        id=street_id,
+        name=name,
+        label=format_street_name(spellings.most_common(1)[0][0]),
+        lat=round(lat, 6),
+        lng=round(lng, 6),
+        roads=lines,
+        cities=frozenset(build_name_key(split_words(city)) for city in {site.city for site in group.sites} if city),
+        postcodes=frozenset(filter(None, (parse_postcode(site.postcode) for site in group.sites))),
+    )

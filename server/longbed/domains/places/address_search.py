@@ -20,12 +20,13 @@ HALF_COST_NUMBER_GAP = 200
 # A position is estimated only on a street that the text names well, and only on the best few.
 MAX_COST_FOR_ESTIMATE = 1.0
 MAX_ESTIMATE_COUNT = 4
+SIMILAR_COST_SPREAD = 0.25
 
 
 async def search_addresses(
     session: AsyncSession, search: AreaSearch, *, words: list[str], reading: HouseNumberReading
 ) -> list[Candidate]:
-    matches = search.filter_matches(search.gazetteer.street_index.match_streets(words[reading.street_start_index :]))
+    matches = search.match_streets(words[reading.street_start_index :])
     matches_by_id = {match.street.id: match for match in sorted(matches, key=lambda match: -match.cost)}
     if not matches_by_id:
         return []
@@ -37,12 +38,14 @@ async def search_addresses(
     candidates = [item for row in rows for item in _rank_address(search, matches_by_id[row.street_id], row, typed)]
     if reading.requires_exact_match:
         return candidates
-    exact_ids = {row.street_id for row in rows if row.house_number == typed.text}
-    best_exact_cost = min((matches_by_id[street_id].cost for street_id in exact_ids), default=math.inf)
+    exact_matches = [matches_by_id[row.street_id] for row in rows if row.house_number == typed.text]
+    best_exact_cost = min((match.cost for match in exact_matches), default=math.inf)
+    resolved_names = {match.street.name for match in exact_matches if match.cost == best_exact_cost}
     unresolved_matches = [
         match
-        for match in reversed(matches_by_id.values())
-        if match.street.id not in exact_ids and match.cost <= min(best_exact_cost, MAX_COST_FOR_ESTIMATE)
+        for match in matches_by_id.values()
+        if match.cost <= min(best_exact_cost, MAX_COST_FOR_ESTIMATE)
+        and (match.street.name not in resolved_names or match.cost < best_exact_cost)
     ]
     if unresolved_matches:
         candidates += await _estimate_addresses(session, search, unresolved_matches, typed, best_exact_cost)
@@ -75,8 +78,8 @@ async def _estimate_addresses(
             if neighbors
             else Estimate(street.lat, street.lng, HALF_COST_NUMBER_GAP)
         )
-        # When an equally good street has the number, the others are offered without it.
-        if best_exact_cost <= match.cost:
+        # When a similarly good street has the number, the others are offered without it.
+        if best_exact_cost <= match.cost + SIMILAR_COST_SPREAD:
             candidate = Candidate(PlaceKind.STREET, street.label, estimate.lat, estimate.lng)
         else:
             candidate = Candidate(PlaceKind.ADDRESS, f"{typed.text} {street.label}", estimate.lat, estimate.lng)

@@ -1,6 +1,6 @@
 """What the searches by address, street, intersection and store have in common."""
 
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, replace
 from typing import Protocol
 from uuid import UUID, uuid5
 
@@ -8,6 +8,7 @@ from longbed.core.geo import Located, compute_distance_m
 from longbed.domains.places.gazetteer import Gazetteer
 from longbed.domains.places.locality_index import LocalityMatch, Verdict
 from longbed.domains.places.schemas import Place, PlaceKind
+from longbed.domains.places.street_index import StreetMatch
 from longbed.domains.service_areas.snapshots import AreaSnapshot, list_active_areas_at
 
 PLACE_ID_NAMESPACE = UUID("3d0b8f0e-6f0c-4b53-9a47-52d5c6a1e7b4")
@@ -17,6 +18,7 @@ MAX_DISTANCE_COST = 0.25
 HALF_COST_DISTANCE_M = 5000
 # Any word can start the name of some neighborhood, so a reading that needs one ranks below one that does not.
 LOCALITY_COST = 0.1
+OTHER_LOCALITY_COST = 1.0
 
 LOCAL_MATCH = LocalityMatch(Verdict.LOCAL)
 
@@ -61,6 +63,18 @@ class AreaSearch:
         """Keep the matches whose remaining words are a city, a state or a ZIP code."""
         return [match for match in matches if self.match_locality(match.remaining_words).verdict != Verdict.UNKNOWN]
 
+    def match_streets(self, words: list[str]) -> list[StreetMatch]:
+        """Of several streets with one name, those known to lie outside the typed city or ZIP code cost more."""
+        matches = self.filter_matches(self.gazetteer.street_index.match_streets(words))
+        verdicts = [self._is_in_typed_locality(match) for match in matches]
+        confirmed_names = {match.street.name for match, verdict in zip(matches, verdicts, strict=True) if verdict}
+        return [
+            replace(match, cost=match.cost + OTHER_LOCALITY_COST)
+            if verdict is False and match.street.name in confirmed_names
+            else match
+            for match, verdict in zip(matches, verdicts, strict=True)
+        ]
+
     def rank_candidate(self, candidate: Candidate, match: TextMatch) -> list[Candidate]:
         """Add the costs of the match and of the distance. Return nothing when the typed city rules candidate out."""
         locality = self.match_locality(match.remaining_words)
@@ -79,6 +93,14 @@ class AreaSearch:
             distance_m = compute_distance_m(location, center)
             cost += MAX_DISTANCE_COST * distance_m / (distance_m + HALF_COST_DISTANCE_M)
         return cost
+
+    def _is_in_typed_locality(self, match: StreetMatch) -> bool | None:
+        """Return None when no city or ZIP code was typed, or the street's addresses carry none."""
+        locality = self.match_locality(match.remaining_words).center
+        if locality is None or locality.kind == "neighborhood":
+            return None
+        keys = match.street.postcodes if locality.kind == "postcode" else match.street.cities
+        return locality.key in keys if keys else None
 
     def _is_in_area(self, lat: float, lng: float) -> bool:
         return bool(list_active_areas_at(self.areas, lat, lng))

@@ -16,6 +16,7 @@ MIN_LENGTH_FOR_TYPO = 7
 POSTCODE_REGION_LENGTH = 3
 
 _COUNTRY = re.compile(r"(?:^| )(?:usa?|united(?: s\w*)?(?: of america)?)$")
+_DELIVERY_NOTE = re.compile(r"(?:^| )(?:(?:back|front|side) (?:door|entrance)|buzz|call|gate code|knock|ring)\b.*")
 _POSTCODE = re.compile(r"(?:^| )(\d{5})(?:[- ]?\d{1,4})?$|(?<=[a-z]) \d{1,4}$")
 _UNIT = re.compile(r"(\d{1,4}[a-z]?|[a-z]\d{1,4}|rear|basement|upstairs|downstairs)(?: |$)")
 
@@ -47,6 +48,7 @@ class LocalityIndex:
         self._states = {locality.key: locality for locality in ordered if locality.kind == "state"}
         self._postcodes = {locality.key: locality for locality in ordered if locality.kind == "postcode"}
         self._local_names = [key for key, locality in self._names.items() if locality.is_local]
+        self._local_cities = [key for key in self._local_names if self._names[key].kind == "city"]
         self._local_states = [
             spelling for spelling, code in STATE_CODES.items() if code in self._states and self._states[code].is_local
         ]
@@ -56,7 +58,7 @@ class LocalityIndex:
 
     def match_locality(self, words: Sequence[str], is_in_area: Callable[[float, float], bool]) -> LocalityMatch:
         """is_in_area(lat, lng) tests the current boundary, which may have grown since the import."""
-        text = _COUNTRY.sub("", " ".join(words))
+        text = _COUNTRY.sub("", _DELIVERY_NOTE.sub("", " ".join(words)))
         unit = None
         if unit_match := _UNIT.match(text):
             unit, text = unit_match[1].title(), text[unit_match.end() :]
@@ -70,23 +72,26 @@ class LocalityIndex:
 
         named_locality = self._find_name(name_words, allows_prefix=not state and not postcode)
         postcode_locality = self._postcodes.get(postcode or "")
-        if state and self._local_states and not is_local(self._states.get(state)):
+        is_foreign_state = bool(state and self._local_states) and not is_local(self._states.get(state or ""))
+        is_foreign_postcode = not is_local(postcode_locality) and self._is_foreign_postcode(postcode)
+        # A local city outweighs a mistyped ZIP code. A neighborhood does not: its name may continue across the border.
+        is_local_city = named_locality is not None and named_locality.kind == "city" and is_local(named_locality)
+        if is_foreign_state or (is_foreign_postcode and not is_local_city):
             verdict = Verdict.FOREIGN
-        elif is_local(named_locality):
-            verdict = Verdict.LOCAL
         elif named_locality:
-            verdict = Verdict.FOREIGN
-        elif is_local(postcode_locality):
+            verdict = Verdict.LOCAL if is_local(named_locality) else Verdict.FOREIGN
+        elif is_local(postcode_locality) or not name_words:
             verdict = Verdict.LOCAL
-        elif name_words:
-            verdict = Verdict.FOREIGN if state or postcode else Verdict.UNKNOWN
         else:
-            verdict = Verdict.FOREIGN if postcode and self._is_foreign_postcode(postcode) else Verdict.LOCAL
+            verdict = Verdict.FOREIGN if state or postcode else Verdict.UNKNOWN
         return LocalityMatch(verdict, postcode_locality or named_locality, unit)
 
     def _split_state(self, words: list[str]) -> tuple[list[str], str | None]:
         """Return the words of the city and the state's code. A known city wins over a state of the same name."""
-        if build_name_key(words) in self._names:
+        key = build_name_key(words)
+        # "Wa" on the way to "Washington" is not the state, unless that state is in the extract.
+        is_city_prefix = key not in self._states and any(city.startswith(key) for city in self._local_cities)
+        if key in self._names or is_city_prefix:
             return words, None
         for index in range(max(len(words) - 3, 0), len(words)):
             ending = " ".join(words[index:])
@@ -101,6 +106,10 @@ class LocalityIndex:
         key = build_name_key(words)
         if not key or key in self._names:
             return self._names.get(key)
+        for index in range(1, len(words)):
+            # A neighborhood followed by its city.
+            if build_name_key(words[index:]) in self._local_cities and build_name_key(words[:index]) in self._names:
+                return self._names[build_name_key(words[:index])]
         if allows_prefix and (completions := [name for name in self._local_names if name.startswith(key)]):
             return self._names[completions[-1]]
         if len(key) < MIN_LENGTH_FOR_TYPO:
@@ -108,9 +117,9 @@ class LocalityIndex:
         correction = process.extractOne(key, self._local_names, scorer=OSA.distance, score_cutoff=1)
         return self._names[correction[0]] if correction else None
 
-    def _is_foreign_postcode(self, postcode: str) -> bool:
+    def _is_foreign_postcode(self, postcode: str | None) -> bool:
         """Map data lacks many postcodes, so an unseen one is judged by its leading digits."""
-        if postcode in self._postcodes:
-            return True
+        if postcode is None or postcode in self._postcodes:
+            return postcode is not None
         regions = self._local_postcode_regions
         return bool(regions) and postcode[:POSTCODE_REGION_LENGTH] not in regions

@@ -12,7 +12,7 @@ STORE_COST = 0.1
 
 def search_streets(search: AreaSearch, *, words: list[str]) -> list[Candidate]:
     candidates = []
-    for match in search.filter_matches(search.gazetteer.street_index.match_streets(words)):
+    for match in search.match_streets(words):
         street = match.street
         candidate = Candidate(PlaceKind.STREET, street.label, street.lat, street.lng, is_approximate=True)
         candidates += search.rank_candidate(candidate, match)
@@ -34,9 +34,8 @@ async def search_intersections(session: AsyncSession, search: AreaSearch, *, wor
     split_index = next((index for index, word in enumerate(words) if word in CONJUNCTIONS), None)
     if split_index is None:
         return []
-    street_index = search.gazetteer.street_index
-    first_matches = street_index.match_streets(words[:split_index], is_complete=True)
-    second_matches = search.filter_matches(street_index.match_streets(words[split_index + 1 :]))
+    first_matches = search.gazetteer.street_index.match_streets(words[:split_index], is_complete=True)
+    second_matches = search.match_streets(words[split_index + 1 :])
     first_by_id = {match.street.id: match for match in first_matches if not match.remaining_words}
     second_by_id = {match.street.id: match for match in second_matches}
     if not first_by_id or not second_by_id:

@@ -17,6 +17,7 @@ _UNIT = re.compile(
     re.IGNORECASE | re.VERBOSE | re.ASCII,
 )
 _UNFINISHED_UNIT = re.compile(r"(?<=[\s,])(?:apartment|apt?|unit|suite|ste)[\s.:#]*$", re.IGNORECASE)
+_PARENTHESES = re.compile(r"\([^)]*\)?")
 _SEGMENT_SEPARATOR = re.compile(r"[,;\n\r]")
 _HOUSE_NUMBER_WORD = re.compile(r"\d{1,6}(?:[a-z]|-\d+)?")
 _FRACTION = re.compile(r"\d/\d")
@@ -39,7 +40,7 @@ class HouseNumberReading:
 
 def parse_query(text: str) -> Query:
     units = [match["id"].upper() if match["id"] else match[0] for match in _UNIT.finditer(text)]
-    text = _UNFINISHED_UNIT.sub("", _UNIT.sub(" ", text))
+    text = _UNFINISHED_UNIT.sub("", _UNIT.sub(" ", _PARENTHESES.sub(" ", text)))
     segments = _drop_addressee([words for words in map(split_words, _SEGMENT_SEPARATOR.split(text)) if words])
     words = [word for segment in segments for word in segment]
     if words[:2] == ["corner", "of"]:

@@ -29,6 +29,8 @@ class Street:
     lat: float
     lng: float
     roads: Geometry
+    cities: frozenset[str]
+    postcodes: frozenset[str]
 
 
 @dataclass(frozen=True, slots=True)

@@ -9,7 +9,8 @@ from longbed.domains.places.vocabulary import OPTIONAL_NAME_WORDS
 from longbed.domains.places.word_index import KeyCosts, WordIndex
 from longbed.domains.places.words import normalize_name, split_words
 
-UNTYPED_WORD_COST = 0.1
+UNTYPED_WORD_COST = 0.2
+STREET_WORD_COST = 0.35
 FILLER_WORDS = OPTIONAL_NAME_WORDS | {"at", "in", "near", "on"}
 
 
@@ -25,7 +26,7 @@ class _IndexedStore:
     store: Store
     name_word_count: int
     name_keys: frozenset[str]
-    all_keys: frozenset[str]
+    street_keys: frozenset[str]
 
 
 class StoreIndex:
@@ -36,7 +37,7 @@ class StoreIndex:
             for key in indexed_store.name_keys:
                 stores_by_key[key].append(indexed_store)
         self._stores_by_key = dict(stores_by_key)
-        self._word_index = WordIndex(key for entry in indexed_stores for key in entry.all_keys if key == key.lower())
+        self._word_index = WordIndex([*stores_by_key, *(key for entry in indexed_stores for key in entry.street_keys)])
 
     def match_stores(self, words: list[str]) -> list[StoreMatch]:
         words = _drop_filler_words(words)
@@ -56,16 +57,19 @@ def _index_store(store: Store) -> _IndexedStore:
     name_keys = frozenset(normalize_name([*name_words, "".join(name_words), *split_words(store.brand)]))
     street = parse_street_name(store.street_address)
     street_keys = {street.predirection, *street.words, street.suffix, street.postdirection} - {""}
-    return _IndexedStore(store, len(name_words), name_keys, name_keys | street_keys)
+    return _IndexedStore(store, len(name_words), name_keys, frozenset(street_keys))
 
 
 def _match_store(entry: _IndexedStore, words: list[str], key_costs: list[KeyCosts]) -> StoreMatch:
-    cost, matched_count = 0.0, 0
+    cost, name_word_count, street_word_count = 0.0, 0, 0
     for costs in key_costs:
-        word_costs = [costs[key] for key in entry.all_keys if key in costs]
-        if not word_costs:
+        if name_costs := [costs[key] for key in entry.name_keys if key in costs]:
+            cost += min(name_costs)
+            name_word_count += 1
+        elif street_costs := [costs[key] for key in entry.street_keys if key in costs]:
+            cost += min(street_costs) + STREET_WORD_COST
+            street_word_count += 1
+        else:
             break
-        cost += min(word_costs)
-        matched_count += 1
-    cost += UNTYPED_WORD_COST * max(entry.name_word_count - matched_count, 0)
-    return StoreMatch(entry.store, cost, tuple(words[matched_count:]))
+    cost += UNTYPED_WORD_COST * max(entry.name_word_count - name_word_count, 0)
+    return StoreMatch(entry.store, cost, tuple(words[name_word_count + street_word_count :]))

@@ -9,6 +9,7 @@ from longbed.domains.places.vocabulary import DIRECTIONS, OPTIONAL_NAME_WORDS, S
 from longbed.domains.places.word_index import KeyCosts, WordIndex
 
 OMITTED_PART_COST = 0.05
+OMITTED_PREDIRECTION_COST = 0.15
 MOVED_DIRECTION_COST = 0.3
 UNKNOWN_PART_COST = 0.7
 SKIPPED_WORD_COST = 0.8
@@ -62,12 +63,15 @@ class _Alignment:
             if not self._consume_direction(self.name.predirection, self.name.postdirection):
                 return False
         elif self.name.predirection:
-            self.cost += OMITTED_PART_COST
+            self.cost += OMITTED_PREDIRECTION_COST
         self._consume_name()
         self._consume_suffix()
-        if not self._consume_direction(self.name.postdirection, self.name.predirection) and self.name.postdirection:
-            self.cost += OMITTED_PART_COST
-        return self.cost <= MAX_MATCH_COST and not self._has_conflicting_direction()
+        if not self._consume_direction(self.name.postdirection, self.name.predirection):
+            # A typed direction is never replaced by another.
+            if self._is_at_direction():
+                return False
+            self.cost += OMITTED_PART_COST if self.name.postdirection else 0
+        return self.cost <= MAX_MATCH_COST
 
     def _get_next_word(self) -> str:
         return self.words[self.index] if self.index < len(self.words) else ""
@@ -105,15 +109,13 @@ class _Alignment:
             return self._consume_key(direction)
         if opposite_end_direction:
             return self._consume_key(opposite_end_direction, MOVED_DIRECTION_COST)
-        if self._get_next_word() in DIRECTIONS and not self._is_at_city_name():
+        if self._is_at_direction():
             self._consume_word(UNKNOWN_PART_COST)
             return True
         return False
 
-    def _has_conflicting_direction(self) -> bool:
-        return self._get_next_word() in DIRECTIONS and not self._is_at_city_name()
-
-    def _is_at_city_name(self) -> bool:
-        """Whether the next word starts a name such as "East Orange"."""
-        is_spelled_out = self._get_next_word() in ("north", "south", "east", "west")
-        return is_spelled_out and 0 < self.index < len(self.words) - 1
+    def _is_at_direction(self) -> bool:
+        """Whether the next word is a direction, and not the start of a city such as "East Orange"."""
+        word = self._get_next_word()
+        starts_city = word in ("north", "south", "east", "west") and 0 < self.index < len(self.words) - 1
+        return word in DIRECTIONS and not starts_city

@@ -51,12 +51,13 @@ async def _search_area(session: AsyncSession, search: AreaSearch, query: Query) 
 
 
 def _build_places(cheapest_first: list[tuple[Candidate, AreaSearch]]) -> list[Place]:
-    """Two areas imported from one extract give the same place twice, so places are keyed by id."""
-    ranked_places: dict[str, tuple[float, Place]] = {}
+    """Of the places that a user could not tell apart, such as the buildings of one campus, the first is kept."""
+    ranked_places: dict[tuple[object, ...], tuple[float, Place]] = {}
     for candidate, search in cheapest_first:
         if len(ranked_places) == MAX_RESULT_COUNT or candidate.cost > cheapest_first[0][0].cost + MAX_COST_SPREAD:
             break
         place = build_place(candidate, gazetteer=search.gazetteer, areas=search.areas, position=search.position)
         cost = candidate.cost + (0 if place.in_service_area else OUT_OF_AREA_COST)
-        ranked_places.setdefault(place.place_id, (cost, place))
+        key = (place.label, place.neighborhood or place.postcode, place.service_area_id)
+        ranked_places.setdefault(key, (cost, place))
     return [place for _, place in sorted(ranked_places.values(), key=itemgetter(0))]

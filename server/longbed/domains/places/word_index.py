@@ -3,6 +3,7 @@
 from bisect import bisect_left
 from collections import defaultdict
 from collections.abc import Iterable
+from itertools import pairwise
 
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
@@ -12,6 +13,9 @@ from longbed.domains.places.words import format_ordinal, normalize_name_word
 
 PREFIX_COST = 0.3
 TYPO_COST = 0.6
+# For a name cut short before its suffix: "Mass Ave".
+SHORTENED_COST = 0.9
+MIN_SHORTENED_LENGTH = 3
 MIN_LENGTH_FOR_ONE_TYPO = 4
 MIN_LENGTH_FOR_TWO_TYPOS = 8
 
@@ -21,7 +25,7 @@ type KeyCosts = dict[str, float]
 
 class WordIndex:
     def __init__(self, name_keys: Iterable[str]) -> None:
-        keys = set(name_keys)
+        keys = {key for key in name_keys if key == key.lower()}
         ordinals = [format_ordinal(int(key)) for key in keys if key.isdecimal()]
         keys_by_spelling: defaultdict[str, set[str]] = defaultdict(set)
         for spelling in (*keys, *ordinals, *ORDINALS, *NAME_ABBREVIATIONS, *SUFFIXES):
@@ -33,11 +37,15 @@ class WordIndex:
         self._spellings = sorted(keys_by_spelling)
 
     def match_words(self, words: list[str], *, is_complete: bool = False) -> list[KeyCosts]:
-        prefix_index = None if is_complete else len(words) - 1
-        return [self._match_word(word, allows_prefix=index == prefix_index) for index, word in enumerate(words)]
+        return [
+            self._match_word(word, next_word, allows_prefix=not next_word and not is_complete)
+            for word, next_word in pairwise([*words, ""])
+        ]
 
-    def _match_word(self, word: str, *, allows_prefix: bool) -> KeyCosts:
+    def _match_word(self, word: str, next_word: str, *, allows_prefix: bool) -> KeyCosts:
         costs: KeyCosts = {}
+        if next_word in SUFFIXES and len(word) >= MIN_SHORTENED_LENGTH and word.isalpha() and word not in DIRECTIONS:
+            costs |= self._assign_cost(self._find_completions(word), SHORTENED_COST)
         if word not in self._keys_by_spelling:
             costs |= self._assign_cost(self._find_corrections(word), TYPO_COST)
         if allows_prefix:

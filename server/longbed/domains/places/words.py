@@ -9,6 +9,7 @@ from longbed.domains.places.vocabulary import DIRECTIONS, NAME_ABBREVIATIONS, NA
 _APOSTROPHE = re.compile("['`\u2018\u2019\u02bc]")
 _CONJUNCTION = re.compile(r"[&@+]|(?<!\d)/|/(?!\d)")
 _INITIALISM = re.compile(r"\b(?:d\. ?c|u\.s\.a|u\.s|n\.[cdhjmy]|s\.[cd])\b\.?")
+_JOINED_NUMBER = re.compile(r"(?<=\d)(?=[a-z]{3})")
 _WORD = re.compile(r"\d/\d\b|\d+-\d+\b|[a-z0-9]+")
 _NUMERIC_ORDINAL = re.compile(r"(\d+)(?:st|nd|rd|th)")
 
@@ -19,7 +20,7 @@ def split_words(text: str) -> list[str]:
     text = "".join(filter(lambda character: not unicodedata.combining(character), unicodedata.normalize("NFKD", text)))
     text = _INITIALISM.sub(lambda match: re.sub(r"[. ]", "", match[0]) + " ", text.casefold())
     text = re.sub(r"\bmlk\b", "martin luther king", _CONJUNCTION.sub(" and ", text))
-    return _join_compounds(_WORD.findall(text))
+    return _join_compounds(_WORD.findall(_JOINED_NUMBER.sub(" ", text)))
 
 
 def normalize_name_word(word: str) -> str:
