@@ -78,4 +78,10 @@ def add_address(builder, house_number, street, position, **address_tags):
 
 
 def list_corners(x, y, size_m):
-    return [(x - size_m, y - size_m), (x + size_m, y - size_m), (x + size_m, y + size_m), (x - size_m, y + size_m), (x - size_m, y - size_m)]
+    return [
+        (x - size_m, y - size_m),
+        (x + size_m, y - size_m),
+        (x + size_m, y + size_m),
+        (x - size_m, y + size_m),
+        (x - size_m, y - size_m),
+    ]

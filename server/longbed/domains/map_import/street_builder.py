@@ -10,9 +10,9 @@ import shapely
 from longbed.domains.map_import.extract import Road, Site
 from longbed.domains.map_import.locality_builder import parse_postcode
 from longbed.domains.places.locality_index import build_name_key
-from longbed.domains.places.words import split_words
 from longbed.domains.places.records import Street
 from longbed.domains.places.street_names import StreetName, format_street_name, parse_street_name
+from longbed.domains.places.words import split_words
 
 # Parts of one name in touching cells of about 1 km are one street.
 CELL_SIZE_DEGREES = 0.01

@@ -24,7 +24,11 @@ def parse_street_name(text: str) -> StreetName:
 
 def format_street_name(text: str) -> str:
     """Return the postal form of a name: "E Capitol St SE" for "East Capitol Street Southeast"."""
-    words = [word for word in text.replace(",", " ").replace(".", "").replace(" Junior ", " Jr ").split() if word.isprintable()]
+    words = [
+        word
+        for word in text.replace(",", " ").replace(".", "").replace(" Junior ", " Jr ").split()
+        if word.isprintable()
+    ]
     lowercase_words = [word.lower() for word in words]
     predirection, name_range, suffix, postdirection = _split_parts(lowercase_words)
     if predirection and " ".join(lowercase_words[:2]) in STATE_CODES_BY_NAME:

@@ -11,7 +11,21 @@ from tests.factories.maps import build_fixture
 from tests.maps.quadrant_city import QUADRANT_CITY
 
 ADDRESS_WORDS = st.sampled_from(
-    [*DIRECTIONS, *SUFFIXES, *ORDINALS, *STATE_CODES, "1342", "1/2", "80202", "kenyon", "fairmont", "apt", "#", ",", "&"]
+    [
+        *DIRECTIONS,
+        *SUFFIXES,
+        *ORDINALS,
+        *STATE_CODES,
+        "1342",
+        "1/2",
+        "80202",
+        "kenyon",
+        "fairmont",
+        "apt",
+        "#",
+        ",",
+        "&",
+    ]
 )
 SEARCH_TEXTS = st.text(max_size=200) | st.lists(ADDRESS_WORDS, max_size=12).map(" ".join)
 

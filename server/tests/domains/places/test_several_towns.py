@@ -55,7 +55,9 @@ async def test_suggest_keeps_number_on_street_with_no_house_numbers(suggest, tex
 
 
 async def test_suggest_searches_each_area_in_its_own_index(suggest, towns, city):
-    first_items = [(await suggest(text))["items"][0] for text in ("100 N Main St, Alder", "1342 Kenyon St NW, Fairmont")]
+    first_items = [
+        (await suggest(text))["items"][0] for text in ("100 N Main St, Alder", "1342 Kenyon St NW, Fairmont")
+    ]
 
     assert [item["serviceAreaId"] for item in first_items] == [str(towns.id), str(city.id)]
 

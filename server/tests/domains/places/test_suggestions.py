@@ -187,12 +187,16 @@ async def test_suggest_marks_address_beyond_boundary(suggest, text):
     assert (item["label"], item["inServiceArea"], item["serviceAreaId"]) == ("900 Border Rd", False, None)
 
 
-@pytest.mark.parametrize("text", ["%", "_", "'", "\N{DELIVERY TRUCK}", " ", "and", "99999999999999999999 Kenyon St", "٣ St"])
+@pytest.mark.parametrize(
+    "text", ["%", "_", "'", "\N{DELIVERY TRUCK}", " ", "and", "99999999999999999999 Kenyon St", "\u0663"]
+)
 async def test_suggest_returns_empty_list_for_text_with_no_address(suggest_labels, text):
     assert await suggest_labels(text) == []
 
 
-@pytest.mark.parametrize("parameters", [{"q": "a\0b"}, {"q": "a" * 5000}, {"q": ""}, {"q": "a", "lat": "nan", "lng": 0}])
+@pytest.mark.parametrize(
+    "parameters", [{"q": "a\0b"}, {"q": "a" * 5000}, {"q": ""}, {"q": "a", "lat": "nan", "lng": 0}]
+)
 async def test_suggest_refuses_invalid_parameters(customer_client, parameters):
     response = await customer_client.get("/places/suggest", params=parameters)
 

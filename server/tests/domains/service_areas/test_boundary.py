@@ -34,8 +34,12 @@ def shift_east(ring, degrees):
         pytest.param(build_polygon([[*point, 1600] for point in SQUARE]), 1, 1, id="altitudes"),
         pytest.param(build_polygon(SQUARE, HOLE), 0.75, 1, id="hole"),
         pytest.param({"type": "MultiPolygon", "coordinates": [[SQUARE], [shift_east(SQUARE, 2)]]}, 2, 2, id="parts"),
-        pytest.param(build_collection(build_polygon(SQUARE), build_polygon(shift_east(SQUARE, 0.5))), 1.5, 1, id="overlap"),
-        pytest.param(build_collection(None, {"type": "Point", "coordinates": [0, 0]}, build_polygon(SQUARE)), 1, 1, id="point"),
+        pytest.param(
+            build_collection(build_polygon(SQUARE), build_polygon(shift_east(SQUARE, 0.5))), 1.5, 1, id="overlap"
+        ),
+        pytest.param(
+            build_collection(None, {"type": "Point", "coordinates": [0, 0]}, build_polygon(SQUARE)), 1, 1, id="point"
+        ),
     ],
 )
 def test_parse_boundary_accepts_geojson_forms(geojson, expected_area, expected_part_count):
@@ -49,7 +53,10 @@ def test_parse_boundary_accepts_geojson_forms(geojson, expected_area, expected_p
     [
         (build_polygon([point[::-1] for point in SQUARE]), r"swapped; the first is \[39, -105\]"),
         (build_polygon([[38, -77], [39, -77], [39, -76]]), "swapped"),
-        (build_polygon([[-105, 39], [-104, 40], [-104, 39], [-105, 40]]), "crosses itself at longitude -104.50000, latitude 39.5"),
+        (
+            build_polygon([[-105, 39], [-104, 40], [-104, 39], [-105, 40]]),
+            "crosses itself at longitude -104.50000, latitude 39.5",
+        ),
         (build_polygon(SQUARE, shift_east(HOLE, 2)), "hole lies outside shell"),
         (build_polygon([[lng * 1e5, lat * 1e5] for lng, lat in SQUARE]), "EPSG:4326"),
         (build_polygon([*SQUARE[:3], [0, 0]]), "stray vertex"),
