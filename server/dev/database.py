@@ -1,8 +1,18 @@
-from sqlalchemy import Connection, NullPool, create_engine, text
+import os
+from uuid import uuid4
 
+from sqlalchemy import Connection, NullPool, create_engine, make_url, text
+
+from dev.settings import DEFAULT_DATABASE_URL
 from longbed.core.broker import create_redis_client
 from longbed.core.database import CONNECT_TIMEOUT_S, parse_database_url
 from longbed.core.settings import Settings
+
+
+def build_scratch_database_url(purpose: str) -> str:
+    """Return the URL of a new database name on the server at DATABASE_URL."""
+    url = make_url(os.environ.get("DATABASE_URL", DEFAULT_DATABASE_URL))
+    return url.set(database=f"longbed_{purpose}_{uuid4().hex[:12]}").render_as_string(hide_password=False)
 
 
 def connect_to_cluster(database_url: str) -> Connection:

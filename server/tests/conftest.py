@@ -1,6 +1,5 @@
 """Tests run on real PostgreSQL and Redis, in a database and a key namespace of their own."""
 
-import os
 from dataclasses import replace
 from datetime import UTC, datetime
 from uuid import uuid4
@@ -9,11 +8,10 @@ import hypothesis
 import pytest
 import time_machine
 from httpx import ASGITransport, AsyncClient
-from sqlalchemy import make_url, text
+from sqlalchemy import text
 
-from dev.database import create_database, delete_redis_keys, drop_database
+from dev.database import build_scratch_database_url, create_database, delete_redis_keys, drop_database
 from dev.push import FakePushGateway
-from dev.settings import DEFAULT_DATABASE_URL
 from longbed.api.app import create_app
 from longbed.core.broker import RedisPublisher, create_redis_client
 from longbed.core.context import AppContext, Gateways
@@ -33,14 +31,9 @@ hypothesis.settings.register_profile("seeded", derandomize=True, deadline=None, 
 hypothesis.settings.load_profile("seeded")
 
 
-def build_test_database_url():
-    url = make_url(os.environ.get("DATABASE_URL", DEFAULT_DATABASE_URL))
-    return url.set(database=f"longbed_test_{uuid4().hex[:12]}").render_as_string(hide_password=False)
-
-
 @pytest.fixture(scope="session")
 def database_url():
-    url = build_test_database_url()
+    url = build_scratch_database_url("test")
     create_database(url)
     yield url
     drop_database(url)

@@ -3,15 +3,14 @@ import sys
 import pytest
 from alembic import command
 
-from dev.database import create_database, drop_database
+from dev.database import build_scratch_database_url, create_database, drop_database
 from dev.settings import MIGRATION_DIRECTORY
 from longbed.core.migrations import build_alembic_config
-from tests.conftest import build_test_database_url
 
 
 @pytest.fixture
 def alembic_config():
-    database_url = build_test_database_url()
+    database_url = build_scratch_database_url("test")
     create_database(database_url)
     yield build_alembic_config(database_url, script_directory=MIGRATION_DIRECTORY)
     drop_database(database_url)

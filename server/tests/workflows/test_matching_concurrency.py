@@ -6,8 +6,9 @@ from collections import Counter
 
 from sqlalchemy import select
 
+from benchmarks.faults.invariants import count_overlapping_assignments
 from longbed.domains.jobs.models import Job, JobEvent
-from longbed.domains.jobs.states import OPEN_STATUSES, JobAction
+from longbed.domains.jobs.states import OPEN_STATUSES
 from longbed.domains.matching.models import Offer, OfferStatus
 from longbed.worker.tasks.matching import advance_due_jobs
 from tests.factories.areas import PICKUP, move_north
@@ -49,19 +50,6 @@ async def run_round(client, context, clock, generator, drivers, hauls):
     ]
     generator.shuffle(operations)
     await asyncio.gather(*operations)
-
-
-def count_overlapping_assignments(events):
-    """Count the accepts made while the job or the driver already had an assignment."""
-    driver_ids_by_job = {}
-    overlap_count = 0
-    for event in events:
-        if event.action == JobAction.ACCEPT:
-            overlap_count += event.job_id in driver_ids_by_job or event.actor_id in driver_ids_by_job.values()
-            driver_ids_by_job[event.job_id] = event.actor_id
-        elif event.to_status not in OPEN_STATUSES:
-            driver_ids_by_job.pop(event.job_id, None)
-    return overlap_count
 
 
 async def test_racing_matching_never_assigns_twice_or_strands_job(client, context, clock, caplog):
