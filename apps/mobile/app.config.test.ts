@@ -24,7 +24,12 @@ function runTool(args, environment = {}) {
 function introspectConfig(environment = {}) {
   const config = runTool(['expo', 'config', '--type', 'introspect'], environment);
   const { ios, android } = config._internal.modResults;
-  return { config, infoPlist: ios.infoPlist, podfileProperties: ios.podfileProperties, manifest: android.manifest.manifest };
+  return {
+    config,
+    infoPlist: ios.infoPlist,
+    podfileProperties: ios.podfileProperties,
+    manifest: android.manifest.manifest,
+  };
 }
 
 function getPluginNames(config) {
@@ -44,7 +49,9 @@ describe('without the Firebase services files', () => {
   });
 
   it('names icons and a splash image that exist', () => {
-    const imagePaths = new Set(JSON.stringify([config.icon, config.android, config.plugins]).match(/\.\/assets\/[\w-]+\.png/g));
+    const imagePaths = new Set(
+      JSON.stringify([config.icon, config.android, config.plugins]).match(/\.\/assets\/[\w-]+\.png/g),
+    );
 
     expect([...imagePaths].filter((imagePath) => existsSync(path.join(__dirname, imagePath))).sort()).toEqual([
       './assets/adaptive-icon.png',
@@ -60,7 +67,9 @@ describe('without the Firebase services files', () => {
 
   it('explains each iOS permission in its own words, and asks for no other', () => {
     // The development client adds the local network text, and removes it from a release build.
-    const descriptions = Object.entries(infoPlist).filter(([key]) => /^NS(?!LocalNetwork).*UsageDescription$/.test(key));
+    const descriptions = Object.entries(infoPlist).filter(([key]) =>
+      /^NS(?!LocalNetwork).*UsageDescription$/.test(key),
+    );
 
     expect(Object.fromEntries(descriptions)).toEqual({
       NSCameraUsageDescription: expect.stringContaining('photograph items'),

@@ -44,7 +44,16 @@ const runExpo = execa({
 await runExpo('npx', ['expo', 'install', '--check']);
 // Expo ships no Hermes compiler for Linux on Arm.
 const bytecodeArguments = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
-await runExpo('npx', ['expo', 'export', '--platform', 'ios', '--platform', 'android', '--source-maps', ...bytecodeArguments]);
+await runExpo('npx', [
+  'expo',
+  'export',
+  '--platform',
+  'ios',
+  '--platform',
+  'android',
+  '--source-maps',
+  ...bytecodeArguments,
+]);
 
 const { fileMetadata } = await readOutputJson<{ fileMetadata: Record<string, PlatformMetadata> }>('metadata.json');
 for (const [platform, metadata] of Object.entries(fileMetadata)) await checkPlatform(platform, metadata);

@@ -3,13 +3,13 @@ import path from 'node:path';
 import concurrently from 'concurrently';
 
 import { readDevOptions, type DevOptions } from './dev-options';
-import { resolveMetroVariables, ROOT_DIRECTORY } from './paths';
+import { ROOT_DIRECTORY } from './paths';
 import {
   buildPythonService,
   buildServerServices,
   EXPO_ENVIRONMENT,
   LOOPBACK_HOST,
-  runDevCommand,
+  runPython,
   SetupError,
   waitForUrl,
   type Environment,
@@ -85,12 +85,11 @@ async function runDev(): Promise<void> {
   const options = await readDevOptions();
   const urls = buildUrls(options);
   const env = {
-    ...resolveMetroVariables(),
     PUBLIC_URL: urls.api,
     CONSOLE_URL: urls.console,
     SMTP_PORT: String(options.ports.smtp),
   };
-  await runDevCommand(['prepare'], env);
+  await runPython(['dev', 'prepare'], env);
 
   const services = [
     ...buildServerServices(options.publicHost, options.ports, env),

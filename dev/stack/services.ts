@@ -21,14 +21,14 @@ const POLL_INTERVAL_MS = 250;
 /** A problem with the user's setup. Its message says what to do, so it needs no stack trace. */
 export class SetupError extends Error {}
 
-/** Runs a command of `python -m dev`, which prints its own progress and errors. */
-export async function runDevCommand(args: string[], env: Environment): Promise<void> {
+/** Runs a module of the server, which prints its own progress and errors. */
+export async function runPython(moduleArguments: string[], env: Environment): Promise<void> {
   if (!existsSync(PYTHON_PATH)) {
     throw new SetupError('The Python environment server/.venv is missing. Create it with: npm run setup:server');
   }
   const options = { cwd: SERVER_DIRECTORY, env, stdio: 'inherit', reject: false } as const;
-  const { failed } = await execa(PYTHON_PATH, ['-m', 'dev', ...args], options);
-  if (failed) throw new SetupError(`"python -m dev ${args.join(' ')}" failed for the reason above.`);
+  const { failed } = await execa(PYTHON_PATH, ['-m', ...moduleArguments], options);
+  if (failed) throw new SetupError(`"python -m ${moduleArguments.join(' ')}" failed for the reason above.`);
 }
 
 export function buildPythonService(name: string, moduleArguments: string, env: Environment): Service {

@@ -1,77 +1,56 @@
 import { randomBytes } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
-import { mkdir, rm } from 'node:fs/promises';
+import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 
-import {
-  buildServerServices,
-  LOOPBACK_HOST,
-  resolveMetroVariables,
-  ROOT_DIRECTORY,
-  runDevCommand,
-  waitForUrl,
-  type Environment,
-} from '@longbed/stack';
+import { buildServerServices, LOOPBACK_HOST, runPython, waitForUrl } from '@longbed/stack';
 import concurrently from 'concurrently';
 import getPort from 'get-port';
 
 import { CONSOLE_BUILD } from './builds';
+import { buildDataEnvironment, DATA_DIRECTORY, deleteData, prepareTemplate } from './database';
 
-const DATA_DIRECTORY = path.join(ROOT_DIRECTORY, '.data/e2e');
 const LOG_PATH = path.join(DATA_DIRECTORY, 'server.log');
-
-/** Names a database, a Redis namespace and a directory that belong to this run alone. */
-function buildRunEnvironment(apiUrl: string, smtpPort: number): Environment {
-  const runName = `longbed_e2e_${randomBytes(4).toString('hex')}`;
-  const databaseUrl = new URL(process.env.DATABASE_URL ?? 'postgresql://localhost');
-  databaseUrl.pathname = runName;
-  return {
-    ...resolveMetroVariables(),
-    DATABASE_URL: databaseUrl.href,
-    DATABASE_POOL_SIZE: '3',
-    REDIS_NAMESPACE: runName,
-    DATA_DIRECTORY: path.join(DATA_DIRECTORY, runName),
-    CONSOLE_DIRECTORY: CONSOLE_BUILD.outputDirectory,
-    PUBLIC_URL: apiUrl,
-    SMTP_PORT: String(smtpPort),
-  };
-}
 
 /** Starts the server for the whole run, and returns the function that stops it and deletes its data. */
 export default async function startServer() {
+  const template = await prepareTemplate();
+  const dataEnvironment = buildDataEnvironment(`longbed_e2e_${randomBytes(4).toString('hex')}`);
+  await runPython(['dev.copy_database'], { ...dataEnvironment, TEMPLATE_DATABASE_URL: template.DATABASE_URL });
+  await mkdir(CONSOLE_BUILD.outputDirectory, { recursive: true });
+
   const ports = { api: await getPort(), smtp: await getPort(), inbox: await getPort() };
   const apiUrl = `http://${LOOPBACK_HOST}:${ports.api}`;
   const inboxUrl = `http://${LOOPBACK_HOST}:${ports.inbox}`;
-  const env = buildRunEnvironment(apiUrl, ports.smtp);
-  Object.assign(process.env, resolveMetroVariables(), { E2E_API_URL: apiUrl, E2E_INBOX_URL: inboxUrl });
-  await mkdir(DATA_DIRECTORY, { recursive: true });
-  await mkdir(CONSOLE_BUILD.outputDirectory, { recursive: true });
+  process.env.E2E_API_URL = apiUrl;
+  const services = buildServerServices(LOOPBACK_HOST, ports, {
+    ...dataEnvironment,
+    MAP_DIRECTORY: template.MAP_DIRECTORY,
+    DATABASE_POOL_SIZE: '3',
+    CONSOLE_DIRECTORY: CONSOLE_BUILD.outputDirectory,
+    PUBLIC_URL: apiUrl,
+    SMTP_PORT: String(ports.smtp),
+  });
+  const { commands, result } = concurrently(services, {
+    killOthersOn: ['success', 'failure'],
+    killSignal: 'SIGKILL',
+    outputStream: createWriteStream(LOG_PATH),
+  });
+  const exit = result.catch(() => {});
 
-  let stopServices = async () => {};
   async function stopServer() {
-    await stopServices();
-    await runDevCommand(['drop'], env);
-    await rm(env.DATA_DIRECTORY, { recursive: true, force: true });
+    commands.forEach((command) => command.kill('SIGKILL'));
+    await exit;
+    await deleteData(dataEnvironment);
   }
 
   try {
-    await runDevCommand(['prepare', '--no-activity'], env);
-    const { commands, result } = concurrently(buildServerServices(LOOPBACK_HOST, ports, env), {
-      killOthersOn: ['success', 'failure'],
-      killSignal: 'SIGKILL',
-      outputStream: createWriteStream(LOG_PATH),
-    });
-    const exit = result.catch(() => {});
-    stopServices = async () => {
-      commands.forEach((command) => command.kill('SIGKILL'));
-      await exit;
-    };
     await Promise.race([
       Promise.all([waitForUrl(apiUrl), waitForUrl(inboxUrl)]),
       exit.then(() => Promise.reject(new Error(`A server process exited; see ${LOG_PATH}`))),
     ]);
   } catch (error) {
-    await stopServer().catch(() => {});
+    await stopServer();
     throw error;
   }
   return stopServer;

@@ -1,4 +1,4 @@
-import { expect, test } from '../support';
+import { createUser, expect, findStop, offsetNorth, PICKUP_ADDRESS, test } from '../support';
 
 test('the preview signs in a test login with the code shown beside the phone', async ({ openContext, previewUrl }) => {
   const page = await (await openContext()).newPage();
@@ -23,4 +23,16 @@ test('the Signal switch of the preview cuts the phone off from the server', asyn
   await phone.getByRole('button', { name: 'Send code' }).click();
 
   await expect(phone.getByText(/Can.t reach sign-in service/)).toBeVisible();
+});
+
+test('the simulated phone drives along the roads to a destination', async ({ openApp }) => {
+  const customer = await createUser('customer');
+  const pickup = await findStop(customer, PICKUP_ADDRESS);
+  const phone = await openApp(customer, { position: offsetNorth(pickup, 300) });
+  await expect(phone.page.getByRole('img', { name: 'Your location' })).toBeVisible();
+  const destination = { lat: pickup.lat, lng: pickup.lng };
+
+  await phone.setDevice({ driveDestination: destination });
+
+  await expect.poll(async () => (await phone.getDevice()).position).toEqual(destination);
 });

@@ -12,6 +12,7 @@ import {
   type Coordinate,
   type MapPadding,
   type MapScene,
+  type MapSize,
 } from '@longbed/shared';
 import { useQuery } from '@tanstack/react-query';
 import { Map, type ErrorEvent, type MapRef } from '@vis.gl/react-maplibre';
@@ -68,6 +69,7 @@ function reportMapError({ error }: ErrorEvent) {
 export function WebMap({ apiUrl, colorScheme, serviceAreas, trail, trucks, onLoad, ...scene }: WebMapProps) {
   const colors = colorTokens[colorScheme];
   const [map, setMap] = useState<MapRef | null>(null);
+  const [size, setSize] = useState<MapSize>({ width: 0, height: 0 });
   const [isSettled, setIsSettled] = useState(false);
   const { data: activeAreas } = useQuery({ ...listServiceAreasOptions(), staleTime: SERVICE_AREAS_STALE_TIME_MS });
   const areas = serviceAreas ?? activeAreas?.items;
@@ -75,7 +77,7 @@ export function WebMap({ apiUrl, colorScheme, serviceAreas, trail, trucks, onLoa
 
   const { top, right, bottom, left } = scene.padding ?? NO_PADDING;
   useEffect(() => void map?.setPadding({ top, right, bottom, left }), [map, top, right, bottom, left]);
-  const handleDragStart = useMapCamera(scene, map !== null, (target, isAnimated) => {
+  const handleDragStart = useMapCamera(scene, map && size, (target, isAnimated) => {
     if (map) moveCamera(map, target, isAnimated);
   });
 
@@ -95,6 +97,7 @@ export function WebMap({ apiUrl, colorScheme, serviceAreas, trail, trucks, onLoa
         minZoom={8}
         maxZoom={18}
         onLoad={({ target }) => onLoad?.(target)}
+        onResize={({ target }) => setSize({ width: target.getCanvas().width, height: target.getCanvas().height })}
         onError={reportMapError}
         onRender={() => setIsSettled(false)}
         onIdle={() => setIsSettled(true)}
@@ -104,8 +107,8 @@ export function WebMap({ apiUrl, colorScheme, serviceAreas, trail, trucks, onLoa
         }
       >
         {scene.boundary && <BoundaryLine boundary={scene.boundary} colors={colors} />}
-        {scene.areas?.map((area) => (
-          <AreaCircle key={area.kind} area={area} colors={colors} />
+        {scene.areas?.map((area, index) => (
+          <AreaCircle key={index} area={area} colors={colors} />
         ))}
         <RouteAndTruck truck={scene.truck} route={scene.route} isRouteTrimmed={scene.isRouteTrimmed} colors={colors} />
         {trail && trail.length > 1 && (
@@ -122,7 +125,13 @@ export function WebMap({ apiUrl, colorScheme, serviceAreas, trail, trucks, onLoa
         href="https://www.openstreetmap.org/copyright"
         target="_blank"
         rel="noreferrer"
-        style={{ ...styles.credit, right: right + 12, bottom: bottom + 4, color: colors.textSecondary }}
+        style={{
+          ...styles.credit,
+          right: right + 12,
+          bottom: bottom + 4,
+          color: colors.textSecondary,
+          background: colors.mapLand,
+        }}
       >
         © OpenStreetMap contributors
       </a>
@@ -132,5 +141,11 @@ export function WebMap({ apiUrl, colorScheme, serviceAreas, trail, trucks, onLoa
 
 const styles = {
   container: { position: 'absolute', inset: 0, isolation: 'isolate' },
-  credit: { position: 'absolute', font: '9px/12px sans-serif', textDecoration: 'none' },
+  credit: {
+    position: 'absolute',
+    padding: '0 4px',
+    borderRadius: 4,
+    font: '9px/12px sans-serif',
+    textDecoration: 'none',
+  },
 } satisfies Record<string, CSSProperties>;

@@ -53,7 +53,13 @@ function InsuranceCard() {
 /** What the camera sees. It covers its parent. */
 export function Scene({ subject }: { subject: CameraSubject }) {
   return (
-    <svg viewBox={`0 0 ${WIDTH} ${HEIGHT}`} preserveAspectRatio="xMidYMid slice" width={WIDTH} height={HEIGHT} style={{ position: 'absolute', width: '100%', height: '100%' }}>
+    <svg
+      viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
+      preserveAspectRatio="xMidYMid slice"
+      width={WIDTH}
+      height={HEIGHT}
+      style={{ position: 'absolute', width: '100%', height: '100%' }}
+    >
       {subject === 'document' ? <InsuranceCard /> : <Street load={subject} />}
     </svg>
   );

@@ -1,6 +1,7 @@
 import { client } from '@longbed/api-client';
 import { useQuery } from '@tanstack/react-query';
 
+import { API_URL } from '../config';
 import { Section } from './controls';
 
 type TestLogin = { role: string; email: string; code: string | null };
@@ -11,7 +12,7 @@ const ROLE_LABELS: Record<string, string> = { customer: 'Customer', driver: 'Dri
 export function LoginsSection() {
   const { data: logins, isError } = useQuery({
     queryKey: ['test-logins'],
-    queryFn: async () => (await client.instance.get<{ items: TestLogin[] }>('/dev/logins')).data.items,
+    queryFn: async () => (await client.instance.get<{ items: TestLogin[] }>(`${API_URL}/dev/logins`)).data.items,
     refetchInterval: POLL_INTERVAL_MS,
   });
   return (
@@ -25,7 +26,9 @@ export function LoginsSection() {
           <output aria-label={`Code for ${email}`}>{code}</output>
         </div>
       ))}
-      <p>{isError ? 'The API is not answering. Start it with npm run dev.' : 'The code appears here after Send code.'}</p>
+      <p>
+        {isError ? 'The API is not answering. Start it with npm run dev.' : 'The code appears here after Send code.'}
+      </p>
     </Section>
   );
 }

@@ -48,7 +48,7 @@
   font-weight: normal;
 }
 
-.workbench :is(button, select, .button-row a) {
+.workbench :where(button, select, .button-row a) {
   padding: 7px 11px;
   border: 1px solid #2e3644;
   border-radius: 10px;

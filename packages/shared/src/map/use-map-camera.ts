@@ -6,6 +6,8 @@ import type { MapScene } from './scene';
 
 export type CameraTarget = { center: Coordinate; zoom: number } | { bounds: Bounds };
 
+export type MapSize = { width: number; height: number };
+
 export type MoveCamera = (target: CameraTarget, isAnimated: boolean) => void;
 
 /** The space between fitted coordinates and the padded area's edge, which keeps their markers whole. */
@@ -21,17 +23,20 @@ export function getCameraTarget({ camera, truck, isFollowingTruck }: MapScene): 
   return camera.fit.length > 0 ? { bounds: getBounds(camera.fit) } : null;
 }
 
-/** Decides when a map's camera moves. Returns the handler that the map calls when the user drags it. */
-export function useMapCamera(scene: MapScene, isMapReady: boolean, moveCamera: MoveCamera): () => void {
+/**
+ * Decides when a map's camera moves. `mapSize` is null until the map is ready.
+ * Returns the handler that the map calls when the user drags it.
+ */
+export function useMapCamera(scene: MapScene, mapSize: MapSize | null, moveCamera: MoveCamera): () => void {
   const { camera, cameraKey, padding, truck, isFollowingTruck, onDragStart } = scene;
   const hasUserDragged = useRef(false);
   const hasMoved = useRef(false);
   const cameraJson = JSON.stringify(camera);
-  const paddingJson = JSON.stringify(padding);
+  const layoutJson = JSON.stringify([mapSize, padding]);
 
   const moveToScene = useEffectEvent(() => {
     const target = getCameraTarget(scene);
-    if (!isMapReady || !target || hasUserDragged.current) return;
+    if (!mapSize || !target || hasUserDragged.current) return;
     moveCamera(target, hasMoved.current);
     hasMoved.current = true;
   });
@@ -39,7 +44,7 @@ export function useMapCamera(scene: MapScene, isMapReady: boolean, moveCamera: M
   useEffect(() => {
     hasUserDragged.current = false;
   }, [cameraJson, cameraKey]);
-  useEffect(() => moveToScene(), [cameraJson, cameraKey, paddingJson, isFollowingTruck, isMapReady]);
+  useEffect(() => moveToScene(), [cameraJson, cameraKey, layoutJson, isFollowingTruck]);
   useEffect(() => (isFollowingTruck ? truck?.subscribe(() => moveToScene()) : undefined), [truck, isFollowingTruck]);
 
   return () => {

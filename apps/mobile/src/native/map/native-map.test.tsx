@@ -23,7 +23,7 @@ const PADDING = { top: 0, right: 0, bottom: 300, left: 0 };
 
 function renderReadyMap(scene) {
   render(<NativeMap {...scene} />);
-  fireEvent(screen.getByTestId('map'), 'layout');
+  fireEvent(screen.getByTestId('map'), 'layout', { nativeEvent: { layout: { width: 390, height: 844 } } });
   fireEvent(screen.getByTestId('map'), 'mapReady');
 }
 

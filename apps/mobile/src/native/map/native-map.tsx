@@ -6,6 +6,7 @@ import {
   useMapCamera,
   type CameraTarget,
   type MapScene,
+  type MapSize,
 } from '@longbed/shared';
 import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -48,12 +49,12 @@ export function NativeMap(scene: MapScene) {
   const mapRef = useRef<MapView>(null);
   const [initialTarget] = useState(() => getCameraTarget(scene));
   const [hasLoaded, setHasLoaded] = useState(false);
-  const [hasLayout, setHasLayout] = useState(false);
+  const [size, setSize] = useState<MapSize | null>(null);
   // Android throws when padding is set before the map has loaded, or bounds are fitted before it has a size.
-  const isReady = hasLoaded && hasLayout;
+  const isReady = hasLoaded && size !== null;
   const isInteractive = scene.isInteractive ?? true;
 
-  const handleDragStart = useMapCamera(scene, isReady, (target, isAnimated) => {
+  const handleDragStart = useMapCamera(scene, isReady ? size : null, (target, isAnimated) => {
     if (mapRef.current) moveCamera(mapRef.current, target, isAnimated && !isMotionReduced);
   });
 
@@ -81,14 +82,14 @@ export function NativeMap(scene: MapScene) {
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       showsIndoors={false}
-      onLayout={() => setHasLayout(true)}
+      onLayout={({ nativeEvent: { layout } }) => setSize({ width: layout.width, height: layout.height })}
       onMapReady={() => setHasLoaded(true)}
       onRegionChangeStart={(_region, { isGesture }) => isGesture && handleDragStart()}
       onRegionChangeComplete={(_region, details) => void handleRegionChangeComplete(details)}
     >
       {scene.boundary && <BoundaryLine boundary={scene.boundary} colorScheme={colorScheme} />}
-      {scene.areas?.map((area) => (
-        <AreaCircle key={area.kind} area={area} colorScheme={colorScheme} />
+      {scene.areas?.map((area, index) => (
+        <AreaCircle key={index} area={area} colorScheme={colorScheme} />
       ))}
       <RouteAndTruck
         truck={scene.truck}
