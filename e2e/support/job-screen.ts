@@ -1,0 +1,21 @@
+import type { Page } from '@playwright/test';
+
+import { createHttpClient, type TestUser } from './api';
+
+const HALF_HOUR_MS = 1_800_000;
+const DAY_MS = 86_400_000;
+
+/** Returns a 30-minute slot about two days ahead. */
+export function getFutureSlot(): string {
+  return new Date(Math.ceil((Date.now() + 2 * DAY_MS) / HALF_HOUR_MS) * HALF_HOUR_MS).toISOString();
+}
+
+export async function expandSheet(page: Page) {
+  await page.getByRole('button', { name: 'Show more' }).click();
+  await page.getByRole('button', { name: 'Show less' }).waitFor();
+}
+
+/** Returns what the fake payment gateway holds on, and has captured from, the customer's cards. */
+export async function getGatewayTotals(customer: TestUser) {
+  return (await createHttpClient().get(`/dev/users/${customer.user.id}/gateway-totals`)).data;
+}
