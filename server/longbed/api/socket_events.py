@@ -10,7 +10,7 @@ from longbed.domains.drivers.schemas import DriverUpdatedEvent
 from longbed.domains.jobs.schemas import JobStatusEvent
 from longbed.domains.ledger.schemas import EarningsUpdatedEvent
 from longbed.domains.matching.schemas import OfferExpiredEvent, OfferNewEvent
-from longbed.domains.messaging.schemas import MessageNewEvent, MessageSendEvent, ThreadUpdatedEvent
+from longbed.domains.messaging.schemas import MessageAckEvent, MessageNewEvent, MessageSendEvent, ThreadUpdatedEvent
 from longbed.domains.tracking.schemas import DriverPositionEvent, LocationPingEvent
 from longbed.domains.users.schemas import UserUpdatedEvent
 
@@ -38,6 +38,7 @@ type ServerEvent = Annotated[
     | DriverUpdatedEvent
     | HeartbeatAckEvent
     | JobStatusEvent
+    | MessageAckEvent
     | MessageNewEvent
     | OfferExpiredEvent
     | OfferNewEvent

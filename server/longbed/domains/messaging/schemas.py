@@ -27,7 +27,7 @@ class SendMessageRequest(RequestModel):
 
 
 class MessageSendEvent(SendMessageRequest):
-    """Sends to a job's chat or to a support thread. The matching message.new is the acknowledgement."""
+    """Sends to a job's chat or to a support thread. Repeat it until message.ack arrives."""
 
     type: Literal["message.send"]
     channel: Literal["job", "support"]
@@ -74,6 +74,13 @@ class MessageNewEvent(ApiModel):
     # The job's id or the support thread's id.
     channel_id: UUID
     message: MessageResponse
+
+
+class MessageAckEvent(ApiModel):
+    """The message.send with this id is stored."""
+
+    type: Literal["message.ack"] = "message.ack"
+    id: UUID
 
 
 class ThreadUpdatedEvent(ApiModel):
