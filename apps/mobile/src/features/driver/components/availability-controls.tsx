@@ -1,5 +1,6 @@
+import type { ColorName } from '@longbed/shared';
 
-import { Banner, Button, ErrorBanner, Icon, Row, Text, type ColorName, type IconName } from '@/components';
+import { Banner, Button, ErrorBanner, Icon, Row, Text, type IconName } from '@/components';
 import { useDevice, usePermission } from '@/device';
 import { useConnectionState } from '@/realtime/hooks';
 
