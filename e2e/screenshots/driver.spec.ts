@@ -8,7 +8,13 @@ const LONG_JOB = {
   itemPhotoCount: 4,
   pickup: 'home depot',
   note: 'Ask for order 4471 at the contractor desk. The side gate is open, and the dog is friendly but loud.',
-  stopDetails: { unit: '12B', floor: 12, hasElevator: true, contactName: 'Alexandria Montgomery', contactPhone: '2025550143' },
+  stopDetails: {
+    unit: '12B',
+    floor: 12,
+    hasElevator: true,
+    contactName: 'Alexandria Montgomery',
+    contactPhone: '2025550143',
+  },
 };
 
 test('driver home', async ({ openApp }) => {

@@ -21,7 +21,9 @@ test('acceptance 6: Start Job is blocked without a photo, and with one the job b
   await expect(getStep(phone, 'To drop-off')).toBeVisible();
 });
 
-test('acceptance 7: Mark Complete 2 km from the drop-off asks first, and the distance is logged', async ({ openApp }) => {
+test('acceptance 7: Mark Complete 2 km from the drop-off asks first, and the distance is logged', async ({
+  openApp,
+}) => {
   const { customer, job, phone, page } = await openActiveJob(openApp, 'loaded', { distanceMeters: 2000 });
   await getButton(page, 'I’m here').click();
   await takeJobPhotos(phone);

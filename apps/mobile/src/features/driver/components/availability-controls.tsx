@@ -68,7 +68,6 @@ export function OfflineControls() {
   const { launcher } = useDevice();
   const { goOnline, isPending, error, locationProblem, isBlocked } = useGoOnline();
 
-
   return (
     <>
       {locationProblem && <Banner tone="warning" icon="location-outline" {...locationProblems[locationProblem]} />}
