@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, ErrorBanner, Field, SelectableCard, Stack, Text } from '@/components';
+import { spacing } from '@/theme';
 
 const OTHER_REASON = 'Something else';
 const MAX_REASON_LENGTH = 500;
@@ -59,4 +60,4 @@ export function ReasonForm({ reasons, submitLabel, submission, onCancel }: Reaso
   );
 }
 
-const styles = StyleSheet.create({ option: { alignItems: 'flex-start', paddingHorizontal: 16 } });
+const styles = StyleSheet.create({ option: { alignItems: 'flex-start', paddingHorizontal: spacing.lg } });

@@ -4,10 +4,14 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useCountdown } from '@/api/use-countdown';
 import { IconButton, ListRow, Row, Stack, Text } from '@/components';
+import { useUnreadJobMessageCount } from '@/features/chat/hooks/use-unread-counts';
 import type { StopKind } from '@/features/driver/driver-state';
 
 import { useHandoff } from '../hooks/use-handoff';
 import { stopWordings } from '../stop-wordings';
+
+/** A longer address, such as a store's, takes a smaller size so that the sheet leaves room for the map. */
+const MAX_TITLE_LENGTH = 24;
 
 type StopProps = { job: JobResponse; stopKind: StopKind };
 
@@ -25,13 +29,14 @@ function ArrivalEstimate({ eta }: { eta: Eta }) {
 export function StopHeader({ job, stopKind, hasArrived }: StopProps & { hasArrived: boolean }) {
   const navigation = useNavigation();
   const { openDirections } = useHandoff();
+  const unreadCount = useUnreadJobMessageCount(job.id);
   const stop = job[stopKind];
 
   return (
     <Row gap="sm">
       <Stack isFlexible>
         {!hasArrived && job.eta?.stop === stopKind && <ArrivalEstimate eta={job.eta} />}
-        <Text variant="title" role="heading">
+        <Text variant={stop.label.length > MAX_TITLE_LENGTH ? 'heading' : 'title'} role="heading">
           {stop.label}
         </Text>
         <Text color="textSecondary">
@@ -41,6 +46,7 @@ export function StopHeader({ job, stopKind, hasArrived }: StopProps & { hasArriv
       <IconButton
         icon="chatbubble-outline"
         label={`Message ${job.customerFirstName}`}
+        badgeCount={unreadCount}
         onPress={() => navigation.navigate('JobChat', { jobId: job.id })}
       />
       {hasArrived && (

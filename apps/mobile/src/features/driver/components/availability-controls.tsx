@@ -1,7 +1,10 @@
 import type { ColorName } from '@longbed/shared';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 
 import { Banner, Button, ErrorBanner, Icon, Row, Text, type IconName } from '@/components';
 import { useDevice, usePermission } from '@/device';
+import { useDriverProfile } from '@/features/apply/hooks/use-driver-profile';
 import { useConnectionState } from '@/realtime/hooks';
 
 import { useDriverService } from '../hooks/use-driver';
@@ -27,7 +30,7 @@ function StatusLine({ icon, color, label }: { icon: IconName; color: ColorName; 
   return (
     <Row gap="sm" role="status" aria-live="polite">
       <Icon name={icon} color={color} />
-      <Text color="textSecondary" style={{ flexShrink: 1 }}>
+      <Text color="textSecondary" style={styles.label}>
         {label}
       </Text>
     </Row>
@@ -65,8 +68,33 @@ export function OnlineControls() {
 }
 
 export function OfflineControls() {
+  const navigation = useNavigation();
   const { launcher } = useDevice();
+  const { data: profile } = useDriverProfile();
   const { goOnline, isPending, error, locationProblem, isBlocked } = useGoOnline();
+
+  if (profile?.status === 'suspended') {
+    const isUninsured = profile.suspensionCause === 'insurance';
+    const cause = isUninsured ? 'Your insurance has expired.' : profile.statusReason;
+    return (
+      <>
+        <Banner
+          tone="danger"
+          title="Your driving is paused"
+          message={[cause, 'Your payouts continue.'].filter(Boolean).join(' ')}
+        />
+        <Button
+          label={isUninsured ? 'Update insurance' : 'Contact support'}
+          size="large"
+          onPress={() =>
+            isUninsured
+              ? navigation.navigate('ApplyToDrive')
+              : navigation.navigate('NewSupportThread', { topic: 'driving' })
+          }
+        />
+      </>
+    );
+  }
 
   return (
     <>
@@ -83,3 +111,5 @@ export function OfflineControls() {
     </>
   );
 }
+
+const styles = StyleSheet.create({ label: { flexShrink: 1 } });

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Row, Stack, StatusPill, Text, TruckIllustration } from '@/components';
 import { PhotoStrip } from '@/features/photos/components/photo-strip';
 import { toDisplayPhotos } from '@/features/photos/local-photo';
+import { spacing } from '@/theme';
 
 const THUMBNAIL_SIZE = 72;
 
@@ -35,4 +36,4 @@ export function CargoSummary({ cargo }: CargoSummaryProps) {
   );
 }
 
-const styles = StyleSheet.create({ help: { marginBottom: 4 } });
+const styles = StyleSheet.create({ help: { marginBottom: spacing.xs } });

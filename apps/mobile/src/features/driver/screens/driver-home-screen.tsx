@@ -8,6 +8,7 @@ import { stopWordings } from '@/features/active-job/stop-wordings';
 
 import { OfflineControls, OnlineControls } from '../components/availability-controls';
 import { DriverMap } from '../components/driver-map';
+import { InsuranceReminder } from '../components/insurance-reminder';
 import { PresencePill } from '../components/presence-pill';
 import { useDriverState } from '../hooks/use-driver';
 
@@ -27,6 +28,7 @@ export function DriverHomeScreen() {
       <SupersededStepBanner />
       <RefusedWorkBanner />
       <PendingWorkBanner />
+      <InsuranceReminder />
     </MapScreen>
   );
 }

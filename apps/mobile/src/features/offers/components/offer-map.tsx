@@ -4,6 +4,7 @@ import { useMemo, useState } from 'react';
 
 import { useDevice } from '@/device';
 import { usePositionStore } from '@/features/location/hooks/use-position';
+import { MIN_TARGET_SIZE } from '@/theme';
 
 export function OfferMap({ offer, padding }: { offer: OfferResponse; padding: MapPadding }) {
   const { Map } = useDevice();
@@ -22,7 +23,8 @@ export function OfferMap({ offer, padding }: { offer: OfferResponse; padding: Ma
   return (
     <Map
       camera={{ fit: startPosition ? [startPosition, ...route] : route }}
-      padding={padding}
+      // An offer has no controls over the map, so the route can use their row.
+      padding={{ ...padding, top: padding.top - MIN_TARGET_SIZE }}
       route={route}
       areas={areas}
       truck={truck}
