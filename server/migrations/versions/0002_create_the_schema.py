@@ -318,7 +318,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_quotes_stop_labels_trigrams",
         "quotes",
-        [sa.literal_column("((pickup ->> 'label') || ' | ' || (dropoff ->> 'label'))").label("stop_labels")],
+        [sa.literal_column("(((pickup ->> 'label') || ' | ') || (dropoff ->> 'label'))").label("stop_labels")],
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"stop_labels": "gin_trgm_ops"},

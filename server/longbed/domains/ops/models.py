@@ -7,7 +7,7 @@ from longbed.domains.quotes.models import Quote
 from longbed.domains.users.models import User
 
 # SQL literals, because a query uses an expression or partial index only when it repeats the index's text.
-STOP_LABELS = literal_column("((pickup ->> 'label') || ' | ' || (dropoff ->> 'label'))", Text)
+STOP_LABELS = literal_column("(((pickup ->> 'label') || ' | ') || (dropoff ->> 'label'))", Text)
 IS_PAYMENT_FAILED = Job.payment_status.in_(
     literal_column(f"'{status}'") for status in (JobPaymentStatus.AUTHORIZATION_FAILED, JobPaymentStatus.PAYMENT_FAILED)
 )

@@ -1,0 +1,110 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { isRetryableError } from '@longbed/api-client';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { FormProvider, useController, useForm, useWatch } from 'react-hook-form';
+import { toast } from 'sonner';
+import { z } from 'zod';
+
+import { Button } from './button';
+import { Dialog, DialogClose, DialogFooter } from './dialog';
+import { SelectField, TextArea, TextField } from './fields';
+import { reasonSchema } from './form-schemas';
+import { Stack } from './layout';
+import { ErrorBanner } from './states';
+
+type FormText = Record<string, string>;
+
+type ActionFormProps<Values extends object> = {
+  schema: z.ZodType<Values, FormText>;
+  defaultValues: FormText;
+  /** A function receives the fields' current text, so that the button can name an amount. */
+  confirmLabel: string | ((text: Partial<FormText>) => string);
+  successMessage: string;
+  /** `requestId` is an idempotency key. It stays the same until the server gives a definite answer. */
+  onConfirm: (values: Values, requestId: string) => Promise<unknown>;
+  children?: ReactNode;
+};
+
+type DialogText = { trigger: ReactElement; title: string; description: string };
+
+function ActionForm<Values extends object>(props: ActionFormProps<Values> & { onDone: () => void }) {
+  const { schema, defaultValues, confirmLabel, successMessage, onConfirm, onDone, children } = props;
+  const [requestId, setRequestId] = useState(() => crypto.randomUUID());
+  const form = useForm<FormText, unknown, Values>({ resolver: zodResolver(schema), defaultValues });
+  const text = useWatch({ control: form.control });
+  const action = useMutation({
+    mutationFn: (values: Values) => onConfirm(values, requestId),
+    onSuccess: () => {
+      toast.success(successMessage);
+      onDone();
+    },
+    onError: (error) => !isRetryableError(error) && setRequestId(crypto.randomUUID()),
+  });
+
+  return (
+    <FormProvider {...form}>
+      <form noValidate onSubmit={form.handleSubmit((values) => action.mutate(values))}>
+        <Stack>
+          {children}
+          <ErrorBanner error={action.error} />
+          <DialogFooter>
+            <DialogClose asChild>
+              <Button variant="text">Go back</Button>
+            </DialogClose>
+            <Button type="submit" variant="primary" isLoading={action.isPending}>
+              {typeof confirmLabel === 'string' ? confirmLabel : confirmLabel(text)}
+            </Button>
+          </DialogFooter>
+        </Stack>
+      </form>
+    </FormProvider>
+  );
+}
+
+/** Confirms an ops action with a form. A refusal is shown in the dialog, which keeps what was typed. */
+export function ActionDialog<Values extends object>(props: DialogText & ActionFormProps<Values>) {
+  const { trigger, title, description, ...formProps } = props;
+  const [isOpen, setIsOpen] = useState(false);
+
+  return (
+    <Dialog trigger={trigger} title={title} description={description} isOpen={isOpen} onOpenChange={setIsOpen}>
+      <ActionForm {...formProps} onDone={() => setIsOpen(false)} />
+    </Dialog>
+  );
+}
+
+type SimpleDialogProps = DialogText & { confirmLabel: string; successMessage: string };
+
+export function ConfirmDialog(props: SimpleDialogProps & { onConfirm: () => Promise<unknown> }) {
+  return <ActionDialog schema={z.object({})} defaultValues={{}} {...props} />;
+}
+
+type ReasonDialogProps = SimpleDialogProps & {
+  hint?: string;
+  onConfirm: (body: { reason: string }) => Promise<unknown>;
+};
+
+export function ReasonDialog({ hint, ...props }: ReasonDialogProps) {
+  return (
+    <ActionDialog schema={z.object({ reason: reasonSchema })} defaultValues={{ reason: '' }} {...props}>
+      <ReasonField hint={hint} />
+    </ActionDialog>
+  );
+}
+
+export function ReasonField({ hint = 'Kept in the audit log.' }: { hint?: string }) {
+  const { field, fieldState } = useController({ name: 'reason' });
+  return <TextArea label="Reason" hint={hint} error={fieldState.error?.message} {...field} />;
+}
+
+export function MoneyField({ name, label, hint }: { name: string; label: string; hint: string }) {
+  const { field, fieldState } = useController({ name });
+  const error = fieldState.error?.message;
+  return <TextField label={label} hint={hint} error={error} inputMode="decimal" placeholder="$0.00" {...field} />;
+}
+
+export function ChoiceField({ name, ...props }: { name: string; label: string; optionLabels: Record<string, string> }) {
+  const { field } = useController({ name });
+  return <SelectField {...props} {...field} />;
+}

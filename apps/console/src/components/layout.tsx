@@ -1,0 +1,62 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+
+import styles from './layout.module.css';
+
+type BoxProps = { gap?: number; children: ReactNode };
+
+export function Stack({ gap = 16, children }: BoxProps) {
+  return (
+    <div className={styles.stack} style={{ gap }}>
+      {children}
+    </div>
+  );
+}
+
+export function Row({ gap = 12, isSpread, canWrap, children }: BoxProps & { isSpread?: boolean; canWrap?: boolean }) {
+  return (
+    <div className={clsx(styles.row, isSpread && styles.spread, canWrap && styles.wrapping)} style={{ gap }}>
+      {children}
+    </div>
+  );
+}
+
+/** A wide column and a narrow one, which stack in a narrow window. */
+export function Columns({ children }: { children: ReactNode }) {
+  return <div className={styles.columns}>{children}</div>;
+}
+
+type CardProps = { title?: string; action?: ReactNode; children: ReactNode };
+
+export function Card({ title, action, children }: CardProps) {
+  return (
+    <section className={styles.card} aria-label={title}>
+      {title && (
+        <Row isSpread>
+          <h2 className={styles.cardTitle}>{title}</h2>
+          {action}
+        </Row>
+      )}
+      {children}
+    </section>
+  );
+}
+
+export type Fact = { label: string; value: ReactNode };
+
+/** Labels with their values. A falsy entry is skipped. */
+export function FactList({ facts }: { facts: (Fact | false | null | undefined | '')[] }) {
+  return (
+    <dl className={styles.facts}>
+      {facts.map(
+        (fact, index) =>
+          fact && (
+            <div key={index}>
+              <dt>{fact.label}</dt>
+              <dd>{fact.value}</dd>
+            </div>
+          ),
+      )}
+    </dl>
+  );
+}

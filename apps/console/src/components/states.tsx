@@ -1,0 +1,88 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { IoCloudOfflineOutline } from 'react-icons/io5';
+
+import { getErrorMessage } from '@/api/errors';
+import truckUrl from '@/assets/truck-empty.svg';
+
+import { Button } from './button';
+import { Columns, Stack } from './layout';
+import styles from './states.module.css';
+import { Banner, IconTile } from './status';
+import { Text } from './text';
+
+export function Skeleton({ height, rowCount = 1 }: { height: number; rowCount?: number }) {
+  return (
+    <div className={styles.skeleton} role="status" aria-label="Loading" aria-busy>
+      {Array.from({ length: rowCount }, (_, index) => (
+        <div key={index} style={{ height }} />
+      ))}
+    </div>
+  );
+}
+
+export function DetailSkeleton() {
+  return (
+    <Columns>
+      <Stack gap={20}>
+        <Skeleton height={420} />
+        <Skeleton height={140} />
+      </Stack>
+      <Skeleton height={188} rowCount={3} />
+    </Columns>
+  );
+}
+
+export function EmptyState({ title, message, action }: { title: string; message: string; action?: ReactNode }) {
+  return (
+    <div className={styles.state}>
+      <img src={truckUrl} alt="" width={136} height={74} />
+      <Text variant="heading">{title}</Text>
+      <p>{message}</p>
+      {action}
+    </div>
+  );
+}
+
+export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }) {
+  return (
+    <div className={styles.state} role="alert">
+      <IconTile icon={IoCloudOfflineOutline} tone="danger" />
+      <Text variant="heading">This didn’t load</Text>
+      <p>{getErrorMessage(error)}</p>
+      <Button onClick={onRetry}>Retry</Button>
+    </div>
+  );
+}
+
+export function ErrorBanner({ error }: { error: unknown }) {
+  return error ? <Banner tone="danger">{getErrorMessage(error)}</Banner> : null;
+}
+
+type QueryStateProps<Data> = {
+  query: UseQueryResult<Data, unknown>;
+  skeleton: ReactNode;
+  children: (data: Data) => ReactNode;
+};
+
+/** Shows a query's data, or its loading or error state. After a failed refresh the last data stays, under a notice. */
+export function QueryState<Data>({ query, skeleton, children }: QueryStateProps<Data>) {
+  const { data, error, refetch } = query;
+  if (data === undefined) return error ? <ErrorState error={error} onRetry={() => refetch()} /> : skeleton;
+
+  const retryButton = (
+    <Button isSmall onClick={() => refetch()}>
+      Retry
+    </Button>
+  );
+  return (
+    <>
+      {query.isRefetchError && (
+        <Banner tone="warning" action={retryButton}>
+          This may be out of date. {getErrorMessage(error)}
+        </Banner>
+      )}
+      {children(data)}
+    </>
+  );
+}

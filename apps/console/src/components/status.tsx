@@ -1,0 +1,57 @@
+import type { JobStatus } from '@longbed/api-client';
+import { getInitials, jobStatusLabels, jobStatusTones, type Tone } from '@longbed/shared';
+import type { ReactNode } from 'react';
+import type { IconType } from 'react-icons';
+import { IoAlertCircleOutline, IoCheckmarkCircleOutline, IoInformationCircleOutline } from 'react-icons/io5';
+
+import styles from './status.module.css';
+
+export type StatusLook = { label: string; tone: Tone };
+
+export function Pill({ label, tone }: StatusLook) {
+  return (
+    <span className={styles.pill} data-tone={tone}>
+      {label}
+    </span>
+  );
+}
+
+export function JobStatusPill({ status }: { status: JobStatus }) {
+  return <Pill label={jobStatusLabels[status]} tone={jobStatusTones[status]} />;
+}
+
+const BANNER_ICONS = {
+  info: IoInformationCircleOutline,
+  success: IoCheckmarkCircleOutline,
+  warning: IoAlertCircleOutline,
+  danger: IoAlertCircleOutline,
+};
+
+type BannerProps = { tone: keyof typeof BANNER_ICONS; action?: ReactNode; children: ReactNode };
+
+export function Banner({ tone, action, children }: BannerProps) {
+  const Icon = BANNER_ICONS[tone];
+  return (
+    <div className={styles.banner} data-tone={tone} role={tone === 'danger' ? 'alert' : 'status'}>
+      <Icon />
+      <div>{children}</div>
+      {action}
+    </div>
+  );
+}
+
+export function Avatar({ name }: { name: string }) {
+  return (
+    <span className={styles.avatar} data-tone="accent" aria-hidden>
+      {getInitials(name)}
+    </span>
+  );
+}
+
+export function IconTile({ icon: Icon, tone }: { icon: IconType; tone: Tone }) {
+  return (
+    <span className={styles.tile} data-tone={tone}>
+      <Icon />
+    </span>
+  );
+}

@@ -1,0 +1,91 @@
+import { getJobMoneyOptions, getOpsJobOptions, type OpsJob } from '@longbed/api-client';
+import { useQuery } from '@tanstack/react-query';
+import { useParams } from 'react-router';
+
+import { Banner, Card, Columns, DetailSkeleton, JobStatusPill, Page, QueryState, Skeleton, Stack } from '@/components';
+import { formatReference } from '@/format';
+
+import { ChatsCard, OffersCard, PhotosCard } from './evidence-cards';
+import { JobActions } from './job-actions';
+import { hasFailedPayment } from './job-columns';
+import { JobMap } from './job-map';
+import { JobThreadsCard } from './job-threads';
+import { RefundDialog, SettleDialog, WriteOffDialog } from './money-actions';
+import { MoneyDetails } from './money-details';
+import { DetailsCard, PeopleCard, StopsCard } from './summary-cards';
+import { TimelineCard } from './timeline-card';
+
+// Pings are not sent to ops, so the page polls while a truck is moving.
+const POSITION_REFETCH_INTERVAL_MS = 5_000;
+
+function JobNotices({ job }: { job: OpsJob }) {
+  return (
+    <>
+      {job.isLocationStale && (
+        <Banner tone="warning">The driver’s location is stale. The map shows where they were last seen.</Banner>
+      )}
+      {hasFailedPayment(job) && (
+        <Banner tone="warning">The customer’s card failed. The app is asking them for another one.</Banner>
+      )}
+    </>
+  );
+}
+
+export function JobPage() {
+  const { jobId = '' } = useParams();
+  const path = { job_id: jobId };
+  const jobQuery = useQuery({
+    ...getOpsJobOptions({ path }),
+    refetchInterval: ({ state }) => (state.data?.driverPosition ? POSITION_REFETCH_INTERVAL_MS : false),
+  });
+  const moneyQuery = useQuery(getJobMoneyOptions({ path }));
+  const { data: loadedJob } = jobQuery;
+  const { data: money } = moneyQuery;
+
+  return (
+    <Page
+      key={jobId}
+      title={loadedJob?.itemDescription ?? 'Job'}
+      breadcrumb={{ label: 'Jobs', to: '/jobs', current: formatReference(jobId) }}
+      badge={loadedJob && <JobStatusPill status={loadedJob.status} />}
+      actions={
+        loadedJob && (
+          <>
+            <JobActions job={loadedJob} />
+            {money?.canSettle && <SettleDialog jobId={jobId} money={money} />}
+            {money?.canWriteOff && <WriteOffDialog jobId={jobId} money={money} />}
+            {money && money.capturedCents > 0 && <RefundDialog jobId={jobId} money={money} />}
+          </>
+        )
+      }
+    >
+      <QueryState query={jobQuery} skeleton={<DetailSkeleton />}>
+        {(job) => (
+          <>
+            <JobNotices job={job} />
+            <Columns>
+              <Stack gap={20}>
+                <JobMap job={job} />
+                <PhotosCard photos={job.photos} />
+                <PeopleCard job={job} />
+                <ChatsCard jobId={jobId} />
+                <OffersCard offers={job.offers} />
+                <JobThreadsCard jobId={jobId} />
+              </Stack>
+              <Stack gap={20}>
+                <StopsCard job={job} />
+                <TimelineCard job={job} />
+                <Card title="Money">
+                  <QueryState query={moneyQuery} skeleton={<Skeleton height={20} rowCount={4} />}>
+                    {(jobMoney) => <MoneyDetails jobId={jobId} money={jobMoney} />}
+                  </QueryState>
+                </Card>
+                <DetailsCard job={job} />
+              </Stack>
+            </Columns>
+          </>
+        )}
+      </QueryState>
+    </Page>
+  );
+}

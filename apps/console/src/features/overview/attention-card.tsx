@@ -1,0 +1,95 @@
+import type { AttentionGroup, AttentionItem, AttentionKind } from '@longbed/api-client';
+import { formatMoney, joinDetails, type Tone } from '@longbed/shared';
+import type { IconType } from 'react-icons';
+import {
+  IoBusinessOutline,
+  IoCardOutline,
+  IoChatbubblesOutline,
+  IoCheckmark,
+  IoHourglassOutline,
+  IoLocateOutline,
+} from 'react-icons/io5';
+
+import { Card, IconTile, LinkRow, Row, Stack, Text, TextLink, TwoLineText } from '@/components';
+import { formatElapsed, getPersonName } from '@/format';
+
+type KindLook = { title: string; icon: IconType; tone: Tone; path: string; filter?: string };
+
+const KIND_LOOKS: Record<AttentionKind, KindLook> = {
+  unmatched_job: {
+    title: 'No driver yet',
+    icon: IoHourglassOutline,
+    tone: 'warning',
+    path: '/jobs',
+    filter: 'status=unmatched',
+  },
+  stale_driver: {
+    title: 'Stale location',
+    icon: IoLocateOutline,
+    tone: 'warning',
+    path: '/drivers',
+    filter: 'status=approved',
+  },
+  waiting_thread: { title: 'Waiting for a reply', icon: IoChatbubblesOutline, tone: 'accent', path: '/support' },
+  failed_payment: {
+    title: 'Failed payments',
+    icon: IoCardOutline,
+    tone: 'danger',
+    path: '/jobs',
+    filter: 'status=payment_failed',
+  },
+  failed_payout: {
+    title: 'Failed payouts',
+    icon: IoBusinessOutline,
+    tone: 'danger',
+    path: '/payouts',
+    filter: 'status=failed',
+  },
+};
+
+function describeItem({ amountCents, description }: AttentionItem): string {
+  return joinDetails(amountCents !== null && formatMoney(amountCents), description);
+}
+
+function GroupRows({ group }: { group: AttentionGroup }) {
+  const { title, icon, tone, path, filter } = KIND_LOOKS[group.kind];
+
+  return (
+    <Stack gap={2}>
+      <Row isSpread>
+        <Text variant="strong">{title}</Text>
+        {group.totalCount > group.items.length && (
+          <Text variant="caption">
+            <TextLink to={{ pathname: path, search: filter }}>See all {group.totalCount}</TextLink>
+          </Text>
+        )}
+      </Row>
+      {group.items.map((item) => (
+        <LinkRow
+          key={item.id}
+          to={`${path}/${item.id}`}
+          leading={<IconTile icon={icon} tone={tone} />}
+          title={getPersonName({ displayName: item.personName })}
+          caption={describeItem(item)}
+          trailing={formatElapsed(item.since)}
+        />
+      ))}
+    </Stack>
+  );
+}
+
+export function AttentionCard({ groups }: { groups: AttentionGroup[] }) {
+  return (
+    <Card title="Needs attention">
+      {groups.length === 0 && (
+        <Row>
+          <IconTile icon={IoCheckmark} tone="success" />
+          <TwoLineText title="All clear" caption="Nothing is waiting for you." />
+        </Row>
+      )}
+      {groups.map((group) => (
+        <GroupRows key={group.kind} group={group} />
+      ))}
+    </Card>
+  );
+}

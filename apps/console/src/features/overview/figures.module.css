@@ -1,0 +1,59 @@
+.figures {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 12px;
+  color: var(--text-secondary);
+  font-size: 13px;
+  line-height: 18px;
+}
+
+.figures > div {
+  flex: 1 1 135px;
+  padding: 16px 20px;
+  border: 1px solid var(--border);
+  border-radius: var(--radius-card);
+  background: var(--card);
+  white-space: nowrap;
+}
+
+.figures dt {
+  font-weight: 600;
+}
+
+.value {
+  margin: 4px 0;
+  color: var(--text);
+  font-size: 28px;
+  font-variant-numeric: tabular-nums;
+  font-weight: 600;
+  letter-spacing: -0.02em;
+  line-height: 36px;
+}
+
+.figures > div:first-child {
+  flex-basis: 200px;
+  border-color: var(--accent-border);
+  background: linear-gradient(140deg, var(--glow-start), var(--glow-end));
+}
+
+.figures > div:first-child .value {
+  color: var(--accent-text);
+}
+
+.bars {
+  display: flex;
+  align-items: flex-end;
+  gap: 6px;
+  height: 96px;
+}
+
+.bars > div {
+  flex: 1;
+  min-height: 3px;
+  border-radius: 4px;
+  background: var(--border-strong);
+}
+
+.bars > div:is(:last-child, :hover) {
+  background: var(--accent);
+}

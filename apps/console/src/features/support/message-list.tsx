@@ -1,0 +1,29 @@
+import type { MessageResponse } from '@longbed/api-client';
+import { joinDetails } from '@longbed/shared';
+
+import { PhotoGallery, Text } from '@/components';
+import { formatDateTime } from '@/format';
+
+import styles from './message-list.module.css';
+
+type MessageListProps = { messages: MessageResponse[]; isOutgoing: (message: MessageResponse) => boolean };
+
+/** `messages` are oldest first. */
+export function MessageList({ messages, isOutgoing }: MessageListProps) {
+  return (
+    <ol className={styles.messages}>
+      {messages.map((message) => (
+        <li key={message.id} data-outgoing={isOutgoing(message)}>
+          {message.photos.length > 0 && (
+            <PhotoGallery
+              title={`Photos from ${message.senderFirstName}`}
+              photos={message.photos.map((photo, index) => ({ ...photo, label: `Attached photo ${index + 1}` }))}
+            />
+          )}
+          {message.body && <p>{message.body}</p>}
+          <Text variant="caption">{joinDetails(message.senderFirstName, formatDateTime(message.sentAt))}</Text>
+        </li>
+      ))}
+    </ol>
+  );
+}

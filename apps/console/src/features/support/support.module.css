@@ -1,0 +1,116 @@
+.panes {
+  display: flex;
+  flex: 1;
+  gap: 16px;
+  min-height: 0;
+}
+
+.inbox,
+.thread,
+.placeholder {
+  display: flex;
+  flex-direction: column;
+  min-width: 0;
+  border: 1px solid var(--border);
+  border-radius: var(--radius-card);
+  background: var(--card);
+}
+
+.inbox {
+  flex: 0 1 300px;
+  gap: 8px;
+  padding: 8px;
+}
+
+.threadList {
+  flex: 1;
+  min-height: 0;
+  overflow-y: auto;
+}
+
+.threadLink {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  gap: 2px;
+  padding: 12px;
+  border-radius: var(--radius-control);
+  outline-offset: -2px;
+  font-size: 14px;
+  line-height: 20px;
+}
+
+.threadLink:hover {
+  background: color-mix(in srgb, var(--text) 3%, transparent);
+}
+
+.threadLink[aria-current='page'] {
+  background: var(--accent-tint);
+}
+
+.threadLink time {
+  color: var(--tone);
+  font-size: 13px;
+  white-space: nowrap;
+}
+
+.thread,
+.placeholder {
+  flex: 1 1 420px;
+}
+
+.placeholder {
+  align-items: center;
+  justify-content: center;
+  padding: 32px;
+}
+
+.threadHeader,
+.replyForm {
+  display: flex;
+  flex-direction: column;
+  gap: 10px;
+  padding: 16px 20px;
+}
+
+.threadHeader {
+  border-bottom: 1px solid var(--border);
+}
+
+.replyForm {
+  border-top: 1px solid var(--border);
+}
+
+/* Reversed, so that the browser keeps the newest message in view. */
+.messageLog {
+  display: flex;
+  flex: 1;
+  flex-direction: column-reverse;
+  gap: 12px;
+  min-height: 120px;
+  padding: 16px 20px;
+  overflow-y: auto;
+  outline-offset: -2px;
+}
+
+.linkedJob {
+  flex: 0 1 310px;
+  min-width: 0;
+  overflow-y: auto;
+  border-radius: var(--radius-card);
+  font-size: 14px;
+}
+
+@media (max-width: 900px) {
+  .panes {
+    flex-direction: column;
+  }
+
+  .panes > * {
+    flex: none;
+  }
+
+  .threadList {
+    flex: auto;
+    max-height: 280px;
+  }
+}
