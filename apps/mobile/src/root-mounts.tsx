@@ -1,6 +1,7 @@
 import { ChatSync } from '@/features/chat/components/chat-sync';
 import { BookingRecovery } from '@/features/booking/components/booking-recovery';
 import { DriverRuntime } from '@/features/driver/components/driver-runtime';
+import { EarningsSync } from '@/features/earnings/components/earnings-sync';
 import { NotificationCenter } from '@/features/notifications/notification-center';
 import { QueueRunner } from '@/features/offline-queue/components/queue-runner';
 import { ServerSync } from '@/realtime/server-sync';
@@ -12,6 +13,7 @@ export function RootMounts() {
       <ServerSync />
       <QueueRunner />
       <ChatSync />
+      <EarningsSync />
       <BookingRecovery />
       <NotificationCenter />
       <DriverRuntime />

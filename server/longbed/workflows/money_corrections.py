@@ -58,9 +58,11 @@ async def write_off_job(session: AsyncSession, *, job_id: UUID, agent: User, rea
     payments = await list_payments(session, quote_id=job.quote_id, purpose=PaymentPurpose.CHARGE)
     require_no_open_payment(payments)
     job.payment_status = JobPaymentStatus.WRITTEN_OFF
+    job.written_off_cents = compute_due_cents(job, payments)
     mark_job_changed(session, job)
-    due_cents = compute_due_cents(job, payments)
-    audit_money_action(session, agent=agent, job=job, action="write_off_job", reason=reason, amount_cents=due_cents)
+    audit_money_action(
+        session, agent=agent, job=job, action="write_off_job", reason=reason, amount_cents=job.written_off_cents
+    )
     return job
 
 
@@ -118,6 +120,7 @@ async def change_charge(session: AsyncSession, *, job: Job, charge_cents: int) -
             f"and fare_cents={job.fare_cents}"
         )
     job.charge_cents = charge_cents
+    job.written_off_cents = 0
     mark_job_changed(session, job)
     await start_collection(session, job=job)
 

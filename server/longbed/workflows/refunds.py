@@ -81,6 +81,7 @@ def record_refund_outcome(session: AsyncSession, *, refund: Refund, job: Job, ha
     mark_job_changed(session, job)
     if not has_succeeded:
         return
+    job.refunded_cents += refund.amount_cents
     enqueue_task(session, "send_receipt", job.id)
     enqueue_push(
         session,

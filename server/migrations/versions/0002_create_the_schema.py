@@ -355,6 +355,8 @@ def upgrade() -> None:
         sa.Column("driver_share_cents", sa.Integer(), nullable=False),
         sa.Column("tip_cents", sa.Integer(), nullable=False),
         sa.Column("charge_cents", sa.Integer(), nullable=True),
+        sa.Column("refunded_cents", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("written_off_cents", sa.Integer(), server_default="0", nullable=False),
         sa.Column(
             "payment_status",
             sa.Enum(
@@ -431,6 +433,13 @@ def upgrade() -> None:
         postgresql_where=sa.text("payment_status IN ('authorization_failed', 'payment_failed')"),
     )
     op.create_index("ix_jobs_status_created_at", "jobs", ["status", "created_at", "id"], unique=False)
+    op.create_index(
+        "ix_jobs_unpaid_created_at",
+        "jobs",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("payment_status = 'payment_failed'"),
+    )
     op.create_index(
         "uq_jobs_active_driver_id",
         "jobs",
@@ -897,6 +906,9 @@ def downgrade() -> None:
         "uq_jobs_active_driver_id",
         table_name="jobs",
         postgresql_where=sa.text("status IN ('assigned', 'en_route_pickup', 'loaded')"),
+    )
+    op.drop_index(
+        "ix_jobs_unpaid_created_at", table_name="jobs", postgresql_where=sa.text("payment_status = 'payment_failed'")
     )
     op.drop_index("ix_jobs_status_created_at", table_name="jobs")
     op.drop_index(

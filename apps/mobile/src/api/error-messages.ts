@@ -48,6 +48,18 @@ export const errorMessages: Record<string, string> = {
   unsendable: 'This couldn’t be sent from your phone.',
 
   // Payments
+  job_not_delivered: 'You can rate and tip once your haul is delivered.',
+  payment_declined: 'That card was declined. Try another one.',
+  payment_method_in_use: 'This card is paying for a haul. You can remove it when that haul ends.',
+  payment_method_not_found: 'That card is no longer saved. Choose another one.',
+  payment_outcome_unknown: 'The bank hasn’t answered yet. Try again: you won’t be charged twice.',
+  payment_pending: 'We’re still waiting on the card you tried first. Try again in a minute.',
+  payment_token_refused: 'Those details weren’t accepted. Check them and try again.',
+  tip_amount_invalid: 'That tip is more than we can take. Enter a smaller one.',
+  tip_exists: 'You’ve already sent a tip for this haul.',
+  tip_window_closed: 'Tips close 24 hours after delivery, so this one wasn’t charged.',
+  too_many_payment_methods: 'You’ve saved as many cards as we can keep. Remove one first.',
+  unpaid_charge: 'Pay for your last haul before you book another.',
 
   // Accounts and support
   chat_closed: 'This chat has ended.',

@@ -12,7 +12,14 @@ import { StopDetailsScreen } from '@/features/booking/screens/stop-details-scree
 import { WhatScreen } from '@/features/booking/screens/what-screen';
 import { WhenScreen } from '@/features/booking/screens/when-screen';
 import { WhereScreen } from '@/features/booking/screens/where-screen';
+import { BankDetailsScreen } from '@/features/earnings/screens/bank-details-screen';
+import { EarningsScreen } from '@/features/earnings/screens/earnings-screen';
+import { PayoutScreen } from '@/features/earnings/screens/payout-screen';
 import { JobScreen } from '@/features/job/screens/job-screen';
+import { AddCardScreen } from '@/features/payments/screens/add-card-screen';
+import { PaymentMethodsScreen } from '@/features/payments/screens/payment-methods-screen';
+import { HistoryScreen } from '@/features/receipts/screens/history-screen';
+import { ReceiptScreen } from '@/features/receipts/screens/receipt-screen';
 
 import { MainDrawer } from './main-drawer';
 import { RootStack, stackScreenOptions } from './stack';
@@ -38,6 +45,13 @@ export function AppStack() {
       <RootStack.Screen name="Job" component={JobScreen} getId={({ params }) => params.jobId} />
 
       {/* Money */}
+      <RootStack.Screen name="History" component={HistoryScreen} />
+      <RootStack.Screen name="Receipt" component={ReceiptScreen} />
+      <RootStack.Screen name="PaymentMethods" component={PaymentMethodsScreen} />
+      <RootStack.Screen name="AddCard" component={AddCardScreen} />
+      <RootStack.Screen name="Earnings" component={EarningsScreen} />
+      <RootStack.Screen name="Payout" component={PayoutScreen} />
+      <RootStack.Screen name="BankDetails" component={BankDetailsScreen} />
 
       {/* Account and support */}
       <RootStack.Screen name="JobChat" component={JobChatScreen} getId={({ params }) => params.jobId} />

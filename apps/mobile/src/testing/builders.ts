@@ -76,6 +76,8 @@ export function buildJob(overrides: Partial<JobResponse> = {}): JobResponse {
     fareCents: 7600,
     tipCents: 0,
     chargeCents: null,
+    refundedCents: 0,
+    writtenOffCents: 0,
     driverShareCents: 6460,
     cancellationFeeCents: 0,
     customerFirstName: 'Sam',

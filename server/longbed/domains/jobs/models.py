@@ -53,6 +53,8 @@ class Job(Base):
     tip_cents: Mapped[int] = mapped_column(default=0)
     # The fare, the cancellation fee or ops' amount, without the tip. None until the job ends.
     charge_cents: Mapped[int | None]
+    refunded_cents: Mapped[int] = mapped_column(server_default="0", default=0)
+    written_off_cents: Mapped[int] = mapped_column(server_default="0", default=0)
     payment_status: Mapped[JobPaymentStatus] = mapped_column(default=JobPaymentStatus.AUTHORIZED)
 
     # When a scheduled, searching or unmatched job leaves that status by itself.
@@ -105,6 +107,12 @@ Index(
     "ix_jobs_open_customer_id",
     Job.customer_id,
     postgresql_where=column("status").in_(list_status_literals(OPEN_STATUSES)),
+)
+Index(
+    "ix_jobs_unpaid_created_at",
+    Job.created_at,
+    Job.id,
+    postgresql_where=column("payment_status") == literal_column("'payment_failed'"),
 )
 
 

@@ -84,6 +84,8 @@ class JobSummary(ApiModel):
     fare_cents: int
     tip_cents: int
     charge_cents: int | None
+    refunded_cents: int
+    written_off_cents: int
     scheduled_for: datetime | None
     created_at: datetime
     assigned_at: datetime | None

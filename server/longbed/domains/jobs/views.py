@@ -66,6 +66,8 @@ def build_job_summary(job: Job) -> JobSummary:
         fare_cents=job.fare_cents,
         tip_cents=job.tip_cents,
         charge_cents=job.charge_cents,
+        refunded_cents=job.refunded_cents,
+        written_off_cents=job.written_off_cents,
         scheduled_for=job.convert_to_area_time(quote.scheduled_for),
         created_at=job.convert_to_area_time(job.created_at),
         assigned_at=job.convert_to_area_time(job.assigned_at),

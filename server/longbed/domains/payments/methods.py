@@ -8,8 +8,8 @@ from sqlalchemy import Select, exists, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from longbed.core.clock import get_current_time
-from longbed.core.errors import ConflictError, NotFoundError
-from longbed.core.payments import BankAccount, Card, DeclineReason, PaymentDeclinedError, PaymentGateway, call_gateway
+from longbed.core.errors import ConflictError, InvalidRequestError, NotFoundError
+from longbed.core.payments import BankAccount, Card, PaymentGateway, call_gateway
 from longbed.domains.payments.models import OPEN_PAYMENT_STATUSES, Payment, PaymentMethod
 from longbed.domains.users.models import User
 
@@ -18,6 +18,10 @@ MAX_PAYMENT_METHOD_COUNT = 10
 
 class PaymentMethodNotFoundError(NotFoundError):
     code = "payment_method_not_found"
+
+
+class PaymentTokenRefusedError(InvalidRequestError):
+    code = "payment_token_refused"
 
 
 class PaymentMethodInUseError(ConflictError):
@@ -36,10 +40,8 @@ async def attach_token[Method: (Card, BankAccount)](
     outcome = await call_gateway(
         gateway.attach_payment_method(idempotency_key=idempotency_key, user_id=user_id, token=token)
     )
-    if isinstance(outcome, PaymentDeclinedError):
-        raise outcome
     if not isinstance(outcome, method_class):
-        raise PaymentDeclinedError(DeclineReason.INVALID_TOKEN)
+        raise PaymentTokenRefusedError(f"the payment gateway did not accept token as a {method_class.__name__}")
     return outcome
 
 

@@ -20,7 +20,7 @@ from longbed.domains.payments.ops_schemas import (
     OpsPayment,
     OpsRefund,
 )
-from longbed.domains.payments.refunds import compute_refundable_cents, list_job_refunds, sum_refunded_cents
+from longbed.domains.payments.refunds import compute_refundable_cents, list_job_refunds
 from longbed.domains.payments.service import compute_due_cents, list_job_payments, sum_captured_cents
 from longbed.domains.ratings.service import find_rating
 from longbed.domains.users.models import User
@@ -51,9 +51,9 @@ async def build_job_money(session: AsyncSession, job: Job) -> JobMoney:
         charge_cents=job.charge_cents,
         tip_cents=job.tip_cents,
         captured_cents=sum_captured_cents(payments),
-        refunded_cents=sum_refunded_cents(refunds),
+        refunded_cents=job.refunded_cents,
         refundable_cents=sum(compute_refundable_cents(payment, refunds) for payment in payments),
-        due_cents=0 if job.payment_status == JobPaymentStatus.WRITTEN_OFF else compute_due_cents(job, payments),
+        due_cents=compute_due_cents(job, payments),
         driver_pay_cents=sum(entry.amount_cents for entry in entries),
         can_write_off=job.payment_status == JobPaymentStatus.PAYMENT_FAILED,
         can_settle=await can_settle_job(session, job),

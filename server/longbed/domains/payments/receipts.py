@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from longbed.core.clock import get_current_time
-from longbed.domains.jobs.models import Job, JobPaymentStatus
+from longbed.domains.jobs.models import Job
 from longbed.domains.jobs.states import JobStatus
 from longbed.domains.messaging.support import DAMAGE_REPORT_WINDOW
 from longbed.domains.payments.models import PaymentStatus, Refund, RefundStatus
@@ -17,11 +17,9 @@ from longbed.domains.ratings.service import find_rating
 
 async def build_receipt(session: AsyncSession, job: Job) -> ReceiptResponse:
     payments = await list_job_payments(session, job_id=job.id)
-    uncaptured_cents = compute_due_cents(job, payments)
-    written_off_cents = uncaptured_cents if job.payment_status == JobPaymentStatus.WRITTEN_OFF else 0
     lines = [
         build_charge_line(job),
-        ReceiptLine(kind="write_off", label="Waived by Longbed", amount_cents=-written_off_cents),
+        ReceiptLine(kind="write_off", label="Waived by Longbed", amount_cents=-job.written_off_cents),
         ReceiptLine(kind="tip", label="Tip", amount_cents=job.tip_cents),
         *build_refund_lines(job, await list_job_refunds(session, job_id=job.id)),
     ]
@@ -30,7 +28,7 @@ async def build_receipt(session: AsyncSession, job: Job) -> ReceiptResponse:
         lines=[line for line in lines if line.amount_cents != 0],
         total_cents=sum(line.amount_cents for line in lines),
         breakdown=job.quote.breakdown,
-        due_cents=uncaptured_cents - written_off_cents,
+        due_cents=compute_due_cents(job, payments),
         cards=[CardSummary.model_validate(method) for method in methods.values()],
         tip_options=build_tip_options(job),
         rating=await find_rating(session, job_id=job.id),

@@ -17,10 +17,6 @@ async def list_job_refunds(session: AsyncSession, *, job_id: UUID) -> Sequence[R
     return (await session.scalars(statement)).all()
 
 
-def sum_refunded_cents(refunds: Sequence[Refund]) -> int:
-    return sum(refund.amount_cents for refund in refunds if refund.status == RefundStatus.SUCCEEDED)
-
-
 def compute_refundable_cents(payment: Payment, refunds: Sequence[Refund]) -> int:
     """Return what `payment` captured, less its refunds. A pending refund counts, since it may have succeeded."""
     if payment.status != PaymentStatus.CAPTURED:

@@ -89,9 +89,9 @@ def sum_captured_cents(payments: Sequence[Payment]) -> int:
 
 
 def compute_due_cents(job: Job, payments: Sequence[Payment]) -> int:
-    """Return the part of the job's charge that `payments` have not captured."""
+    """Return the part of the job's charge that is neither captured by `payments` nor written off."""
     charges = [payment for payment in payments if payment.purpose == PaymentPurpose.CHARGE]
-    return (job.charge_cents or 0) - sum_captured_cents(charges)
+    return (job.charge_cents or 0) - sum_captured_cents(charges) - job.written_off_cents
 
 
 async def send_payment_call(gateway: PaymentGateway, payment: Payment) -> PaymentOutcome:

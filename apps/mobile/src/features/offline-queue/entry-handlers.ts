@@ -5,6 +5,7 @@ import {
   jobPhotoRemovalHandler,
   jobStartHandler,
 } from '@/features/active-job/job-entries';
+import { ratingHandler } from '@/features/receipts/rating-entry';
 
 import type { EntryHandler, QueuedWrite, StoredEntry } from './entry';
 
@@ -15,6 +16,7 @@ export const entryHandlers = {
   job_photo_removal: jobPhotoRemovalHandler,
   job_start: jobStartHandler,
   job_complete: jobCompleteHandler,
+  rating: ratingHandler,
 };
 
 type EntryHandlers = typeof entryHandlers;

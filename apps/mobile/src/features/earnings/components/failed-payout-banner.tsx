@@ -1,0 +1,21 @@
+import { formatMoney } from '@longbed/shared';
+import { useNavigation } from '@react-navigation/native';
+
+import { Banner } from '@/components';
+
+import { useEarnings } from '../hooks/use-earnings';
+
+/** Renders nothing unless a payout waits for new bank details. */
+export function FailedPayoutBanner({ hasAction = true }: { hasAction?: boolean }) {
+  const navigation = useNavigation();
+  const failedCents = useEarnings().data?.failedPayoutCents ?? 0;
+
+  return failedCents > 0 ? (
+    <Banner
+      tone="danger"
+      title={`We couldn’t send ${formatMoney(failedCents)}`}
+      message="Update your bank details and we’ll send it right away."
+      action={hasAction ? { label: 'Update', onPress: () => navigation.navigate('BankDetails') } : undefined}
+    />
+  ) : null;
+}

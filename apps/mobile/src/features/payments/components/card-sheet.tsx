@@ -1,0 +1,87 @@
+import { listPaymentMethodsOptions, type PaymentMethodResponse } from '@longbed/api-client';
+import { useQuery } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+
+import {
+  Button,
+  ErrorBanner,
+  Icon,
+  IconTile,
+  ModalSheet,
+  QueryState,
+  Row,
+  RowText,
+  SelectableCard,
+  SkeletonList,
+  Stack,
+} from '@/components';
+
+import { describeExpiry, formatCard } from '../card-format';
+import { useCardForm } from '../hooks/use-card-form';
+import { CardFields } from './card-fields';
+
+export type CardSelectionProps = {
+  selectedCard: PaymentMethodResponse | undefined;
+  onSelect: (card: PaymentMethodResponse) => void;
+};
+
+type CardSheetProps = CardSelectionProps & {
+  title: string;
+  message?: string;
+  onClose: () => void;
+  /** Shown below the saved cards. */
+  children?: ReactNode;
+};
+
+/** Chooses a saved card or adds one, without leaving the screen. A new card is selected once it is saved. */
+export function CardSheet({ title, message, selectedCard, onSelect, onClose, children }: CardSheetProps) {
+  const cardsQuery = useQuery(listPaymentMethodsOptions());
+  const [hasChosenToAdd, setHasChosenToAdd] = useState(false);
+  const { form, saveCard, isSaving, error } = useCardForm((card) => {
+    closeForm();
+    onSelect(card);
+  });
+  const { isDirty } = form.formState;
+  const hasNoCard = cardsQuery.data?.items.length === 0;
+
+  function closeForm() {
+    form.reset();
+    setHasChosenToAdd(false);
+  }
+
+  if (hasChosenToAdd || hasNoCard || isSaving) {
+    return (
+      // A stray tap on the scrim must not drop a half-typed card.
+      <ModalSheet isVisible title="Add a card" onClose={() => !isDirty && onClose()}>
+        <CardFields form={form} />
+        <ErrorBanner error={error} />
+        <Stack gap="xs">
+          <Button label="Save card" isLoading={isSaving} onPress={saveCard} />
+          <Button label="Cancel" variant="text" disabled={isSaving} onPress={hasNoCard ? onClose : closeForm} />
+        </Stack>
+      </ModalSheet>
+    );
+  }
+  return (
+    <ModalSheet isVisible title={title} message={message} onClose={onClose}>
+      <QueryState query={cardsQuery} skeleton={<SkeletonList rowCount={2} />}>
+        {({ items }) => (
+          <Stack gap="sm" role="radiogroup" aria-label="Saved cards">
+            {items.map((card) => (
+              <SelectableCard key={card.id} isSelected={card.id === selectedCard?.id} onPress={() => onSelect(card)}>
+                <Row gap="md">
+                  <IconTile name="card-outline" />
+                  <RowText title={formatCard(card)} subtitle={describeExpiry(card)} />
+                  {card.id === selectedCard?.id && <Icon name="checkmark-circle" size={22} color="accentText" />}
+                </Row>
+              </SelectableCard>
+            ))}
+          </Stack>
+        )}
+      </QueryState>
+      <Button label="Add a card" variant="outline" icon="add" onPress={() => setHasChosenToAdd(true)} />
+      {children}
+      <Button label="Close" variant="text" onPress={onClose} />
+    </ModalSheet>
+  );
+}

@@ -1,0 +1,44 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { addPaymentMethod, listPaymentMethodsOptions, type PaymentMethodResponse } from '@longbed/api-client';
+import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { queryClient } from '@/api/query-client';
+
+import { cardSchema, EMPTY_CARD, type CardOutput } from '../card-schema';
+import { tokenizeCard } from '../tokenization';
+
+function cacheCard(card: PaymentMethodResponse): void {
+  queryClient.setQueryData(listPaymentMethodsOptions().queryKey, (page) => ({
+    items: [...(page?.items ?? []).filter(({ id }) => id !== card.id), card],
+    nextCursor: null,
+  }));
+}
+
+export function useCardForm(onAdded: (card: PaymentMethodResponse) => void) {
+  const form = useForm({ resolver: zodResolver(cardSchema), defaultValues: EMPTY_CARD, mode: 'onTouched' });
+  // The server stores one card for each token, so a retry after a lost response reuses the token.
+  const lastToken = useRef<{ detailsJson: string; token: string }>(undefined);
+
+  const mutation = useMutation({
+    // Drops the card number from the mutation cache when the form closes.
+    gcTime: 0,
+    async mutationFn(details: CardOutput) {
+      const detailsJson = JSON.stringify(details);
+      if (lastToken.current?.detailsJson !== detailsJson) {
+        lastToken.current = { detailsJson, token: await tokenizeCard(details) };
+      }
+      const { data: card } = await addPaymentMethod({ body: { token: lastToken.current.token } });
+      cacheCard(card);
+      return card;
+    },
+  });
+
+  return {
+    form,
+    saveCard: form.handleSubmit((details) => mutation.mutate(details, { onSuccess: (card) => onAdded(card) })),
+    isSaving: mutation.isPending,
+    error: mutation.error,
+  };
+}

@@ -1,0 +1,75 @@
+import type { JobResponse, ReceiptResponse } from '@longbed/api-client';
+import { formatMoney } from '@longbed/shared';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import { AmountLines, Button, Card, ErrorBanner, QueryState, SkeletonList } from '@/components';
+import { CardPicker } from '@/features/payments/components/card-picker';
+import { useDiscardGuard } from '@/navigation/use-discard-guard';
+
+import { DeliveryScreen } from './delivery-screen';
+import { RatingForm, SavedRating } from './rating-card';
+import { TipPicker } from './tip-picker';
+import { useFeedbackForm } from '../hooks/use-feedback-form';
+import { useReceipt } from '../hooks/use-receipt';
+import { buildChargeLines, getDriverName } from '../receipt-lines';
+
+/** The screen of a delivered job. The fare is captured without it; it adds the rating and the tip. */
+export function CompleteAndPay({ job }: { job: JobResponse }) {
+  const receiptQuery = useReceipt(job);
+
+  return receiptQuery.data ? (
+    <FeedbackScreen job={job} receipt={receiptQuery.data} />
+  ) : (
+    <DeliveryScreen job={job}>
+      <QueryState query={receiptQuery} skeleton={<SkeletonList rowHeight={110} />}>
+        {() => null}
+      </QueryState>
+    </DeliveryScreen>
+  );
+}
+
+function getSubmitLabel(tipCents: number, hasNewRating: boolean): string {
+  if (tipCents > 0) return `Send ${formatMoney(tipCents)} tip${hasNewRating ? ' and rating' : ''}`;
+  return hasNewRating ? 'Send rating' : 'View receipt';
+}
+
+function FeedbackScreen({ job, receipt }: { job: JobResponse; receipt: ReceiptResponse }) {
+  const navigation = useNavigation();
+  const feedback = useFeedbackForm(job, receipt);
+  const { control, rating, tipCents, cardSelection, submission } = feedback;
+  const driverName = getDriverName(job);
+
+  useDiscardGuard(feedback.hasUnsentComment);
+  useEffect(() => {
+    if (submission.isSuccess) navigation.dispatch(StackActions.popTo('Receipt', { jobId: job.id }));
+  }, [job.id, navigation, submission.isSuccess]);
+
+  const footer = (
+    <>
+      <ErrorBanner error={submission.error} />
+      {cardSelection && tipCents > 0 && (
+        <CardPicker selectedCard={cardSelection.selectedCard} onSelect={cardSelection.selectCard} />
+      )}
+      <Button
+        label={getSubmitLabel(tipCents, feedback.hasNewRating)}
+        isLoading={submission.isPending}
+        onPress={feedback.sendFeedback}
+      />
+    </>
+  );
+
+  return (
+    <DeliveryScreen job={job} footer={footer}>
+      {rating ? (
+        <SavedRating rating={rating} driverName={driverName} />
+      ) : (
+        <RatingForm control={control} driverName={driverName} isRefused={feedback.isRatingRefused} />
+      )}
+      {receipt.tipOptions && <TipPicker control={control} options={receipt.tipOptions} driverName={driverName} />}
+      <Card>
+        <AmountLines lines={buildChargeLines(job, receipt, tipCents)} />
+      </Card>
+    </DeliveryScreen>
+  );
+}

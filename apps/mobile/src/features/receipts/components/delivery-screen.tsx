@@ -1,0 +1,40 @@
+import type { JobResponse } from '@longbed/api-client';
+import { formatTime, joinDetails } from '@longbed/shared';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { IconButton, IconTile, Row, Screen, Stack, Text } from '@/components';
+import { PaymentPrompt } from '@/features/payments/components/payment-prompt';
+import { PhotoGrid } from '@/features/photos/components/photo-grid';
+import { toDisplayPhotos } from '@/features/photos/local-photo';
+
+type DeliveryScreenProps = { job: JobResponse; footer?: ReactNode; children: ReactNode };
+
+/** The part of Complete & Pay that the job alone can fill: the heading, the delivery photos and a failed payment. */
+export function DeliveryScreen({ job, footer, children }: DeliveryScreenProps) {
+  const navigation = useNavigation();
+  const photos = toDisplayPhotos(job.photos.filter(({ purpose }) => purpose === 'delivery'));
+
+  const header = (
+    <Row gap="md">
+      <IconTile name="checkmark" tone="success" size={44} isRound />
+      <Stack isFlexible>
+        <Text variant="title" role="heading">
+          Delivered
+        </Text>
+        <Text color="textSecondary" numberOfLines={2}>
+          {joinDetails(job.deliveredAt && formatTime(job.deliveredAt), job.dropoff.label)}
+        </Text>
+      </Stack>
+      <IconButton icon="close" label="Close" onPress={() => navigation.goBack()} />
+    </Row>
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      <PaymentPrompt job={job} />
+      <PhotoGrid photos={photos} height={photos.length > 2 ? 80 : 132} />
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,124 @@
+import type { JobResponse, ReceiptResponse } from '@longbed/api-client';
+import { formatDayTime, formatMoney, formatTime, joinDetails } from '@longbed/shared';
+import { useNavigation } from '@react-navigation/native';
+
+import { AmountCard, AmountLines, Card, Icon, IconTile, ListRow, Row, RowText, Stack, StopList } from '@/components';
+import { PaymentPrompt } from '@/features/payments/components/payment-prompt';
+import { PhotoGrid } from '@/features/photos/components/photo-grid';
+import { toDisplayPhotos } from '@/features/photos/local-photo';
+
+import { useRating } from '../hooks/use-rating';
+import { buildReceiptLines, getDriverName } from '../receipt-lines';
+import { ChargePill } from './charge-pill';
+import { SavedRating } from './rating-card';
+
+type ReceiptProps = { job: JobResponse; receipt: ReceiptResponse };
+
+const PHOTO_GROUPS = [
+  { purpose: 'pickup', label: 'Pickup' },
+  { purpose: 'delivery', label: 'Delivery' },
+];
+
+export function ReceiptDetails({ job, receipt }: ReceiptProps) {
+  const navigation = useNavigation();
+  const hasLines = receipt.lines.length > 0;
+
+  return (
+    <>
+      <PaymentPrompt job={job} />
+      <AmountCard
+        label={job.itemDescription}
+        amount={formatMoney(receipt.totalCents)}
+        caption={hasLines ? undefined : 'You weren’t charged.'}
+        trailing={<ChargePill job={job} />}
+      />
+      <Card>
+        <StopList
+          pickup={{
+            title: job.pickup.label,
+            subtitle: job.loadedAt ? `Picked up ${formatTime(job.loadedAt)}` : 'Pickup',
+          }}
+          dropoff={{
+            title: job.dropoff.label,
+            subtitle: job.deliveredAt ? `Delivered ${formatTime(job.deliveredAt)}` : 'Drop-off',
+          }}
+        />
+      </Card>
+      <JobPhotos job={job} />
+      {hasLines && (
+        <Card>
+          <AmountLines lines={buildReceiptLines(job, receipt)} />
+        </Card>
+      )}
+      {job.deliveredAt && <Feedback job={job} receipt={receipt} />}
+      <Stack>
+        {job.driver && (
+          <ListRow
+            icon="person-outline"
+            title={`Driven by ${getDriverName(job)}`}
+            subtitle={joinDetails(job.driver.truck, job.driver.plate)}
+            hasDivider={receipt.canReportDamage}
+          />
+        )}
+        {receipt.canReportDamage && (
+          <ListRow
+            icon="alert-circle-outline"
+            title="Report damage"
+            subtitle="We’ll compare the pickup and delivery photos."
+            hasChevron
+            onPress={() => navigation.navigate('NewSupportThread', { jobId: job.id, topic: 'damage' })}
+          />
+        )}
+      </Stack>
+    </>
+  );
+}
+
+/** The two groups stand side by side while each tile stays large enough to tap. */
+function JobPhotos({ job }: { job: JobResponse }) {
+  const groups = PHOTO_GROUPS.map(({ purpose, label }) => ({
+    label,
+    photos: toDisplayPhotos(job.photos.filter((photo) => photo.purpose === purpose)),
+  })).filter(({ photos }) => photos.length > 0);
+
+  if (groups.length === 0) return null;
+  if (groups.some(({ photos }) => photos.length > 2)) {
+    return groups.map((group) => <PhotoGrid key={group.label} {...group} />);
+  }
+  return (
+    <Row gap="sm" align="flex-start">
+      {groups.map((group) => (
+        <Stack key={group.label} isFlexible>
+          <PhotoGrid {...group} height={88} />
+        </Stack>
+      ))}
+    </Row>
+  );
+}
+
+/** The rating, and the way back to Complete & Pay while a rating or a tip can still be added. */
+function Feedback({ job, receipt }: ReceiptProps) {
+  const navigation = useNavigation();
+  const { rating } = useRating(job.id, receipt);
+  const { tipOptions } = receipt;
+  const driverName = getDriverName(job);
+  const openAction = rating ? 'Tip' : `Rate${tipOptions ? ' or tip' : ''}`;
+
+  return (
+    <>
+      {rating && <SavedRating rating={rating} driverName={driverName} />}
+      {(tipOptions || !rating) && (
+        <Card onPress={() => navigation.navigate('Job', { jobId: job.id })}>
+          <Row gap="md">
+            <IconTile name={rating ? 'heart-outline' : 'star-outline'} tone="accent" />
+            <RowText
+              title={`${openAction} ${driverName}`}
+              subtitle={tipOptions && `You can tip until ${formatDayTime(tipOptions.availableUntil)}`}
+            />
+            <Icon name="chevron-forward" size={18} color="textSecondary" />
+          </Row>
+        </Card>
+      )}
+    </>
+  );
+}

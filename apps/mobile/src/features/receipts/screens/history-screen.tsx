@@ -1,0 +1,135 @@
+import { listJobsInfiniteOptions, type JobSummary } from '@longbed/api-client';
+import { formatDate, formatPrice, joinDetails } from '@longbed/shared';
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  Chip,
+  ChipRow,
+  EmptyState,
+  ErrorBanner,
+  ItemCard,
+  QueryState,
+  Screen,
+  SkeletonList,
+  Stack,
+  Text,
+} from '@/components';
+import type { ScreenProps } from '@/navigation/routes';
+import { spacing } from '@/theme';
+
+import { ChargePill } from '../components/charge-pill';
+import { buildHistoryRows, getJobTotalCents, hasEnded, type HistoryRow } from '../history-rows';
+
+const FILTERS = [
+  { value: 'all', label: 'All', emptyTitle: 'No hauls yet' },
+  { value: 'open', label: 'Upcoming', emptyTitle: 'Nothing coming up' },
+  { value: 'completed', label: 'Completed', emptyTitle: 'No completed hauls' },
+  { value: 'cancelled', label: 'Cancelled', emptyTitle: 'No cancelled hauls' },
+] as const;
+
+export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
+  const [filter, setFilter] = useState<(typeof FILTERS)[number]>(FILTERS[0]);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const jobsQuery = useInfiniteQuery({
+    ...listJobsInfiniteOptions({ query: { filter: filter.value } }),
+    initialPageParam: {},
+    getNextPageParam: (page) => page.nextCursor,
+  });
+
+  async function refreshJobs() {
+    setIsRefreshing(true);
+    await jobsQuery.refetch();
+    setIsRefreshing(false);
+  }
+
+  const filterChips = (
+    <ChipRow>
+      {FILTERS.map((option) => (
+        <Chip
+          key={option.value}
+          label={option.label}
+          isSelected={option === filter}
+          onPress={() => setFilter(option)}
+        />
+      ))}
+    </ChipRow>
+  );
+  const listFooter = jobsQuery.isFetchNextPageError ? (
+    <ErrorBanner error={jobsQuery.error} onRetry={() => jobsQuery.fetchNextPage()} />
+  ) : (
+    jobsQuery.hasNextPage && <SkeletonList rowCount={1} />
+  );
+
+  return (
+    <Screen title="History" header={filterChips} isScrollable={false}>
+      <QueryState query={jobsQuery} skeleton={<SkeletonList rowCount={5} />}>
+        {({ pages }) =>
+          pages[0]?.items.length ? (
+            <FlashList
+              key={filter.value}
+              data={buildHistoryRows(pages.flatMap((page) => page.items))}
+              keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
+              getItemType={(row) => typeof row}
+              renderItem={renderRow}
+              // A new job is inserted at the top, where it has to show.
+              maintainVisibleContentPosition={{ disabled: true }}
+              onEndReached={() => jobsQuery.hasNextPage && jobsQuery.fetchNextPage({ cancelRefetch: false })}
+              refreshing={isRefreshing}
+              onRefresh={refreshJobs}
+              showsVerticalScrollIndicator={false}
+              ListFooterComponent={<View>{listFooter}</View>}
+            />
+          ) : (
+            <EmptyState
+              title={filter.emptyTitle}
+              message="Your hauls show up here, each with its photos and receipt."
+              action={{ label: 'Book a haul', onPress: () => navigation.navigate('NewJobWhere') }}
+            />
+          )
+        }
+      </QueryState>
+    </Screen>
+  );
+}
+
+function renderRow({ item, index }: { item: HistoryRow; index: number }) {
+  return typeof item === 'string' ? (
+    <Text variant="label" role="heading" style={[styles.row, index > 0 && styles.laterHeading]}>
+      {item}
+    </Text>
+  ) : (
+    <JobRow job={item} />
+  );
+}
+
+function JobRow({ job }: { job: JobSummary }) {
+  const navigation = useNavigation();
+
+  return (
+    <View style={styles.row}>
+      <ItemCard
+        sizeTier={job.sizeTier}
+        title={job.itemDescription}
+        subtitle={joinDetails(formatDate(job.scheduledFor ?? job.createdAt), `to ${job.dropoff.street}`)}
+        trailing={
+          <Stack gap="xs" align="flex-end">
+            <Text variant="bodyStrong" isTabular>
+              {formatPrice(getJobTotalCents(job))}
+            </Text>
+            <ChargePill job={job} />
+          </Stack>
+        }
+        onPress={() => navigation.navigate(hasEnded(job) ? 'Receipt' : 'Job', { jobId: job.id })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingBottom: spacing.md },
+  laterHeading: { paddingTop: spacing.sm },
+});

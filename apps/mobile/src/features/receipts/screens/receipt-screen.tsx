@@ -1,0 +1,57 @@
+import { getJobOptions, type JobResponse } from '@longbed/api-client';
+import { formatDayTime } from '@longbed/shared';
+import { useQuery } from '@tanstack/react-query';
+import { StyleSheet } from 'react-native';
+
+import { invalidateOperations } from '@/api/query-client';
+import { Button, QueryState, Row, Screen, SkeletonList } from '@/components';
+import { useBookAgain } from '@/features/booking/hooks/use-book-again';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { ReceiptDetails } from '../components/receipt-details';
+import { useReceipt } from '../hooks/use-receipt';
+
+const skeleton = <SkeletonList rowCount={4} rowHeight={104} />;
+
+export function ReceiptScreen({ route, navigation }: ScreenProps<'Receipt'>) {
+  const { jobId } = route.params;
+  const jobQuery = useQuery(getJobOptions({ path: { job_id: jobId } }));
+  const bookAgain = useBookAgain();
+  const job = jobQuery.data;
+  const endedAt = job?.deliveredAt ?? job?.cancelledAt;
+
+  const footer = job && (
+    <Row gap="sm" align="stretch">
+      <Button
+        label="Get help"
+        variant="outline"
+        onPress={() => navigation.navigate('NewSupportThread', { jobId })}
+        style={styles.action}
+      />
+      <Button label="Book again" onPress={() => bookAgain(job)} style={styles.action} />
+    </Row>
+  );
+
+  return (
+    <Screen
+      title="Receipt"
+      subtitle={endedAt ? formatDayTime(endedAt) : undefined}
+      footer={footer}
+      onRefresh={() => invalidateOperations('getJob', 'getReceipt')}
+    >
+      <QueryState query={jobQuery} skeleton={skeleton}>
+        {(loadedJob) => <JobReceipt key={loadedJob.id} job={loadedJob} />}
+      </QueryState>
+    </Screen>
+  );
+}
+
+function JobReceipt({ job }: { job: JobResponse }) {
+  return (
+    <QueryState query={useReceipt(job)} skeleton={skeleton}>
+      {(receipt) => <ReceiptDetails job={job} receipt={receipt} />}
+    </QueryState>
+  );
+}
+
+const styles = StyleSheet.create({ action: { flex: 1 } });
