@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { colorTokens, toneColorNames } from './tokens';
+import { colorTokens, getToneColor, getToneTint, toneColorNames } from './tokens';
 
 /** WCAG 2 relative luminance of a `#RRGGBB` color. */
 function getLuminance(hexColor) {
@@ -20,6 +20,12 @@ describe.each(Object.entries(colorTokens))('the %s theme', (_scheme, colors) => 
     const textColorNames = ['text', 'link', ...Object.values(toneColorNames)];
 
     expect(textColorNames.filter((name) => getContrast(colors[name], colors[surface]) < 4.5)).toEqual([]);
+  });
+
+  it.each(Object.keys(toneColorNames))('has 4.5:1 text on the %s tint', (tone) => {
+    const textColors = [getToneColor(colors, tone), colors.text, colors.link];
+
+    expect(textColors.filter((color) => getContrast(color, getToneTint(colors, tone)) < 4.5)).toEqual([]);
   });
 
   it('has a 4.5:1 label on the accent', () => {

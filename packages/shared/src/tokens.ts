@@ -21,6 +21,11 @@ const darkColors = {
   info: '#60A5FA',
   success: '#4ADE80',
   danger: '#F87171',
+  neutralTint: '#262C37',
+  infoTint: '#1E2D41',
+  successTint: '#1B3530',
+  warningTint: '#333023',
+  dangerTint: '#33252E',
   pickup: '#60A5FA',
   dropoff: '#FBBF24',
   mapLand: '#10151E',
@@ -57,6 +62,11 @@ const lightColors: ColorTokens = {
   info: '#1D5FD0',
   success: '#136F36',
   danger: '#C02626',
+  neutralTint: '#E7E9EB',
+  infoTint: '#DFE9F8',
+  successTint: '#DEEBE3',
+  warningTint: '#EFE8DB',
+  dangerTint: '#F6E1E1',
   pickup: '#1D5FD0',
   dropoff: '#8F5A00',
   mapLand: '#E9ECF0',
@@ -103,8 +113,6 @@ export const toneColorNames = {
   danger: 'danger',
 } as const satisfies Record<Tone, ColorName>;
 
-const TINT_ALPHA = 0.14;
-
 /** Returns `hexColor` (`#RRGGBB`) with an alpha channel from 0 to 1. */
 export function withAlpha(hexColor: string, alpha: number): string {
   const alphaByte = Math.round(alpha * 255);
@@ -115,7 +123,7 @@ export function getToneColor(colors: ColorTokens, tone: Tone): string {
   return colors[toneColorNames[tone]];
 }
 
-/** Returns the background of a pill or banner in `tone`. */
+/** Returns the background of a pill or banner in `tone`. Tints are opaque, so their contrast is the same on any surface. */
 export function getToneTint(colors: ColorTokens, tone: Tone): string {
-  return withAlpha(getToneColor(colors, tone), TINT_ALPHA);
+  return colors[`${tone}Tint`];
 }

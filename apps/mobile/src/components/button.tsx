@@ -38,7 +38,9 @@ export function Button({
 }: ButtonProps) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const labelColor = labelColors[variant];
+  // Dimmed orange turns brown on a dark background, so a disabled primary button is gray.
+  const isMuted = variant === 'primary' && disabled && !isLoading;
+  const labelColor = isMuted ? 'text' : labelColors[variant];
   const isProminent = size !== 'small' && variant !== 'text';
 
   return (
@@ -46,7 +48,7 @@ export function Button({
       aria-label={label}
       aria-busy={isLoading}
       disabled={disabled || isLoading}
-      style={[styles.button, styles[size], styles[variant], style]}
+      style={[styles.button, styles[size], styles[variant], isMuted && styles.muted, style]}
       {...pressableProps}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[labelColor]} />}
@@ -77,6 +79,7 @@ const useStyles = createStyles(({ colors }) => ({
   regular: { minHeight: CONTROL_HEIGHT },
   large: { minHeight: 56 },
   primary: { backgroundColor: colors.accent },
+  muted: { backgroundColor: colors.borderStrong },
   outline: { borderWidth: 1, borderColor: colors.borderStrong },
   text: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: spacing.sm },
   danger: { backgroundColor: getToneTint(colors, 'danger') },

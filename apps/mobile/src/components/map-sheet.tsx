@@ -49,6 +49,11 @@ export function MapSheet({ children, expandedContent, footer, maxHeight, onColla
     onCollapsedHeightChange(collapsedHeight);
   }, [collapsedHeight, onCollapsedHeightChange]);
 
+  // The library keeps its position when the snap point that it rests on is removed.
+  useEffect(() => {
+    if (isExpanded && !isExpandable) sheetRef.current?.snapToIndex(0);
+  }, [isExpandable, isExpanded]);
+
   const grabber = <View style={styles.grabber} />;
   return (
     <>

@@ -1,10 +1,13 @@
-import type { ReactNode } from 'react';
+import { createContext, use, useEffect, type ReactNode } from 'react';
 import { Modal, StyleSheet, View, type ModalProps } from 'react-native';
 import { create } from 'zustand';
 
 type Overlay = { id: number; content: ReactNode; dismiss: () => void };
 
 const useOverlayStore = create<{ overlays: Overlay[] }>(() => ({ overlays: [] }));
+
+const OverlayIdContext = createContext<number | null>(null);
+const backHandlers = new Map<number, () => void>();
 
 let nextOverlayId = 0;
 
@@ -31,6 +34,17 @@ export function presentOverlay<Result>(
   });
 }
 
+/** Lets an overlay's content answer Android's back button, instead of being dismissed by it. */
+export function useOverlayBackHandler(handler: () => void): void {
+  const overlayId = use(OverlayIdContext);
+
+  useEffect(() => {
+    if (overlayId === null) return;
+    backHandlers.set(overlayId, handler);
+    return () => void backHandlers.delete(overlayId);
+  }, [handler, overlayId]);
+}
+
 export function dismissOverlays(): void {
   useOverlayStore.getState().overlays.forEach((overlay) => overlay.dismiss());
 }
@@ -47,10 +61,10 @@ export function OverlayHost() {
   if (!topOverlay) return null;
 
   return (
-    <FullScreenModal onRequestClose={topOverlay.dismiss}>
+    <FullScreenModal onRequestClose={() => (backHandlers.get(topOverlay.id) ?? topOverlay.dismiss)()}>
       {overlays.map((overlay) => (
         <View key={overlay.id} aria-hidden={overlay !== topOverlay} style={StyleSheet.absoluteFill}>
-          {overlay.content}
+          <OverlayIdContext value={overlay.id}>{overlay.content}</OverlayIdContext>
         </View>
       ))}
     </FullScreenModal>

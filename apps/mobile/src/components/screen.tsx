@@ -145,7 +145,7 @@ function FixedBody({ children, footer }: BodyProps) {
 
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
-  header: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  header: { zIndex: 1, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   titleBar: { marginLeft: -spacing.md },
   body: { flex: 1 },
   content: { flexGrow: 1, gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },

@@ -2,11 +2,12 @@ import { useDrawerStatus, type DrawerContentComponentProps } from '@react-naviga
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Avatar, GlowCard, ListRow, Logo, Stack, Text, TruckIllustration, useBottomPadding } from '@/components';
+import { Avatar, ListRow, Logo, Stack, useBottomPadding } from '@/components';
 import { isDriver, setMode, useCurrentUser, useSessionStore, type AppMode } from '@/session/session-store';
 import { useSignOut } from '@/session/sign-out';
 import { spacing } from '@/theme';
 
+import { ApplyCard } from './apply-card';
 import { DrawerRow } from './drawer-row';
 import { drawerRows, type DrawerRowConfig } from './drawer-rows';
 import { ModeSwitch } from './mode-switch';
@@ -52,17 +53,7 @@ export function DrawerContent({ navigation }: DrawerContentComponentProps) {
             />
           ))}
         </Stack>
-        {!isDriver(user) && (
-          <GlowCard onPress={() => openRoute('ApplyToDrive')} style={styles.applyCard}>
-            <TruckIllustration width={110} />
-            <Text variant="heading" style={styles.applyTitle}>
-              Apply to Drive
-            </Text>
-            <Text variant="caption" color="textSecondary">
-              Keep 85% of each fare and every tip.
-            </Text>
-          </GlowCard>
-        )}
+        {!isDriver(user) && <ApplyCard onPress={() => openRoute('ApplyToDrive')} />}
       </ScrollView>
       <View style={styles.footer}>
         <DrawerRow
@@ -79,7 +70,5 @@ export function DrawerContent({ navigation }: DrawerContentComponentProps) {
 const styles = StyleSheet.create({
   drawer: { flex: 1 },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.md },
-  applyCard: { marginTop: spacing.sm, paddingTop: spacing.sm },
-  applyTitle: { marginTop: spacing.xs },
   footer: { paddingHorizontal: spacing.lg },
 });

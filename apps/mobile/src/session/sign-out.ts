@@ -25,13 +25,26 @@ export function useSignOutHandler(handler: SignOutHandler): void {
   }, [handler]);
 }
 
-/** Runs every feature's cleanup and forgets the session, for a token that the server has already revoked. */
-export async function signOutLocally(): Promise<void> {
-  await Promise.allSettled([...handlers].map(async ({ onSignOut }) => onSignOut?.()));
+/** Runs `request`, which revokes the token. If it succeeds, runs every feature's cleanup and forgets the session. */
+export async function signOutAfter(request: () => Promise<unknown>): Promise<void> {
+  // The server closes the socket before it responds, which unmounts the components that registered these.
+  const registeredHandlers = [...handlers];
+  await request();
+  await Promise.allSettled(registeredHandlers.map(async ({ onSignOut }) => onSignOut?.()));
   endSession();
 }
 
-async function signOut({ notifications }: DeviceAdapters): Promise<void> {
+async function revokeToken({ notifications }: DeviceAdapters): Promise<void> {
+  try {
+    const deviceToken = await notifications.getDeviceToken();
+    await revokeSession({ body: { deviceToken: deviceToken?.token } });
+  } catch (error) {
+    // Only a refusal keeps the session. An unreachable server must not lock the user into the account.
+    if (!isRetryableError(error) && getErrorStatus(error) !== 401) throw error;
+  }
+}
+
+async function signOut(adapters: DeviceAdapters): Promise<void> {
   const blockReason = [...handlers].map(({ getBlockReason }) => getBlockReason?.()).find(Boolean);
   if (blockReason) return showToast(blockReason, 'warning');
 
@@ -41,16 +54,7 @@ async function signOut({ notifications }: DeviceAdapters): Promise<void> {
     confirmLabel: 'Sign out',
     cancelLabel: 'Stay signed in',
   });
-  if (!isConfirmed) return;
-
-  try {
-    const deviceToken = await notifications.getDeviceToken();
-    await revokeSession({ body: { deviceToken: deviceToken?.token } });
-  } catch (error) {
-    // Only a refusal keeps the session. An unreachable server must not lock the user into the account.
-    if (!isRetryableError(error) && getErrorStatus(error) !== 401) throw error;
-  }
-  await signOutLocally();
+  if (isConfirmed) await signOutAfter(() => revokeToken(adapters));
 }
 
 /** A mutation that asks for confirmation and signs out. */

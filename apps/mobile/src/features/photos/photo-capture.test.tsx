@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { FullScreenModal } from '@/components';
 import { createTestAdapters } from '@/testing/adapters';
 import { pressButton, renderWithProviders } from '@/testing/render';
 
@@ -49,6 +50,15 @@ it('asks before discarding photos, and then deletes them', async () => {
 
   expect(await result).toEqual([]);
   expect(adapters.files.persistedUris.size).toBe(0);
+});
+
+it('asks before Android’s back button discards a photo', async () => {
+  await openCamera();
+  await pressButton('Take photo');
+
+  act(() => void fireEvent(screen.UNSAFE_getByType(FullScreenModal), 'requestClose'));
+
+  expect(await screen.findByText('Discard 1 photo?')).toBeOnTheScreen();
 });
 
 it('says so when a photo cannot be saved', async () => {

@@ -1,22 +1,27 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 
 import { FadeIn, Text, TruckIllustration, useMeasuredHeight } from '@/components';
 import { spacing, useTheme } from '@/theme';
 
-const MAX_TRUCK_WIDTH = 288;
+const TRUCK_WIDTH_SHARE = 0.74;
 const MIN_TRUCK_WIDTH = 96;
 const TRUCK_ASPECT_RATIO = 170 / 92;
+const HEADLINE_HEIGHT = 114;
 const GLOW_SIZE = 520;
 
-/** The truck and the headline. The truck shrinks, and then hides, when the keyboard leaves no room. */
+/** The truck and the headline. The truck shrinks, and then both hide, as the keyboard takes their room. */
 export function SignInHero() {
   const { colors } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const [heroHeight, measureHero] = useMeasuredHeight();
   const [stageHeight, measureStage] = useMeasuredHeight();
-  const truckWidth = Math.min(MAX_TRUCK_WIDTH, (stageHeight - spacing.xl) * TRUCK_ASPECT_RATIO);
+  const truckWidth = Math.min(width * TRUCK_WIDTH_SHARE, (stageHeight - spacing.xl) * TRUCK_ASPECT_RATIO);
+
+  if (heroHeight < HEADLINE_HEIGHT * fontScale) return <View onLayout={measureHero} style={styles.hero} />;
 
   return (
-    <FadeIn style={styles.hero}>
+    <FadeIn onLayout={measureHero} style={styles.hero}>
       <View onLayout={measureStage} style={styles.stage}>
         <Svg aria-hidden width={GLOW_SIZE} height={GLOW_SIZE} style={styles.glow}>
           <Defs>

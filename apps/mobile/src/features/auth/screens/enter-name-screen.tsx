@@ -3,10 +3,11 @@ import { updateMeMutation } from '@longbed/api-client';
 import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 
-import { Button, ErrorBanner, FormField, Screen, Text } from '@/components';
+import { Button, ErrorBanner, FormField, Screen } from '@/components';
 import { setCurrentUser } from '@/session/session-store';
 import { useSignOut } from '@/session/sign-out';
 
+import { StepIntro } from '../components/step-intro';
 import { displayNameFormSchema, MAX_DISPLAY_NAME_LENGTH } from '../display-name';
 
 export function EnterNameScreen() {
@@ -24,14 +25,13 @@ export function EnterNameScreen() {
       onBack={() => signOut.mutate()}
       footer={<Button label="Continue" isLoading={updateMe.isPending} onPress={submit} />}
     >
-      <Text variant="title" role="heading">
-        What should we call you?
-      </Text>
+      <StepIntro icon="hand-left-outline" title="What should we call you?">
+        Drivers see only your first name.
+      </StepIntro>
       <FormField
         control={control}
         name="displayName"
         label="Your name"
-        hint="Drivers see only your first name."
         icon="person-outline"
         autoFocus
         autoComplete="name"

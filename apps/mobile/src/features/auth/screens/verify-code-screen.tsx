@@ -10,6 +10,7 @@ import { startSession } from '@/session/session-store';
 import { CODE_LENGTH, CodeInput } from '../components/code-input';
 import { ResendButton } from '../components/resend-button';
 import { ServiceErrorBanner } from '../components/service-error-banner';
+import { StepIntro } from '../components/step-intro';
 import { formatIdentifier } from '../identifier';
 import { getInputErrorMessage, isServiceError } from '../sign-in-errors';
 
@@ -39,7 +40,7 @@ export function VerifyCodeScreen({ route }: ScreenProps<'VerifyCode'>) {
 
   return (
     <Screen
-      title="Enter your code"
+      title="Sign in"
       footer={
         <Button
           label="Continue"
@@ -49,9 +50,10 @@ export function VerifyCodeScreen({ route }: ScreenProps<'VerifyCode'>) {
         />
       }
     >
-      <Text color="textSecondary">
-        We sent a 6-digit code to <Text variant="bodyStrong">{formatIdentifier(identifier)}</Text>.
-      </Text>
+      <StepIntro icon={identifier.includes('@') ? 'mail-unread-outline' : 'chatbox-ellipses-outline'} title="Enter your code">
+        We sent 6 digits to{'\n'}
+        <Text variant="bodyStrong">{formatIdentifier(identifier)}</Text>
+      </StepIntro>
       <CodeInput value={code} error={getInputErrorMessage(verifyCode.error)} onChange={changeCode} />
       <ServiceErrorBanner error={verifyCode.error} onRetry={() => submitCode(code)} />
       <ResendButton identifier={identifier} resendDelayS={resendDelayS} onResent={() => changeCode('')} />

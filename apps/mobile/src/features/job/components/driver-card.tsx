@@ -3,12 +3,14 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { Avatar, Card, Icon, IconButton, Row, Stack, StatusPill, Text } from '@/components';
+import { useUnreadJobMessageCount } from '@/features/chat/hooks/use-unread-counts';
 import { spacing } from '@/theme';
 
 import { ShareButton } from './share-button';
 
 export function DriverCard({ jobId, driver }: { jobId: string; driver: JobDriver }) {
   const navigation = useNavigation();
+  const unreadCount = useUnreadJobMessageCount(jobId);
   const rating = driver.ratingAverage?.toFixed(1);
 
   return (
@@ -37,6 +39,7 @@ export function DriverCard({ jobId, driver }: { jobId: string; driver: JobDriver
         <IconButton
           icon="chatbubble-outline"
           label={`Message ${driver.firstName}`}
+          badgeCount={unreadCount}
           onPress={() => navigation.navigate('JobChat', { jobId })}
         />
       </Row>
@@ -45,7 +48,7 @@ export function DriverCard({ jobId, driver }: { jobId: string; driver: JobDriver
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 14 },
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: 14 },
   nameRow: { flexWrap: 'wrap' },
   name: { flexShrink: 1 },
 });

@@ -1,12 +1,9 @@
 import type { JobResponse } from '@longbed/api-client';
 import { decodePolyline, type MapPadding, type MapScene } from '@longbed/shared';
-import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { IconButton } from '@/components';
-import { useDevice } from '@/device';
-import { spacing } from '@/theme';
+import { RecenterableMap } from '@/components';
 
 import { getNextStopKind, jobPhases } from '../job-phase';
 import type { TrackingStore } from '../tracking-store';
@@ -44,28 +41,12 @@ type JobMapProps = { job: JobResponse; tracking: TrackingStore; padding: MapPadd
 
 /** One map for every open status, so that it glides from one view to the next instead of reloading. */
 export function JobMap({ job, tracking, padding }: JobMapProps) {
-  const { Map } = useDevice();
   const scene = useScene(job, tracking);
-  const [recenterCount, setRecenterCount] = useState(0);
-  const [draggedCameraKey, setDraggedCameraKey] = useState<string>();
-  const cameraKey = `${job.status}/${recenterCount}`;
 
   return (
     <>
-      <Map {...scene} padding={padding} cameraKey={cameraKey} onDragStart={() => setDraggedCameraKey(cameraKey)} />
+      <RecenterableMap {...scene} padding={padding} cameraKey={job.status} />
       {job.status === 'searching' && <SearchPulse padding={padding} />}
-      {draggedCameraKey === cameraKey && (
-        <View style={[styles.recenter, { bottom: padding.bottom + spacing.lg }]}>
-          <IconButton
-            icon="locate"
-            label="Recenter map"
-            variant="floating"
-            onPress={() => setRecenterCount(recenterCount + 1)}
-          />
-        </View>
-      )}
     </>
   );
 }
-
-const styles = StyleSheet.create({ recenter: { position: 'absolute', right: spacing.lg } });

@@ -5,16 +5,14 @@ import {
   Banner,
   Button,
   EmptyState,
-  IconTile,
+  JobStatusPill,
   ProgressBar,
-  Row,
   Stack,
   StepProgress,
   type MapSheetContent,
 } from '@/components';
 
 import type { JobActions } from '../hooks/use-job-actions';
-import { getDriverName } from '../prompts';
 import type { TrackingStore } from '../tracking-store';
 import { ArrivalSummary } from './arrival-summary';
 import { CancelButton } from './cancel-button';
@@ -38,17 +36,12 @@ export function buildScheduledSheet({ job, actions }: SheetInput): MapSheetConte
   return {
     children: (
       <>
-        <Row gap="md">
-          <Stack isFlexible>
-            <SheetHeading
-              title={`${formatDay(slot)} at ${formatTime(slot)}`}
-              subtitle={`We start finding your driver ${searchStart}.`}
-            />
-          </Stack>
-          <IconTile name="calendar-outline" tone="info" size={48} />
-        </Row>
-        <JobStops job={job} />
+        <Stack gap="xs" align="flex-start">
+          <JobStatusPill status={job.status} />
+          <SheetHeading title={`${formatDay(slot)} at ${formatTime(slot)}`} subtitle={`We start finding your driver ${searchStart}.`} />
+        </Stack>
         <JobItem job={job} />
+        <JobStops job={job} />
       </>
     ),
     expandedContent: <JobInstructions job={job} />,
@@ -111,7 +104,7 @@ export function buildTrackingSheet({ job, actions, tracking, isDriverReplaceable
         {isDriverReplaceable && (
           <Banner
             tone="warning"
-            title={`${getDriverName(job)} seems held up`}
+            title="Your driver seems held up"
             message="You can switch to another driver for free."
             action={{ label: 'Replace', onPress: () => actions.run('replaceDriver') }}
           />

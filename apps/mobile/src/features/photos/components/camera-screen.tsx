@@ -2,9 +2,9 @@ import { colorTokens, formatCount } from '@longbed/shared';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { confirm, IconButton, MapNotice, PermissionState } from '@/components';
+import { confirm, IconButton, MapNotice, PermissionState, useOverlayBackHandler } from '@/components';
 import { useDevice, usePermission, type CameraHandle } from '@/device';
-import { radius, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 import { useCameraSession } from '../hooks/use-camera-session';
 import { MAX_PHOTO_COUNT, type LocalPhoto } from '../local-photo';
@@ -46,6 +46,8 @@ export function CameraScreen({ title, hint, maxCount = MAX_PHOTO_COUNT, onClose 
       }));
     if (isConfirmed) onClose([]);
   }
+
+  useOverlayBackHandler(discardPhotos);
 
   const finishCapture = () => onClose(session.claimPhotos());
 
@@ -125,7 +127,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     padding: spacing.lg,
     overflow: 'hidden',
-    borderRadius: radius.sheet,
     backgroundColor: colorTokens.dark.card,
   },
   review: { position: 'absolute', inset: 0, backgroundColor: colorTokens.dark.card },

@@ -1,0 +1,27 @@
+import { getConfigOptions } from '@longbed/api-client';
+import { useQuery } from '@tanstack/react-query';
+import { StyleSheet } from 'react-native';
+
+import { GlowCard, Text, TruckIllustration } from '@/components';
+import { spacing } from '@/theme';
+
+export function ApplyCard({ onPress }: { onPress: () => void }) {
+  const { data: config } = useQuery(getConfigOptions());
+
+  return (
+    <GlowCard onPress={onPress} style={styles.card}>
+      <TruckIllustration width={110} />
+      <Text variant="heading" style={styles.title}>
+        Apply to Drive
+      </Text>
+      <Text variant="caption" color="textSecondary">
+        Keep {config ? `${config.driverSharePercent}%` : 'most'} of each fare and every tip.
+      </Text>
+    </GlowCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginTop: spacing.sm, paddingTop: spacing.sm },
+  title: { marginTop: spacing.xs },
+});
