@@ -50,7 +50,10 @@ export function VerifyCodeScreen({ route }: ScreenProps<'VerifyCode'>) {
         />
       }
     >
-      <StepIntro icon={identifier.includes('@') ? 'mail-unread-outline' : 'chatbox-ellipses-outline'} title="Enter your code">
+      <StepIntro
+        icon={identifier.includes('@') ? 'mail-unread-outline' : 'chatbox-ellipses-outline'}
+        title="Enter your code"
+      >
         We sent 6 digits to{'\n'}
         <Text variant="bodyStrong">{formatIdentifier(identifier)}</Text>
       </StepIntro>

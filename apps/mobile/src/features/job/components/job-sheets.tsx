@@ -38,7 +38,10 @@ export function buildScheduledSheet({ job, actions }: SheetInput): MapSheetConte
       <>
         <Stack gap="xs" align="flex-start">
           <JobStatusPill status={job.status} />
-          <SheetHeading title={`${formatDay(slot)} at ${formatTime(slot)}`} subtitle={`We start finding your driver ${searchStart}.`} />
+          <SheetHeading
+            title={`${formatDay(slot)} at ${formatTime(slot)}`}
+            subtitle={`We start finding your driver ${searchStart}.`}
+          />
         </Stack>
         <JobItem job={job} />
         <JobStops job={job} />
