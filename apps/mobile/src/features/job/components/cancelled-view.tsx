@@ -3,6 +3,7 @@ import { formatDayTime, formatMoney, formatPrice } from '@longbed/shared';
 import { StackActions, useNavigation } from '@react-navigation/native';
 
 import { AmountLines, Button, Card, IconTile, ItemCard, Row, Screen, Stack } from '@/components';
+import { PaymentPrompt } from '@/features/payments/components/payment-prompt';
 
 import { HelpButton } from './help-button';
 import { JobStops, SheetHeading } from './job-details';
@@ -52,6 +53,7 @@ export function CancelledView({ job }: { job: JobResponse }) {
           />
         </Stack>
       </Row>
+      <PaymentPrompt job={job} />
       <ItemCard
         sizeTier={job.sizeTier}
         title={job.itemDescription}

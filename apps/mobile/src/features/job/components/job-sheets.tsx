@@ -11,6 +11,7 @@ import {
   StepProgress,
   type MapSheetContent,
 } from '@/components';
+import { PaymentPrompt } from '@/features/payments/components/payment-prompt';
 
 import type { JobActions } from '../hooks/use-job-actions';
 import type { TrackingStore } from '../tracking-store';
@@ -43,6 +44,7 @@ export function buildScheduledSheet({ job, actions }: SheetInput): MapSheetConte
             subtitle={`We start finding your driver ${searchStart}.`}
           />
         </Stack>
+        <PaymentPrompt job={job} />
         <JobItem job={job} />
         <JobStops job={job} />
       </>

@@ -4,6 +4,7 @@ import { useEffect, useRef } from 'react';
 
 import { QueryState, Screen, Skeleton, SkeletonList, Stack } from '@/components';
 import { useDevice } from '@/device';
+import { CompleteAndPay } from '@/features/receipts/components/complete-and-pay';
 import type { ScreenProps } from '@/navigation/routes';
 import { radius } from '@/theme';
 
@@ -55,7 +56,7 @@ export function JobScreen({ route, navigation }: ScreenProps<'Job'>) {
       </Screen>
     );
   }
-  if (phase === 'delivered') return null;
+  if (phase === 'delivered') return <CompleteAndPay job={job} />;
   if (phase === 'cancelled') return <CancelledView job={job} />;
   return <OpenJobView job={job} phase={phase} fetchedAtMs={jobQuery.dataUpdatedAt} />;
 }
