@@ -1,4 +1,5 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
+import './web-map.css';
 
 import { listServiceAreasOptions, type ServiceAreaSummary } from '@longbed/api-client';
 import {

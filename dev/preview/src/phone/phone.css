@@ -19,6 +19,7 @@
 }
 
 .system-dialog {
+  outline: none;
   width: 270px;
   padding: 20px 16px 8px;
   border: 0;
