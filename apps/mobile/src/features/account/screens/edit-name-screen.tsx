@@ -1,0 +1,39 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { updateMeMutation } from '@longbed/api-client';
+import { useMutation } from '@tanstack/react-query';
+import { useForm } from 'react-hook-form';
+
+import { Button, ErrorBanner, FormField, Screen } from '@/components';
+import { displayNameFormSchema, MAX_DISPLAY_NAME_LENGTH } from '@/features/auth/display-name';
+import { useDiscardGuard } from '@/navigation/use-discard-guard';
+import { setCurrentUser, useCurrentUser } from '@/session/session-store';
+
+export function EditNameScreen() {
+  const { displayName } = useCurrentUser();
+  const form = useForm({ resolver: zodResolver(displayNameFormSchema), defaultValues: { displayName } });
+  const leave = useDiscardGuard(form.formState.isDirty);
+  const rename = useMutation({
+    ...updateMeMutation(),
+    onSuccess(user) {
+      setCurrentUser(user);
+      leave();
+    },
+  });
+  const submit = form.handleSubmit((body) => rename.mutate({ body }));
+
+  return (
+    <Screen title="Name" footer={<Button label="Save" isLoading={rename.isPending} onPress={submit} />}>
+      <FormField
+        control={form.control}
+        name="displayName"
+        label="Your name"
+        hint="Drivers and customers see only your first name."
+        autoFocus
+        autoComplete="name"
+        maxLength={MAX_DISPLAY_NAME_LENGTH}
+        onSubmitEditing={submit}
+      />
+      <ErrorBanner error={rename.error} onRetry={submit} />
+    </Screen>
+  );
+}

@@ -1,0 +1,82 @@
+import type { DriverProfileResponse } from '@longbed/api-client';
+import { formatFullDate } from '@longbed/shared';
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+
+import { Banner, Button, Screen } from '@/components';
+import type { RootStackParamList } from '@/navigation/routes';
+import { isDriver, setMode, useCurrentUser, useSessionStore } from '@/session/session-store';
+
+import { ContactSupportButton, DriverDetails, StatusHero } from './status-parts';
+
+type ProfileProps = { profile: DriverProfileResponse };
+
+function getHeroText({ status, suspensionCause }: DriverProfileResponse) {
+  if (status === 'submitted') {
+    return { title: 'We’re reviewing your application', message: 'We’ll notify you as soon as there’s a decision.' };
+  }
+  if (status === 'approved') {
+    return { title: 'You’re ready to drive', message: 'Go Online whenever you like to get offers nearby.' };
+  }
+  return suspensionCause === 'insurance'
+    ? { title: 'Your insurance has expired', message: 'Send us your new card to drive again. Your payouts continue.' }
+    : { title: 'Your driving is paused', message: 'You won’t get offers for now. Your payouts continue.' };
+}
+
+function InsuranceNotice({ profile }: ProfileProps) {
+  if (profile.renewalExpiresOn) {
+    const message = `It’s valid until ${formatFullDate(profile.renewalExpiresOn)}. We’ll notify you once it’s approved.`;
+    return <Banner title="We’re reviewing your new card" message={message} />;
+  }
+  if (profile.renewalRefusalReason) {
+    return <Banner tone="danger" title="We couldn’t accept your card" message={profile.renewalRefusalReason} />;
+  }
+  return (
+    profile.status === 'approved' &&
+    profile.isInsuranceExpiring && (
+      <Banner tone="warning" title="Your insurance expires soon" message="Send us your new card to keep driving." />
+    )
+  );
+}
+
+function StatusActions({ profile }: ProfileProps) {
+  const navigation = useNavigation<NativeStackNavigationProp<RootStackParamList>>();
+  const user = useCurrentUser();
+  const mode = useSessionStore((state) => state.mode);
+  const canStartDriving = profile.status === 'approved' && mode === 'customer';
+  const isRenewalDue = profile.isInsuranceExpiring && !profile.renewalExpiresOn;
+
+  function startDriving() {
+    setMode('driver');
+    navigation.popTo('Main');
+  }
+
+  return (
+    <>
+      {canStartDriving && <Button label="Start driving" disabled={!isDriver(user)} onPress={startDriving} />}
+      {profile.status !== 'submitted' && (
+        <Button
+          label="Update insurance"
+          variant={isRenewalDue && !canStartDriving ? 'primary' : 'outline'}
+          onPress={() => navigation.navigate('RenewInsurance')}
+        />
+      )}
+      {!canStartDriving && <ContactSupportButton />}
+    </>
+  );
+}
+
+/** A submitted application, or an approved or suspended driver's record. */
+export function DriverStatus({ profile, onRefresh }: ProfileProps & { onRefresh: () => Promise<unknown> }) {
+  return (
+    <Screen
+      title={profile.status === 'submitted' ? 'Your application' : 'Truck and insurance'}
+      footer={<StatusActions profile={profile} />}
+      onRefresh={onRefresh}
+    >
+      <InsuranceNotice profile={profile} />
+      <StatusHero profile={profile} {...getHeroText(profile)} />
+      <DriverDetails profile={profile} />
+    </Screen>
+  );
+}

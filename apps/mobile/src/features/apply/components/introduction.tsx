@@ -1,0 +1,67 @@
+import { getConfigOptions } from '@longbed/api-client';
+import { useQuery } from '@tanstack/react-query';
+import { StyleSheet } from 'react-native';
+
+import {
+  Button,
+  Card,
+  GlowCard,
+  ListRow,
+  QueryState,
+  Row,
+  Screen,
+  Section,
+  Stack,
+  StatTile,
+  Text,
+  TruckIllustration,
+} from '@/components';
+import { spacing } from '@/theme';
+
+const REQUIREMENTS = [
+  { icon: 'person-outline', title: 'Be 21 or older' },
+  { icon: 'car-outline', title: 'Own a pickup truck' },
+  { icon: 'shield-checkmark-outline', title: 'Hold valid auto insurance' },
+  { icon: 'document-text-outline', title: 'Pass a background check' },
+] as const;
+
+export function Introduction({ onStart }: { onStart: () => void }) {
+  const config = useQuery(getConfigOptions());
+
+  return (
+    <Screen title="Apply to Drive" footer={config.data && <Button label="Start application" onPress={onStart} />}>
+      <QueryState query={config}>
+        {({ driverSharePercent }) => (
+          <>
+            <GlowCard>
+              <Stack gap="xs">
+                <TruckIllustration load="large" width={160} />
+                <Text variant="title" role="heading">
+                  Put your pickup to work
+                </Text>
+                <Text color="textSecondary">Drive when you like, and see the pay before you accept a haul.</Text>
+              </Stack>
+            </GlowCard>
+            <Row gap="sm">
+              <StatTile value={`${driverSharePercent}%`} label="of each fare" />
+              <StatTile value="100%" label="of your tips" />
+              <StatTile value="Tue, Fri" label="paid twice a week" />
+            </Row>
+            <Section title="To drive, you need to">
+              <Card style={styles.requirements}>
+                {REQUIREMENTS.map((requirement, index) => (
+                  <ListRow key={requirement.title} hasDivider={index < REQUIREMENTS.length - 1} {...requirement} />
+                ))}
+              </Card>
+            </Section>
+            <Text variant="caption" color="textSecondary">
+              Have your truck, your insurance card and your bank details at hand.
+            </Text>
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ requirements: { paddingVertical: spacing.xs } });
