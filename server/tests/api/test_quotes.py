@@ -2,6 +2,7 @@ from uuid import UUID
 
 import pytest
 
+from longbed.domains.jobs.models import Job
 from longbed.domains.quotes.models import Quote
 from longbed.domains.quotes.service import erase_quote_locations
 from tests.factories.areas import DROPOFF, PICKUP, get_or_create_area, move_north
@@ -108,7 +109,9 @@ async def test_unconfirmed_quote_has_no_job(client, context, customer):
 
 
 async def test_job_of_quote_is_shown_to_its_customer_only(client, context, customer):
-    job = await book_job(context, customer=customer)
+    haul = await book_job(client, context, customer=customer)
+    async with context.open_session() as session:
+        job = await session.get(Job, UUID(haul.job_id))
     other_customer = await create_customer(context)
 
     own_response = await client.get(f"/quotes/{job.quote_id}/job", headers=customer.headers)

@@ -86,8 +86,8 @@ async def test_other_user_cannot_read_replace_or_delete_address(client, context,
 
 
 async def test_recent_addresses_list_each_stop_once(client, context, customer):
-    await book_job(context, customer=customer)
-    await book_job(context, customer=customer)
+    await book_job(client, context, customer=customer)
+    await book_job(client, context, customer=customer)
 
     stops = await list_items(client, customer, "/recent-addresses")
 
@@ -95,6 +95,6 @@ async def test_recent_addresses_list_each_stop_once(client, context, customer):
 
 
 async def test_recent_addresses_exclude_other_customers(client, context, customer):
-    await book_job(context, customer=await create_customer(context))
+    await book_job(client, context, customer=await create_customer(context))
 
     assert await list_items(client, customer, "/recent-addresses") == []

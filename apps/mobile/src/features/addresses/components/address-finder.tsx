@@ -30,7 +30,9 @@ export function AddressFinder({ onSelect, onBack }: AddressFinderProps) {
   }
 
   if (pin) {
-    return <PinPicker title="Set the address" kind="pickup" origin={pin.origin} onConfirm={onSelect} onBack={closePin} />;
+    return (
+      <PinPicker title="Set the address" kind="pickup" origin={pin.origin} onConfirm={onSelect} onBack={closePin} />
+    );
   }
   return (
     <Screen title="Find the address" onBack={onBack}>

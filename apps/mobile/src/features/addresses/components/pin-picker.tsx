@@ -73,7 +73,9 @@ export function PinPicker({ title, kind, origin, onConfirm, onBack }: PinPickerP
   return (
     <MapScreen
       topLeft={<BackButton onPress={onBack} />}
-      topRight={<IconButton icon="locate" label="Move the pin to my location" variant="floating" onPress={moveToUser} />}
+      topRight={
+        <IconButton icon="locate" label="Move the pin to my location" variant="floating" onPress={moveToUser} />
+      }
       renderMap={(padding) => (
         <>
           <Map

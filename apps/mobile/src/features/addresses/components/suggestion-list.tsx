@@ -68,7 +68,7 @@ export function SuggestionList({ search: { suggestions, isPending, error, retry 
     );
   }
   return (
-    <View aria-busy={isPending} style={isPending && styles.pending}>
+    <View testID="suggestions" aria-busy={isPending} style={isPending && styles.pending}>
       {isOutOfArea && <OutOfAreaBanner />}
       {items.map((place, index) => (
         <ListRow

@@ -15,7 +15,9 @@ export function SavedAddressesScreen({ navigation }: ScreenProps<'SavedAddresses
     <Screen
       title="Saved addresses"
       onRefresh={query.refetch}
-      footer={query.data && <Button label="Add an address" icon="add" onPress={() => navigation.navigate('SavedAddress')} />}
+      footer={
+        query.data && <Button label="Add an address" icon="add" onPress={() => navigation.navigate('SavedAddress')} />
+      }
     >
       <QueryState query={query} skeleton={<SkeletonList rowHeight={56} />}>
         {({ items }) =>

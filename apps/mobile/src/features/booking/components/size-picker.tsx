@@ -26,7 +26,9 @@ export function SizePicker({ value, prices, isLoadingPrices, onChange }: SizePic
           <SelectableCard
             key={sizeTier}
             isSelected={isSelected}
-            accessibilityLabel={[sizeTierLabels[sizeTier], price, sizeTierExamples[sizeTier]].filter(Boolean).join(', ')}
+            accessibilityLabel={[sizeTierLabels[sizeTier], price, sizeTierExamples[sizeTier]]
+              .filter(Boolean)
+              .join(', ')}
             onPress={() => {
               haptics.play('selection');
               onChange(sizeTier);

@@ -64,7 +64,13 @@ export function DraftCard() {
         <IconTile name="create-outline" tone="accent" />
         <RowText title="Finish your booking" subtitle={joinDetails(itemDescription.trim(), stopText)} />
       </Pressable>
-      <IconButton icon="close" label="Discard this booking" variant="plain" color="textSecondary" onPress={askToDiscard} />
+      <IconButton
+        icon="close"
+        label="Discard this booking"
+        variant="plain"
+        color="textSecondary"
+        onPress={askToDiscard}
+      />
     </Card>
   );
 }

@@ -43,7 +43,11 @@ export function SearchEntry() {
           Where from / to
         </Text>
       </Pressable>
-      <Chip icon={isScheduled ? 'calendar-outline' : 'time-outline'} label={isScheduled ? 'Later' : 'Now'} onPress={askWhen} />
+      <Chip
+        icon={isScheduled ? 'calendar-outline' : 'time-outline'}
+        label={isScheduled ? 'Later' : 'Now'}
+        onPress={askWhen}
+      />
     </Row>
   );
 }

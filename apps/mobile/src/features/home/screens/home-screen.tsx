@@ -29,7 +29,9 @@ export function HomeScreen() {
   const { saved, recent, hasNeverBooked } = useAddressBook();
   const jobsQuery = useQuery(listJobsOptions({ query: { filter: 'open' } }));
 
-  const openJobs = [...(jobsQuery.data?.items ?? [])].sort((first, second) => getStartTime(first) - getStartTime(second));
+  const openJobs = [...(jobsQuery.data?.items ?? [])].sort(
+    (first, second) => getStartTime(first) - getStartTime(second),
+  );
   const addresses = [...saved, ...recent];
 
   function bookTo(dropoff: DraftStop) {
@@ -40,7 +42,9 @@ export function HomeScreen() {
   return (
     <MapScreen
       topLeft={<MenuButton />}
-      topCenter={distantAreaName && <MapNotice tone="info" icon="map-outline" label={`We haul in ${distantAreaName}`} />}
+      topCenter={
+        distantAreaName && <MapNotice tone="info" icon="map-outline" label={`We haul in ${distantAreaName}`} />
+      }
       topRight={<IconButton icon="locate" label="Center on my location" variant="floating" onPress={recenter} />}
       renderMap={(padding) => <Map {...scene} padding={padding} />}
       expandedContent={

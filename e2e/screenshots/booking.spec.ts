@@ -1,0 +1,163 @@
+import {
+  bookJob,
+  captureScreen,
+  createJobInStatus,
+  createUser,
+  DROPOFF_ADDRESS,
+  expect,
+  getApiUrl,
+  PICKUP_ADDRESS,
+  test,
+} from '../support';
+import {
+  chooseAddress,
+  enterItem,
+  enterStops,
+  getButton,
+  getConfirmButton,
+  getSizeOption,
+  getStopField,
+  getVisibleText,
+  openNewJob,
+  requestQuote,
+  saveAddress,
+  shortenNextQuote,
+} from '../support/booking-app';
+
+const ARLINGTON_POSITION = { lat: 38.8816, lng: -77.091 };
+const HOUR_MS = 60 * 60 * 1000;
+
+async function captureWithText(page, name: string, text: string | RegExp) {
+  await expect(getVisibleText(page, text).first()).toBeVisible();
+  await captureScreen(page, `booking/${name}`);
+}
+
+async function createReturningCustomer() {
+  const customer = await createUser('customer', { displayName: 'Sam Rivera' });
+  await saveAddress(customer, 'Home', DROPOFF_ADDRESS, { unit: '3C', floor: 3, hasElevator: true });
+  await saveAddress(customer, 'Grandmother’s storage unit on Kenyon', '1342 Kenyon St NW');
+  const scheduledFor = new Date((Math.floor(Date.now() / HOUR_MS) + 75) * HOUR_MS).toISOString();
+  await bookJob(customer, { scheduledFor });
+  return customer;
+}
+
+test('home', async ({ openApp }) => {
+  const phone = await openApp(await createUser('customer'));
+  await captureWithText(phone.page, 'home-first-haul', 'Book your first haul');
+  await getButton(phone.page, 'Now').click();
+  await captureWithText(phone.page, 'home-timing', 'When do you need a truck?');
+  await getButton(phone.page, 'Close').click();
+  await phone.moveTo(ARLINGTON_POSITION);
+  await getButton(phone.page, 'Center on my location').click();
+  await captureWithText(phone.page, 'home-outside-area', 'We haul in');
+  await phone.setPermission('location', 'denied');
+  await getButton(phone.page, 'Center on my location').click();
+  await captureWithText(phone.page, 'home-location-denied', 'Location is off');
+
+  const customer = await createReturningCustomer();
+  const { page } = await openApp(customer);
+  await captureWithText(page, 'home-returning', 'Scheduled');
+  await createJobInStatus('en_route_pickup', { customer, itemDescription: 'Three-seat sleeper couch with a chaise' });
+  await getButton(page, /^Home /).click();
+  await captureWithText(page, 'where-known-addresses', 'Set on map');
+  await getButton(page, 'Back').click();
+  await captureWithText(page, 'home-busy', 'Finish your booking');
+});
+
+test('where', async ({ openApp }) => {
+  const customer = await createUser('customer');
+  const phone = await openApp(customer);
+  const { page } = phone;
+  await openNewJob(page);
+  await captureWithText(page, 'where-empty', 'Type or paste');
+  await chooseAddress(page, 'Pickup', `${PICKUP_ADDRESS} apt 2`, PICKUP_ADDRESS);
+  await getStopField(page, 'Drop-off').fill('1005 E');
+  await captureWithText(page, 'where-suggestions', '1005 E St NE');
+  await getStopField(page, 'Drop-off').fill('zzqqx');
+  await captureWithText(page, 'where-no-matches', 'No matches');
+  await getStopField(page, 'Drop-off').fill('1100 Wilson Blvd, Arlington, VA 22209');
+  await captureWithText(page, 'where-out-of-area', 'Not in our area yet');
+  await page.route('**/places/suggest*', (route) => route.abort());
+  await getStopField(page, 'Drop-off').fill('home depot');
+  await captureWithText(page, 'where-offline', 'Retry');
+  await page.unrouteAll();
+
+  await chooseAddress(page, 'Drop-off', '1399 Kenyon St NW', 'set the exact spot');
+  await captureWithText(page, 'pin-approximate', 'In our area');
+  await phone.moveTo(ARLINGTON_POSITION);
+  await getButton(page, 'Move the pin to my location').click();
+  await captureWithText(page, 'pin-out-of-area', 'Not in our area yet');
+  await getButton(page, 'Back').click();
+
+  await chooseAddress(page, 'Drop-off', DROPOFF_ADDRESS);
+  await captureWithText(page, 'where-route', 'From $');
+  await getButton(page, /^Pickup details/).click();
+  await page.getByRole('textbox', { name: 'Contact phone' }).fill('555');
+  await getButton(page, 'Save details').click();
+  await captureWithText(page, 'stop-details', 'Enter a 10-digit');
+});
+
+test('what and when', async ({ openApp }) => {
+  const { page } = await openApp(await createUser('customer'));
+  await enterStops(page);
+  await getButton(page, 'Continue').click();
+  await captureWithText(page, 'what-invalid', 'Choose a size');
+  await page.getByRole('textbox', { name: 'Description' }).fill('Three-seat couch');
+  await getSizeOption(page, 'Large').click();
+  await page.route(`${getApiUrl()}/photos`, (route) => route.abort(), { times: 1 });
+  await getButton(page, 'Add a photo').click();
+  await getButton(page, 'Take a photo').click();
+  await getButton(page, 'Take photo').click();
+  await getButton(page, 'Use photo').click();
+  await captureWithText(page, 'what-upload-failed', 'A photo didn’t upload');
+  await getButton(page, /^Retry/).click();
+  await expect(getButton(page, 'Continue')).toBeEnabled();
+  await captureWithText(page, 'what', 'Photos · 1 of 4');
+
+  await getButton(page, 'Continue').click();
+  await captureWithText(page, 'when-now', 'From 2 hours');
+  await page.getByRole('radio', { name: 'Schedule' }).click();
+  await captureWithText(page, 'when-first-day', 'Eastern Time');
+  await page
+    .getByRole('radio', { name: /^\w{3}, \w{3} \d+$/ })
+    .nth(-2)
+    .click();
+  await page.getByRole('radio', { name: '10:30 AM' }).click();
+  await captureWithText(page, 'when-scheduled', 'See price');
+  await requestQuote(page);
+  await getButton(page, 'Show more').click();
+  await captureWithText(page, 'quote-scheduled-expanded', '1 photo');
+});
+
+test('quote', async ({ openApp }) => {
+  const { page } = await openApp(await createUser('customer'));
+  await enterStops(page);
+  await enterItem(page, { description: 'Three-seat couch', size: 'Large' });
+  const heldRequest = Promise.withResolvers<void>();
+  await page.route(`${getApiUrl()}/quotes`, (route) => heldRequest.promise.then(() => route.abort()), { times: 1 });
+  await getButton(page, 'See price').click();
+  await captureWithText(page, 'quote-loading', 'Getting your price');
+  heldRequest.resolve();
+  await captureWithText(page, 'quote-offline', 'No connection');
+
+  await shortenNextQuote(page, { priceCents: 7400 });
+  await getButton(page, 'Retry').click();
+  await captureWithText(page, 'quote-price-changed', 'The price changed');
+  await page.route(`${getApiUrl()}/jobs`, (route) => route.abort(), { times: 1 });
+  await getConfirmButton(page).click();
+  await captureWithText(page, 'quote-unanswered', 'We didn’t hear back');
+});
+
+test('saved addresses', async ({ openApp }) => {
+  const { page } = await openApp(await createUser('customer'), { path: '/addresses' });
+  await captureWithText(page, 'saved-empty', 'No saved addresses yet');
+  await getButton(page, 'Add an address').click();
+  await page.getByRole('textbox', { name: 'Address' }).fill('home depot');
+  await captureWithText(page, 'saved-search', 'The Home Depot');
+  await page.getByRole('button', { name: 'The Home Depot' }).first().click();
+  await getButton(page, 'Work').click();
+  await captureWithText(page, 'saved-form', 'Save this address');
+
+  const returningPhone = await openApp(await createReturningCustomer(), { path: '/addresses' });
+  await captureWithText(returningPhone.page, 'saved-list', '3rd floor');
+});

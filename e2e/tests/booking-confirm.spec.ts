@@ -1,0 +1,129 @@
+import { createHttpClient, createUser, expect, getApiUrl, test, type TestUser } from '../support';
+import {
+  addCard,
+  DECLINED_CARD_NUMBER,
+  getButton,
+  getConfirmButton,
+  getVisibleText,
+  openQuote,
+  shortenNextQuote,
+  VALID_CARD_NUMBER,
+  waitForJobScreen,
+} from '../support/booking-app';
+
+const HOUR_MS = 60 * 60 * 1000;
+
+async function getBookingCounts(customer: TestUser) {
+  const { data: jobs } = await customer.http.get('/jobs');
+  const { data: totals } = await createHttpClient().get(`/dev/users/${customer.user.id}/gateway-totals`);
+  return { jobCount: jobs.items.length, heldCents: totals.heldCents };
+}
+
+/** The next Confirm reaches the server, and its response does not reach the app. */
+async function dropConfirmResponse(page) {
+  const dropResponse = async (route) => {
+    await route.fetch();
+    await route.abort();
+  };
+  await page.route(`${getApiUrl()}/jobs`, dropResponse, { times: 1 });
+}
+
+function blockJobLookup(page) {
+  return page.route('**/quotes/*/job', (route) => route.abort());
+}
+
+test('the countdown follows the server when the phone’s clock is 3 hours fast', async ({ openApp }) => {
+  const { page } = await openApp(await createUser('customer'), {
+    beforeLoad: (newPage) => newPage.clock.setSystemTime(Date.now() + 3 * HOUR_MS),
+  });
+
+  await openQuote(page);
+
+  await expect(getVisibleText(page, /^Locked for 9:\d\d$/)).toBeVisible();
+});
+
+test('a quote whose countdown ends is replaced, and the change of price is shown', async ({ openApp }) => {
+  const { page } = await openApp(await createUser('customer'));
+  await shortenNextQuote(page, { priceCents: 5400 });
+
+  await openQuote(page);
+
+  await expect(getVisibleText(page, 'The price changed from $54 to $56')).toBeVisible();
+  await expect(getButton(page, 'Confirm · $56')).toBeEnabled();
+});
+
+test('Confirm of an expired quote books nothing until the new quote is confirmed', async ({ openApp }) => {
+  const customer = await createUser('customer');
+  const { page } = await openApp(customer);
+  const quote = await openQuote(page);
+  await createHttpClient().post(`/dev/quotes/${quote.id}/expire`);
+
+  await getConfirmButton(page).click();
+  await expect(getVisibleText(page, 'We refreshed your quote. It’s still $56.')).toBeVisible();
+  expect(await getBookingCounts(customer)).toEqual({ jobCount: 0, heldCents: 0 });
+
+  await getConfirmButton(page).click();
+  await waitForJobScreen(page);
+  expect(await getBookingCounts(customer)).toEqual({ jobCount: 1, heldCents: 5600 });
+});
+
+test('after a declined card, another card added in place books the same quote', async ({ openApp }) => {
+  const customer = await createUser('customer', { hasCard: false });
+  const { page } = await openApp(customer);
+  const quote = await openQuote(page);
+  await expect(getConfirmButton(page)).toBeDisabled();
+  await addCard(page, DECLINED_CARD_NUMBER);
+
+  await getConfirmButton(page).click();
+  await expect(getVisibleText(page, /declined/)).toBeVisible();
+  expect(await getBookingCounts(customer)).toEqual({ jobCount: 0, heldCents: 0 });
+
+  await addCard(page, VALID_CARD_NUMBER);
+  await getConfirmButton(page).click();
+  const jobId = await waitForJobScreen(page);
+  expect((await customer.http.get(`/quotes/${quote.id}/job`)).data).toEqual({ jobId });
+});
+
+test('a lost Confirm response leads to the job without another tap', async ({ openApp }) => {
+  const customer = await createUser('customer');
+  const { page } = await openApp(customer);
+  await openQuote(page);
+  await dropConfirmResponse(page);
+
+  await getConfirmButton(page).click();
+
+  await waitForJobScreen(page);
+  expect(await getBookingCounts(customer)).toEqual({ jobCount: 1, heldCents: 5600 });
+});
+
+test('a second Confirm after a lost response books once', async ({ openApp }) => {
+  const customer = await createUser('customer');
+  const { page } = await openApp(customer, { beforeLoad: blockJobLookup });
+  await openQuote(page);
+  await dropConfirmResponse(page);
+  await getConfirmButton(page).click();
+  await expect(getVisibleText(page, 'We didn’t hear back')).toBeVisible();
+
+  await getConfirmButton(page).click();
+
+  await waitForJobScreen(page);
+  expect(await getBookingCounts(customer)).toEqual({ jobCount: 1, heldCents: 5600 });
+});
+
+test('a restart after a lost Confirm response shows the job and drops the draft', async ({ openApp }) => {
+  const customer = await createUser('customer');
+  const phone = await openApp(customer, { beforeLoad: blockJobLookup });
+  const { page } = phone;
+  await openQuote(page);
+  await dropConfirmResponse(page);
+  await getConfirmButton(page).click();
+  await expect(getVisibleText(page, 'We didn’t hear back')).toBeVisible();
+
+  await phone.restart();
+  await expect(getButton(page, /^Finish your booking/)).toBeVisible();
+  await page.unrouteAll();
+
+  await expect(getButton(page, /^Finish your booking/)).toBeHidden();
+  await expect(getButton(page, /^Oak dresser/)).toBeVisible();
+  expect(await getBookingCounts(customer)).toEqual({ jobCount: 1, heldCents: 5600 });
+});
