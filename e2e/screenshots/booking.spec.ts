@@ -112,6 +112,7 @@ test('what and when', async ({ openApp }) => {
   await captureWithText(page, 'what-upload-failed', 'A photo didn’t upload');
   await getButton(page, /^Retry/).click();
   await expect(getButton(page, 'Continue')).toBeEnabled();
+  await expect(getVisibleText(page, 'We can’t reach Longbed')).toBeHidden();
   await captureWithText(page, 'what', 'Photos · 1 of 4');
 
   await getButton(page, 'Continue').click();
@@ -133,11 +134,12 @@ test('quote', async ({ openApp }) => {
   const { page } = await openApp(await createUser('customer'));
   await enterStops(page);
   await enterItem(page, { description: 'Three-seat couch', size: 'Large' });
-  const heldRequest = Promise.withResolvers<void>();
-  await page.route(`${getApiUrl()}/quotes`, (route) => heldRequest.promise.then(() => route.abort()), { times: 1 });
+  let heldRoute;
+  await page.route(`${getApiUrl()}/quotes`, (route) => void (heldRoute = route));
   await getButton(page, 'See price').click();
   await captureWithText(page, 'quote-loading', 'Getting your price');
-  heldRequest.resolve();
+  await heldRoute.abort();
+  await page.unrouteAll();
   await captureWithText(page, 'quote-offline', 'No connection');
 
   await shortenNextQuote(page, { priceCents: 7400 });

@@ -91,7 +91,7 @@ test('stop details follow their address through a swap', async ({ openApp }) => 
   expect(dropoff).toMatchObject({ label: PICKUP_ADDRESS, floor: 3, contactPhone: '+12025550177' });
 });
 
-test('an address is saved, renamed and removed', async ({ openApp }) => {
+test('an address is saved, edited and removed', async ({ openApp }) => {
   const { page } = await openApp(await createUser('customer'), { path: '/addresses' });
 
   await getButton(page, 'Add an address').click();
@@ -102,9 +102,12 @@ test('an address is saved, renamed and removed', async ({ openApp }) => {
 
   await getButton(page, `Home ${DROPOFF_ADDRESS}`).click();
   await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Studio');
+  await getButton(page, 'Change').click();
+  await page.getByRole('textbox', { name: 'Address' }).fill(PICKUP_ADDRESS);
+  await page.getByRole('button', { name: PICKUP_ADDRESS }).first().click();
   await getButton(page, 'Save address').click();
 
-  await getButton(page, `Studio ${DROPOFF_ADDRESS}`).click();
+  await getButton(page, `Studio ${PICKUP_ADDRESS}`).click();
   await getButton(page, 'Remove address').click();
   await getButton(page, 'Remove').click();
   await expect(getVisibleText(page, 'No saved addresses yet')).toBeVisible();

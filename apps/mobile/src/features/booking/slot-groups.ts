@@ -20,9 +20,10 @@ function getSlotLabel(slot: Slot, day: SlotDay): string {
   return isRepeated ? `${time} ${slot.zoneAbbreviation}` : time;
 }
 
-/** Returns the parts of `day` that have a slot to choose. */
+/** Returns the parts of `day` that have a slot to choose, without the slots that are too soon. */
 export function groupSlots(day: SlotDay): SlotGroup[] {
-  const slots = day.slots.map((slot) => ({
+  const firstAvailableIndex = day.slots.findIndex(({ isAvailable }) => isAvailable);
+  const slots = day.slots.slice(firstAvailableIndex).map((slot) => ({
     ...slot,
     label: getSlotLabel(slot, day),
     hour: Number(formatTimestamp(slot.startsAt, 'H')),
@@ -37,4 +38,9 @@ export function groupSlots(day: SlotDay): SlotGroup[] {
 /** Returns the day on which `startsAt` is an available slot. */
 export function findSlotDay(calendar: SlotCalendar, startsAt: string | null): SlotDay | undefined {
   return calendar.days.find(({ slots }) => slots.some((slot) => slot.startsAt === startsAt && slot.isAvailable));
+}
+
+/** `Sat 10:30 AM`. Slots are less than a week ahead, so the weekday names one date. */
+export function formatSlot(startsAt: string): string {
+  return formatTimestamp(startsAt, 'ddd h:mm A');
 }

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { Screen } from '@/components';
@@ -13,16 +14,20 @@ import { AddressSourceChips } from './address-source-chips';
 import { PinPicker } from './pin-picker';
 import { AddressAttribution, OutOfAreaBanner, SuggestionList } from './suggestion-list';
 
-type AddressFinderProps = { onSelect: (stop: DraftStop) => void; onBack: () => void };
+type AddressFinderProps = {
+  onSelect: (stop: DraftStop) => void;
+  /** Handles Back. Without it, Back leaves the route. */
+  onCancel?: () => void;
+};
 
 /** A full screen that finds one address: by search, by pin, by GPS or among the recent ones. */
-export function AddressFinder({ onSelect, onBack }: AddressFinderProps) {
+export function AddressFinder({ onSelect, onCancel }: AddressFinderProps) {
   const [text, setText] = useState('');
   const [pin, setPin] = useState<{ origin?: PinOrigin }>();
   const { recent } = useAddressBook();
   const search = useAddressSearch(text, useUserPosition().position);
   const choice = useAddressChoice({ onStop: onSelect, onPinNeeded: (origin) => setPin({ origin }) });
-  const closePin = () => setPin(undefined);
+  usePreventRemove(Boolean(pin ?? onCancel), () => (pin ? setPin(undefined) : onCancel?.()));
 
   function changeText(newText: string) {
     choice.reset();
@@ -30,12 +35,10 @@ export function AddressFinder({ onSelect, onBack }: AddressFinderProps) {
   }
 
   if (pin) {
-    return (
-      <PinPicker title="Set the address" kind="pickup" origin={pin.origin} onConfirm={onSelect} onBack={closePin} />
-    );
+    return <PinPicker title="Set the address" kind="pickup" origin={pin.origin} onConfirm={onSelect} />;
   }
   return (
-    <Screen title="Find the address" onBack={onBack}>
+    <Screen title="Find the address">
       <AddressField
         label="Address"
         icon="search-outline"

@@ -2,7 +2,7 @@ import type { Place } from '@longbed/api-client';
 import { joinDetails, type Coordinate } from '@longbed/shared';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { getCodeMessage } from '@/api/errors';
 import {
@@ -29,7 +29,8 @@ import { getReverseLookupOptions } from '../reverse-lookup';
 import { CenterPin } from './center-pin';
 
 const DOOR_ZOOM = 17;
-const AREA_ZOOM = 13;
+const AREA_ZOOM = 12;
+const MIN_WIDTH_WITH_ICON = 360;
 
 function getDoorCamera(door: Coordinate) {
   return { center: toCoordinate(door), zoom: DOOR_ZOOM };
@@ -41,11 +42,10 @@ type PinPickerProps = {
   /** Without it, the pin starts at the user, or at the center of the area when they are not in it. */
   origin?: PinOrigin;
   onConfirm: (stop: DraftStop) => void;
-  onBack?: () => void;
 };
 
 /** A full screen on which the user moves the map under a pin. */
-export function PinPicker({ title, kind, origin, onConfirm, onBack }: PinPickerProps) {
+export function PinPicker({ title, kind, origin, onConfirm }: PinPickerProps) {
   const { Map } = useDevice();
   const { position, locate } = useUserPosition();
   const { area, isInside } = useLocalArea(origin?.stop ?? position);
@@ -62,17 +62,21 @@ export function PinPicker({ title, kind, origin, onConfirm, onBack }: PinPickerP
   const place = isDragging ? undefined : lookup.data;
   const stop = place && createPinnedStop(place, origin);
 
+  function movePin(newCamera: typeof camera) {
+    setFixedCamera(newCamera);
+    setDraggedCenter(undefined);
+    setIsDragging(false);
+    setRecenterCount((count) => count + 1);
+  }
+
   async function moveToUser() {
     const fix = await locate();
-    if (!fix) return;
-    setFixedCamera(getDoorCamera(fix));
-    setDraggedCenter(undefined);
-    setRecenterCount(recenterCount + 1);
+    if (fix) movePin(getDoorCamera(fix));
   }
 
   return (
     <MapScreen
-      topLeft={<BackButton onPress={onBack} />}
+      topLeft={<BackButton />}
       topRight={
         <IconButton icon="locate" label="Move the pin to my location" variant="floating" onPress={moveToUser} />
       }
@@ -112,17 +116,21 @@ export function PinPicker({ title, kind, origin, onConfirm, onBack }: PinPickerP
       {lookup.isError && !lookup.isFetching ? (
         <ErrorBanner error={lookup.error} onRetry={() => lookup.refetch()} />
       ) : (
-        <PinAddressCard place={place} label={stop?.label} />
+        <PinAddressCard place={place} label={stop?.label} onShowArea={() => movePin(areaCamera)} />
       )}
     </MapScreen>
   );
 }
 
-function PinAddressCard({ place, label }: { place?: Place; label?: string }) {
+type PinAddressCardProps = { place?: Place; label?: string; onShowArea: () => void };
+
+function PinAddressCard({ place, label, onShowArea }: PinAddressCardProps) {
+  const hasRoomForIcon = useWindowDimensions().width >= MIN_WIDTH_WITH_ICON;
+
   if (!place || !label) {
     return (
       <Card accessibilityLabel="Looking up the address" style={styles.card}>
-        <IconTile name="location-outline" />
+        {hasRoomForIcon && <IconTile name="location-outline" />}
         <Stack gap="sm" isFlexible>
           <Skeleton width="60%" height={14} />
           <Skeleton width="40%" height={10} />
@@ -134,18 +142,18 @@ function PinAddressCard({ place, label }: { place?: Place; label?: string }) {
     <Card testID="pin-address" style={styles.card}>
       {place.inServiceArea ? (
         <>
-          <IconTile name="location-outline" />
+          {hasRoomForIcon && <IconTile name="location-outline" />}
           <RowText title={label} subtitle={joinDetails(place.neighborhood, place.postcode)} />
           <StatusPill label="In our area" tone="success" />
         </>
       ) : (
         <>
-          <IconTile name="map-outline" tone="warning" />
           <RowText
             title={getCodeMessage('out_of_service_area')}
             titleColor="warning"
-            subtitle="Move the pin inside the dashed line."
+            subtitle="We haul inside the dashed line."
           />
+          <Button label="Show" variant="text" aria-label="Show the area" onPress={onShowArea} />
         </>
       )}
     </Card>

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { zSaveAddressRequest, type SavedAddressResponse } from '@longbed/api-client';
+import { useState } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -10,6 +11,7 @@ import type { DraftStop } from '../draft-stop';
 import { getSavedAddressIcon, useAddressBook } from '../hooks/use-address-book';
 import { useSavedAddressActions } from '../hooks/use-saved-address-actions';
 import { stopDetailsSchema, toStopDetailsValues } from '../stop-details-form';
+import { AddressFinder } from './address-finder';
 import { StopCard } from './stop-card';
 import { StopDetailsFields } from './stop-details-fields';
 
@@ -24,20 +26,22 @@ const savedAddressSchema = stopDetailsSchema.extend({
 });
 
 type SavedAddressFormProps = {
-  stop: DraftStop;
+  initialStop: DraftStop;
   /** The address that is being edited. Without it the form saves a new one. */
   address?: SavedAddressResponse;
 };
 
-export function SavedAddressForm({ stop, address }: SavedAddressFormProps) {
+export function SavedAddressForm({ initialStop, address }: SavedAddressFormProps) {
+  const [stop, setStop] = useState(initialStop);
+  const [isFinding, setIsFinding] = useState(false);
   const { saved } = useAddressBook();
   const { save, remove } = useSavedAddressActions(address);
   const form = useForm({
     resolver: zodResolver(savedAddressSchema),
-    defaultValues: { name: address?.name ?? '', ...toStopDetailsValues(stop) },
+    defaultValues: { name: address?.name ?? '', ...toStopDetailsValues(initialStop) },
   });
   const typedName = useWatch({ control: form.control, name: 'name' });
-  const leave = useDiscardGuard(form.formState.isDirty);
+  const leave = useDiscardGuard((form.formState.isDirty || stop !== initialStop) && !isFinding);
   const unusedNames = SUGGESTED_NAMES.filter((name) => !saved.some(({ title }) => title === name));
 
   function finish(message: string) {
@@ -56,6 +60,14 @@ export function SavedAddressForm({ stop, address }: SavedAddressFormProps) {
     }
   }
 
+  /** The details belong to the old address, so only the name stays. */
+  function changeStop(newStop: DraftStop) {
+    form.reset({ name: typedName, ...toStopDetailsValues(newStop) }, { keepDefaultValues: true });
+    setStop(newStop);
+    setIsFinding(false);
+  }
+
+  if (isFinding) return <AddressFinder onSelect={changeStop} onCancel={() => setIsFinding(false)} />;
   return (
     <Screen
       title={address ? 'Edit address' : 'Save this address'}
@@ -67,7 +79,7 @@ export function SavedAddressForm({ stop, address }: SavedAddressFormProps) {
         </>
       }
     >
-      <StopCard stop={stop} />
+      <StopCard stop={stop} onChange={() => setIsFinding(true)} />
       <Stack gap="xs">
         <FormField control={form.control} name="name" label="Name" placeholder="Mom’s house" autoCapitalize="words" />
         {!address && (

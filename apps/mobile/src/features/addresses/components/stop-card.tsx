@@ -1,13 +1,14 @@
-import { Card, IconTile, Row, RowText } from '@/components';
+import { Button, Card, IconTile, Row, RowText } from '@/components';
 
 import type { DraftStop } from '../draft-stop';
 
-export function StopCard({ stop }: { stop: DraftStop }) {
+export function StopCard({ stop, onChange }: { stop: DraftStop; onChange?: () => void }) {
   return (
     <Card>
       <Row gap="md">
         <IconTile name="location-outline" />
         <RowText title={stop.label} subtitle={stop.neighborhood} />
+        {onChange && <Button label="Change" variant="text" onPress={onChange} />}
       </Row>
     </Card>
   );

@@ -18,19 +18,11 @@ export function StopDetailsFields() {
             control={control}
             name="unit"
             label="Apt or suite"
-            placeholder="3C"
             autoCapitalize="characters"
             autoCorrect={false}
             style={styles.column}
           />
-          <FormField
-            control={control}
-            name="floor"
-            label="Floor"
-            placeholder="1"
-            inputMode="numeric"
-            style={styles.column}
-          />
+          <FormField control={control} name="floor" label="Floor" inputMode="numeric" style={styles.column} />
         </Row>
         <FieldMessage hint="Floor 1 is the ground floor, and 0 is the basement." />
       </Stack>

@@ -9,7 +9,7 @@ import { SavedAddressForm } from '../components/saved-address-form';
 import type { DraftStop } from '../draft-stop';
 
 /** Edits the saved address `addressId`, or finds and saves a new one. */
-export function SavedAddressScreen({ route, navigation }: ScreenProps<'SavedAddress'>) {
+export function SavedAddressScreen({ route }: ScreenProps<'SavedAddress'>) {
   const queryClient = useQueryClient();
   // Read once, so that the form outlives the removal of its address.
   const [address] = useState(() =>
@@ -19,9 +19,5 @@ export function SavedAddressScreen({ route, navigation }: ScreenProps<'SavedAddr
   );
   const [stop, setStop] = useState<DraftStop | undefined>(address?.stop);
 
-  return stop ? (
-    <SavedAddressForm stop={stop} address={address} />
-  ) : (
-    <AddressFinder onSelect={setStop} onBack={navigation.goBack} />
-  );
+  return stop ? <SavedAddressForm initialStop={stop} address={address} /> : <AddressFinder onSelect={setStop} />;
 }

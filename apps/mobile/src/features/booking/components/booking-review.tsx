@@ -1,5 +1,5 @@
 import type { QuoteResponse } from '@longbed/api-client';
-import { formatCount, joinDetails, sizeTierLabels } from '@longbed/shared';
+import { formatCount, formatDayTime, joinDetails, sizeTierLabels } from '@longbed/shared';
 
 import { ItemCard } from '@/components';
 import { JobStops } from '@/features/job/components/job-details';
@@ -18,6 +18,7 @@ export function BookingReview({ quote }: { quote: QuoteResponse }) {
         title={itemDescription}
         subtitle={joinDetails(
           sizeTierLabels[quote.sizeTier],
+          quote.scheduledFor ? formatDayTime(quote.scheduledFor) : 'now',
           photos.length > 0 && formatCount(photos.length, 'photo'),
           hasLiftingHelp && 'help to lift',
         )}

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 
 import { useDevice } from '@/device';
 
-type RouteMapProps = Pick<MapScene, 'padding' | 'isInteractive'> & {
+type RouteMapProps = Pick<MapScene, 'padding' | 'cameraKey' | 'isInteractive'> & {
   pickup: Coordinate;
   dropoff: Coordinate;
   /** Without it, the map shows the two stops alone. */

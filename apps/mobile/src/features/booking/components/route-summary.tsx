@@ -3,7 +3,19 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { isRetryableError } from '@/api/errors';
-import { Card, ErrorBanner, FadeIn, IconButton, ListRow, Row, Skeleton, Stack, StopMarker, Text } from '@/components';
+import {
+  Card,
+  ErrorBanner,
+  FadeIn,
+  IconButton,
+  ListRow,
+  Row,
+  Skeleton,
+  Stack,
+  StopMarker,
+  Text,
+  useMeasuredHeight,
+} from '@/components';
 import { stopKindLabels, type DraftStop, type StopKind } from '@/features/addresses/draft-stop';
 import { useAddressBook } from '@/features/addresses/hooks/use-address-book';
 import { spacing } from '@/theme';
@@ -23,8 +35,12 @@ function StopDetailsRow({ kind, stop }: { kind: StopKind; stop: DraftStop }) {
         <ListRow
           leading={<StopMarker kind={kind} />}
           title={`${stopKindLabels[kind]} details`}
-          subtitle={details || 'Add a unit, floor or contact'}
-          hasChevron
+          subtitle={details || 'Unit, floor, contact'}
+          trailing={
+            <Text variant="bodyStrong" color="link">
+              {details ? 'Edit' : 'Add'}
+            </Text>
+          }
           onPress={() => navigation.navigate('StopDetails', { stop: kind })}
         />
       </Stack>
@@ -44,6 +60,7 @@ function StopDetailsRow({ kind, stop }: { kind: StopKind; stop: DraftStop }) {
 /** Shown once both stops are chosen: the route, the lowest price, and the way to each stop's details. */
 export function RouteSummary({ pickup, dropoff }: Record<StopKind, DraftStop>) {
   const { data: prices, error, isFetching, refetch } = useTierPrices();
+  const [mapHeight, measureMap] = useMeasuredHeight();
   const lowestPriceCents = prices?.tiers[0]?.priceCents;
 
   return (
@@ -56,8 +73,14 @@ export function RouteSummary({ pickup, dropoff }: Record<StopKind, DraftStop>) {
         <ErrorBanner error={error} onRetry={isRetryableError(error) ? refetch : undefined} />
       ) : (
         <Card style={styles.routeCard}>
-          <View aria-hidden style={styles.map}>
-            <RouteMap pickup={pickup} dropoff={dropoff} polyline={prices?.polyline} isInteractive={false} />
+          <View aria-hidden onLayout={measureMap} style={styles.map}>
+            <RouteMap
+              pickup={pickup}
+              dropoff={dropoff}
+              polyline={prices?.polyline}
+              cameraKey={mapHeight}
+              isInteractive={false}
+            />
           </View>
           <Row gap="md" justify="space-between" style={styles.caption}>
             {prices && lowestPriceCents ? (
@@ -79,7 +102,7 @@ export function RouteSummary({ pickup, dropoff }: Record<StopKind, DraftStop>) {
 
 const styles = StyleSheet.create({
   summary: { flexGrow: 1, gap: spacing.md },
-  save: { marginRight: -spacing.md },
+  save: { marginLeft: spacing.xs, marginRight: -spacing.md },
   routeCard: { flexGrow: 1, padding: 0, overflow: 'hidden' },
   map: { flexGrow: 1, minHeight: 160, pointerEvents: 'none' },
   caption: { minHeight: 48, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },

@@ -58,6 +58,6 @@ export function SizePicker({ value, prices, isLoadingPrices, onChange }: SizePic
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  tile: { flexGrow: 1, flexBasis: '40%', padding: spacing.md },
+  tile: { flexGrow: 1, flexBasis: '40%', paddingVertical: spacing.md, paddingHorizontal: 10 },
   heading: { flexWrap: 'wrap' },
 });

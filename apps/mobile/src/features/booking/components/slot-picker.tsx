@@ -1,12 +1,16 @@
 import type { SlotCalendar, SlotDay } from '@longbed/api-client';
 import { formatDay, formatTimestamp, formatWeekday, joinDetails } from '@longbed/shared';
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Banner, ChipRow, Section, SelectableCard, Text } from '@/components';
+import { Banner, Section, SelectableCard, Text } from '@/components';
 import { spacing } from '@/theme';
 
 import { findSlotDay, groupSlots } from '../slot-groups';
+
+const DAY_WIDTH = 60;
+/** How many days stay visible before the one that the strip opens at. */
+const LEADING_DAY_COUNT = 2;
 
 type DayTileProps = { day: SlotDay; isToday: boolean; isSelected: boolean; onPress: () => void };
 
@@ -33,10 +37,19 @@ function DayTile({ day, isToday, isSelected, onPress }: DayTileProps) {
 type SlotPickerProps = { calendar: SlotCalendar; value: string | null; onChange: (startsAt: string | null) => void };
 
 export function SlotPicker({ calendar, value, onChange }: SlotPickerProps) {
+  const stripRef = useRef<ScrollView>(null);
   const valueDay = findSlotDay(calendar, value);
   const [date, setDate] = useState(valueDay?.date);
   const availableDays = calendar.days.filter(({ isAvailable }) => isAvailable);
   const shownDay = availableDays.find((day) => day.date === date) ?? availableDays[0];
+
+  function scrollToValueDay() {
+    const index = valueDay ? calendar.days.indexOf(valueDay) : 0;
+    stripRef.current?.scrollTo({
+      x: Math.max(0, index - LEADING_DAY_COUNT) * (DAY_WIDTH + spacing.sm),
+      animated: false,
+    });
+  }
 
   function showDay(day: SlotDay) {
     setDate(day.date);
@@ -46,7 +59,16 @@ export function SlotPicker({ calendar, value, onChange }: SlotPickerProps) {
 
   return (
     <>
-      <ChipRow>
+      <ScrollView
+        ref={stripRef}
+        horizontal
+        role="radiogroup"
+        aria-label="Day"
+        showsHorizontalScrollIndicator={false}
+        onLayout={scrollToValueDay}
+        style={styles.strip}
+        contentContainerStyle={styles.days}
+      >
         {calendar.days.map((day, index) => (
           <DayTile
             key={day.date}
@@ -56,7 +78,7 @@ export function SlotPicker({ calendar, value, onChange }: SlotPickerProps) {
             onPress={() => showDay(day)}
           />
         ))}
-      </ChipRow>
+      </ScrollView>
       {value !== null && !valueDay && (
         <Banner tone="warning" message="The time you picked is too soon now. Pick a later one." />
       )}
@@ -86,7 +108,9 @@ export function SlotPicker({ calendar, value, onChange }: SlotPickerProps) {
 }
 
 const styles = StyleSheet.create({
-  day: { minWidth: 60 },
+  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
+  days: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  day: { minWidth: DAY_WIDTH },
   slots: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
   slot: { width: '33.33%', padding: spacing.xs },
   unavailable: { textDecorationLine: 'line-through' },

@@ -27,8 +27,8 @@ function StopField({ kind, activeKind, onFocus, onChangeText, onSubmit }: StopFi
 
   useEffect(() => {
     if (isActive) inputRef.current?.focus();
-    else inputRef.current?.blur();
-  }, [isActive]);
+    else if (activeKind === null) inputRef.current?.blur();
+  }, [isActive, activeKind]);
 
   return (
     <AddressField

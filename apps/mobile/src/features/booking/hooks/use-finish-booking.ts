@@ -13,9 +13,18 @@ export function useFinishBooking(): (jobId: string) => void {
   return (jobId) => {
     if (!store.getState().pendingConfirmation) return;
 
-    const isBooking = navigationRef.getRootState()?.routes.some(({ name }) => name === 'NewJobWhere');
-    if (isBooking) navigationRef.reset({ routes: [{ name: 'Main' }, { name: 'Job', params: { jobId } }] });
-    else showToast('Your haul is booked', 'success');
+    const routes = navigationRef.getRootState()?.routes ?? [];
+    if (routes.some(({ name }) => name === 'NewJobWhere')) {
+      // The same key keeps Home and its map mounted.
+      navigationRef.reset({
+        routes: [
+          { name: 'Main', key: routes[0]?.key },
+          { name: 'Job', params: { jobId } },
+        ],
+      });
+    } else {
+      showToast('Your haul is booked', 'success');
+    }
     store.restart({ pendingConfirmation: null });
     haptics.play('success');
     void invalidateOperations('listJobs', 'listRecentAddresses');

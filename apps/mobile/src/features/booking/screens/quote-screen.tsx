@@ -1,5 +1,5 @@
 import { listJobsOptions, listPaymentMethodsOptions, type CreateQuoteRequest } from '@longbed/api-client';
-import { formatDayTime, formatPrice } from '@longbed/shared';
+import { formatPrice } from '@longbed/shared';
 import { useQuery } from '@tanstack/react-query';
 
 import { getErrorCode } from '@/api/errors';
@@ -14,6 +14,7 @@ import { useConfirmBooking } from '../hooks/use-confirm-booking';
 import { useDraft } from '../hooks/use-draft';
 import { useQuote } from '../hooks/use-quote';
 import { useTierPrices } from '../hooks/use-tier-prices';
+import { formatSlot } from '../slot-groups';
 
 /** Errors of Confirm that another notice explains. */
 const EXPLAINED_ERROR_CODES = new Set<string | undefined>(['quote_expired', 'unpaid_charge']);
@@ -62,7 +63,7 @@ function QuoteView({ request }: { request: CreateQuoteRequest }) {
       topLeft={<BackButton />}
       topCenter={
         request.scheduledFor && (
-          <MapNotice tone="info" icon="calendar-outline" label={formatDayTime(request.scheduledFor)} />
+          <MapNotice tone="info" icon="calendar-outline" label={formatSlot(request.scheduledFor)} />
         )
       }
       renderMap={(padding) => (

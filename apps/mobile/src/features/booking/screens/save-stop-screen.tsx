@@ -7,5 +7,5 @@ import { useDraft } from '../hooks/use-draft';
 export function SaveStopScreen({ route }: ScreenProps<'SaveStop'>) {
   const stop = useDraft((draft) => draft[route.params.stop]);
 
-  return stop && <SavedAddressForm stop={stop} />;
+  return stop && <SavedAddressForm initialStop={stop} />;
 }

@@ -1,5 +1,5 @@
 import { getSlotCalendarOptions } from '@longbed/api-client';
-import { formatCount, formatTimestamp, joinDetails } from '@longbed/shared';
+import { formatCount, joinDetails } from '@longbed/shared';
 import { useQuery } from '@tanstack/react-query';
 
 import {
@@ -20,7 +20,7 @@ import { SlotPicker } from '../components/slot-picker';
 import { StepScreen } from '../components/step-screen';
 import { useDraft, useDraftStore } from '../hooks/use-draft';
 import { useTierPrices } from '../hooks/use-tier-prices';
-import { findSlotDay } from '../slot-groups';
+import { findSlotDay, formatSlot } from '../slot-groups';
 
 const CALENDAR_REFRESH_INTERVAL_MS = 60_000;
 
@@ -59,7 +59,7 @@ export function WhenScreen({ navigation }: ScreenProps<'NewJobWhen'>) {
       title="When should we come?"
       footer={
         <Button
-          label={needsSlot ? 'Pick a time' : joinDetails('See price', slot && formatTimestamp(slot, 'ddd h:mm A'))}
+          label={needsSlot ? 'Pick a time' : joinDetails('See price', slot && formatSlot(slot))}
           disabled={needsSlot}
           onPress={() => navigation.navigate('Quote')}
         />

@@ -1,0 +1,38 @@
+import { createTestAdapters } from '@/testing/adapters';
+
+import { getDraftStore } from './draft-store';
+
+async function openStore(adapters, userId: string) {
+  const store = getDraftStore(adapters, userId);
+  await store.persist.rehydrate();
+  return store;
+}
+
+it('restores a draft after a restart, for its own user only', async () => {
+  const adapters = createTestAdapters();
+  await (await openStore(adapters, 'user-1')).setState({ itemDescription: 'Oak dresser' });
+
+  const restartedAdapters = { ...adapters };
+
+  expect((await openStore(restartedAdapters, 'user-1')).getState().itemDescription).toBe('Oak dresser');
+  expect((await openStore(restartedAdapters, 'user-2')).getState().itemDescription).toBe('');
+});
+
+it('deletes the photo files of a discarded draft', async () => {
+  const adapters = createTestAdapters();
+  const store = await openStore(adapters, 'user-1');
+  store.setState({ photos: [{ id: 'photo-1', uri: await adapters.files.persist('/cache/1.jpg'), isUploaded: true }] });
+
+  store.restart();
+
+  expect(adapters.files.persistedUris.size).toBe(0);
+});
+
+it('keeps tracking an unanswered Confirm when the draft is discarded', async () => {
+  const store = await openStore(createTestAdapters(), 'user-1');
+  store.setState({ pendingConfirmation: { quoteId: 'quote-1', expiresAt: '2027-01-13T15:10:00Z' } });
+
+  store.restart();
+
+  expect(store.getState().pendingConfirmation?.quoteId).toBe('quote-1');
+});
