@@ -1,6 +1,7 @@
 import {
   bookJob,
   captureScreen,
+  completeJob,
   createJobInStatus,
   createUser,
   DROPOFF_ADDRESS,
@@ -10,7 +11,10 @@ import {
   test,
 } from '../support';
 import {
+  addCard,
+  CAPTURE_FAILURE_CARD_NUMBER,
   chooseAddress,
+  DECLINED_CARD_NUMBER,
   enterItem,
   enterStops,
   getButton,
@@ -19,6 +23,7 @@ import {
   getStopField,
   getVisibleText,
   openNewJob,
+  openQuote,
   requestQuote,
   saveAddress,
   shortenNextQuote,
@@ -148,6 +153,22 @@ test('quote', async ({ openApp }) => {
   await page.route(`${getApiUrl()}/jobs`, (route) => route.abort(), { times: 1 });
   await getConfirmButton(page).click();
   await captureWithText(page, 'quote-unanswered', 'We didn’t hear back');
+});
+
+test('quote payment', async ({ openApp }) => {
+  const customer = await createUser('customer', { hasCard: false });
+  const { page } = await openApp(customer);
+  await openQuote(page, { description: 'Three-seat couch', size: 'Large' });
+  await captureWithText(page, 'quote-no-card', 'Add a card');
+  await addCard(page, CAPTURE_FAILURE_CARD_NUMBER);
+  await captureWithText(page, 'quote', 'Change');
+  await addCard(page, DECLINED_CARD_NUMBER, { isFirst: false });
+  await getConfirmButton(page).click();
+  await captureWithText(page, 'quote-declined', 'declined');
+
+  const { driver, job } = await createJobInStatus('loaded', { customer });
+  await completeJob(driver, job);
+  await captureWithText(page, 'quote-unpaid', 'to book your next haul');
 });
 
 test('saved addresses', async ({ openApp }) => {

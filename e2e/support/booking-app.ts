@@ -5,6 +5,7 @@ import { expect, type Page, type Route } from '@playwright/test';
 import { DROPOFF_ADDRESS, findStop, getApiUrl, PICKUP_ADDRESS, type TestUser } from './api';
 
 export const VALID_CARD_NUMBER = '4242424242424242';
+export const CAPTURE_FAILURE_CARD_NUMBER = '4000000000000341';
 export const DECLINED_CARD_NUMBER = '4000000000000002';
 
 const SHORT_QUOTE_LIFETIME_MS = 3000;
@@ -122,6 +123,13 @@ export async function shortenNextQuote(page: Page, fields: object = {}) {
 }
 
 /** Adds a card from Quote, which then selects it. */
-export async function addCard(page: Page, number: string) {
-  await page.getByRole('button', { name: /Add a card|Change/ }).click();
+export async function addCard(page: Page, number: string, { isFirst = true } = {}) {
+  if (!isFirst) await getButton(page, /Change$/).click();
+  await getButton(page, 'Add a card').click();
+  await page.getByRole('textbox', { name: 'Card number' }).fill(number);
+  await page.getByRole('textbox', { name: 'Expires' }).fill(`12/${(new Date().getFullYear() + 2) % 100}`);
+  await page.getByLabel('Security code').fill('123');
+  await page.getByRole('textbox', { name: 'Billing ZIP code' }).fill('20002');
+  await getButton(page, 'Save card').click();
+  await expect(getButton(page, new RegExp(`${number.slice(-4)} Change$`))).toBeVisible();
 }

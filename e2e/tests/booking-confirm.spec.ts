@@ -78,7 +78,7 @@ test('after a declined card, another card added in place books the same quote', 
   await expect(getVisibleText(page, /declined/)).toBeVisible();
   expect(await getBookingCounts(customer)).toEqual({ jobCount: 0, heldCents: 0 });
 
-  await addCard(page, VALID_CARD_NUMBER);
+  await addCard(page, VALID_CARD_NUMBER, { isFirst: false });
   await getConfirmButton(page).click();
   const jobId = await waitForJobScreen(page);
   expect((await customer.http.get(`/quotes/${quote.id}/job`)).data).toEqual({ jobId });

@@ -1,4 +1,3 @@
-import type { JobSummary } from '@longbed/api-client';
 import { formatPrice } from '@longbed/shared';
 import { useNavigation } from '@react-navigation/native';
 
@@ -47,19 +46,6 @@ export function RequoteBanner({ previousCents, priceCents }: { previousCents: nu
       tone="warning"
       title={`The price changed from ${formatPrice(previousCents)} to ${formatPrice(priceCents)}`}
       message="Your quote expired, so we priced the route again."
-    />
-  );
-}
-
-export function UnpaidBanner({ job }: { job: JobSummary }) {
-  const navigation = useNavigation();
-
-  return (
-    <Banner
-      tone="danger"
-      title={`${formatPrice(job.chargeCents ?? job.fareCents)} is unpaid`}
-      message="Pay for your last haul to book another."
-      action={{ label: 'Pay now', onPress: () => navigation.navigate('Job', { jobId: job.id }) }}
     />
   );
 }

@@ -17,8 +17,7 @@ type Confirmation = { quote: QuoteResponse; paymentMethodId: string };
 
 /** True when a failed Confirm may have created the job, or still may. */
 export function isOutcomeUnknown(error: unknown): boolean {
-  const status = getErrorStatus(error) ?? 0;
-  return isNetworkError(error) || status >= 500 || getErrorCode(error) === 'payment_pending';
+  return isNetworkError(error) || (getErrorStatus(error) ?? 0) >= 500;
 }
 
 /** Returns the id of the draft's job. The server makes one job per quote, so repeating a Confirm is safe. */

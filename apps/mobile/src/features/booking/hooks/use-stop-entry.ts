@@ -60,6 +60,7 @@ export function useStopEntry() {
 
   function changeText(changedKind: StopKind, newText: string) {
     choice.reset();
+    setActiveKind(changedKind);
     store.setState((draft) => setSearchText(draft, changedKind, newText));
   }
 

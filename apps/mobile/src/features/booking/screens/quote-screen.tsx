@@ -1,12 +1,15 @@
-import { listJobsOptions, listPaymentMethodsOptions, type CreateQuoteRequest } from '@longbed/api-client';
+import { listJobsOptions, type CreateQuoteRequest } from '@longbed/api-client';
 import { formatPrice } from '@longbed/shared';
 import { useQuery } from '@tanstack/react-query';
 
 import { getErrorCode } from '@/api/errors';
 import { BackButton, Button, MapNotice, MapScreen, Text } from '@/components';
+import { CardPicker } from '@/features/payments/components/card-picker';
+import { PaymentPrompt } from '@/features/payments/components/payment-prompt';
+import { useCardSelection } from '@/features/payments/hooks/use-card-selection';
 
 import { BookingReview } from '../components/booking-review';
-import { ConfirmErrorBanner, QuoteErrorState, RequoteBanner, UnpaidBanner } from '../components/quote-notices';
+import { ConfirmErrorBanner, QuoteErrorState, RequoteBanner } from '../components/quote-notices';
 import { QuoteSkeleton, QuoteSummary } from '../components/quote-summary';
 import { RouteMap } from '../components/route-map';
 import { buildQuoteRequest } from '../draft';
@@ -27,15 +30,15 @@ export function QuoteScreen() {
 }
 
 function QuoteView({ request }: { request: CreateQuoteRequest }) {
-  const selectedCard = useQuery(listPaymentMethodsOptions()).data?.items[0];
-  const { confirmBooking, isConfirming, error: confirmError } = useConfirmBooking();
+  const { selectedCard, selectCard } = useCardSelection();
+  const { confirmBooking, isConfirming, error: confirmError, clearError } = useConfirmBooking();
   const { quote, previousPriceCents, isValid, error: quoteError, requote } = useQuote(request, isConfirming);
   const previewPolyline = useTierPrices().data?.polyline;
   const unpaidJob = useQuery(listJobsOptions({ query: { filter: 'unpaid' } })).data?.items[0];
   const price = quote && formatPrice(quote.priceCents);
 
   function renderNotice() {
-    if (unpaidJob) return <UnpaidBanner job={unpaidJob} />;
+    if (unpaidJob) return <PaymentPrompt job={unpaidJob} />;
     if (confirmError && !EXPLAINED_ERROR_CODES.has(getErrorCode(confirmError))) {
       return <ConfirmErrorBanner error={confirmError} />;
     }
@@ -46,6 +49,13 @@ function QuoteView({ request }: { request: CreateQuoteRequest }) {
   const footer = (
     <>
       {renderNotice()}
+      <CardPicker
+        selectedCard={selectedCard}
+        onSelect={(card) => {
+          if (!isConfirming) clearError();
+          selectCard(card);
+        }}
+      />
       <Button
         label={isValid || isConfirming ? `Confirm · ${price}` : 'Getting your price'}
         isLoading={isConfirming}

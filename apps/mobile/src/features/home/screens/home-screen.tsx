@@ -9,6 +9,7 @@ import type { DraftStop } from '@/features/addresses/draft-stop';
 import { useAddressBook } from '@/features/addresses/hooks/use-address-book';
 import { hasContent, setStop } from '@/features/booking/draft';
 import { useDraft, useDraftStore } from '@/features/booking/hooks/use-draft';
+import { PaymentPrompts } from '@/features/payments/components/payment-prompt';
 
 import { DraftCard, FirstHaulCard, OpenJobCard } from '../components/home-cards';
 import { SearchEntry } from '../components/search-entry';
@@ -57,6 +58,7 @@ export function HomeScreen() {
         What are we hauling?
       </Text>
       <SearchEntry />
+      <PaymentPrompts />
       {!jobsQuery.data && <ErrorBanner error={jobsQuery.error} onRetry={jobsQuery.refetch} />}
       {openJobs.map((job) => (
         <OpenJobCard key={job.id} job={job} />
