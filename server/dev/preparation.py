@@ -4,6 +4,7 @@ from redis.exceptions import RedisError
 from sqlalchemy.exc import DBAPIError
 
 from dev.accounts import TEST_LOGINS, get_or_create_account
+from dev.activity_seed.run import seed_activity
 from dev.database import create_database
 from dev.gateways import create_dev_gateways
 from dev.sample_map import ensure_dev_map
@@ -43,3 +44,5 @@ async def prepare_stack(settings: Settings, *, has_activity: bool) -> None:
         await ensure_dev_map(context)
         for login in TEST_LOGINS:
             await get_or_create_account(context, login)
+        if has_activity:
+            await seed_activity(context)
