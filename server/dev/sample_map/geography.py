@@ -1,6 +1,7 @@
 """A simplified central Washington. Positions are (x, y) in meters east and north of the Capitol."""
 
 import shapely
+from shapely.geometry.base import BaseGeometry
 
 ORIGIN_LAT, ORIGIN_LNG = 38.8898, -77.0091
 
@@ -60,7 +61,7 @@ _ROCK_CREEK = shapely.LineString(
 )
 
 
-def _round_corners(outline: shapely.Geometry, radius_m: float) -> shapely.Geometry:
+def _round_corners(outline: BaseGeometry, radius_m: float) -> BaseGeometry:
     return outline.buffer(2 * radius_m).buffer(-3 * radius_m).buffer(radius_m)
 
 

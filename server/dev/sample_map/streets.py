@@ -59,7 +59,7 @@ def list_addresses(blocks: list[Block]) -> Iterator[tuple[str, str, float, float
 def split_at_crossings(blocks: list[Block]) -> list[list[Position]]:
     """Return each block's points, with one wherever another block crosses it."""
     lines = shapely.linestrings([(block.start, block.end) for block in blocks])
-    first_indexes, second_indexes = shapely.STRtree(lines).query(lines, predicate="crosses")  # type: ignore[arg-type]
+    first_indexes, second_indexes = shapely.STRtree(lines).query(lines, predicate="crosses")
     avenue_indexes = np.flatnonzero([block.first_number is None for block in blocks])
     points = [{block.start, block.end} for block in blocks]
     for first, second in zip(first_indexes, second_indexes, strict=True):

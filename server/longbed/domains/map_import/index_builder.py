@@ -101,7 +101,7 @@ def _build_stores(
     """A store with no address of its own takes that of the building it is in, or else the nearest street."""
     streets = [street for street, _ in street_groups]
     own_streets = {site: street for street, group in street_groups for site in group.sites if site.store_name}
-    points = list(shapely.points([row.lng for row in addresses], [row.lat for row in addresses]))  # type: ignore[call-overload]
+    points = list(shapely.points([row.lng for row in addresses], [row.lat for row in addresses]))
     nearest_addresses = NearestIndex(addresses, points, center_lat=center_lat)
     nearest_streets = NearestIndex(streets, [street.roads for street in streets], center_lat=center_lat)
 

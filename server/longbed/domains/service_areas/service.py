@@ -10,6 +10,7 @@ from longbed.domains.service_areas.models import ServiceArea
 from longbed.domains.service_areas.snapshots import (
     SELECT_AREAS,
     AreaSnapshot,
+    find_area_snapshot,
     list_active_areas_at,
     list_area_snapshots,
 )
@@ -35,10 +36,10 @@ async def require_shared_area(session: AsyncSession, *, pickup: Located, dropoff
 
 
 async def get_area_snapshot(session: AsyncSession, *, area_id: UUID) -> AreaSnapshot:
-    for area in await list_area_snapshots(session):
-        if area.id == area_id:
-            return area
-    raise NotFoundError(f"no service area has id={area_id}")
+    area = await find_area_snapshot(session, area_id=area_id)
+    if area is None:
+        raise NotFoundError(f"no service area has id={area_id}")
+    return area
 
 
 async def list_areas_with_imports(session: AsyncSession) -> list[ServiceArea]:

@@ -11,6 +11,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from longbed.domains.service_areas.boundary import parse_boundary
 from longbed.domains.service_areas.models import ServiceArea
 
+SESSION_KEY = "area_snapshots"
+
 SELECT_REVISIONS = select(ServiceArea.revision).order_by(ServiceArea.created_at, ServiceArea.name)
 SELECT_AREAS = select(ServiceArea).order_by(ServiceArea.created_at, ServiceArea.name)
 
@@ -30,6 +32,18 @@ _snapshots_by_revision: dict[UUID, AreaSnapshot] = {}
 
 async def list_area_snapshots(session: AsyncSession) -> list[AreaSnapshot]:
     """Return every area, active or not, oldest first."""
+    snapshots = session.info[SESSION_KEY] = await _fetch_area_snapshots(session)
+    return snapshots
+
+
+async def find_area_snapshot(session: AsyncSession, *, area_id: UUID) -> AreaSnapshot | None:
+    """Reuse the snapshot that this session has already seen, so that a request works on one import throughout."""
+    seen_areas: list[AreaSnapshot] = session.info.get(SESSION_KEY, [])
+    areas = seen_areas if any(area.id == area_id for area in seen_areas) else await list_area_snapshots(session)
+    return next((area for area in areas if area.id == area_id), None)
+
+
+async def _fetch_area_snapshots(session: AsyncSession) -> list[AreaSnapshot]:
     revisions = (await session.scalars(SELECT_REVISIONS)).all()
     if all(revision in _snapshots_by_revision for revision in revisions):
         return [_snapshots_by_revision[revision] for revision in revisions]

@@ -2,6 +2,7 @@ from dataclasses import replace
 
 import polyline
 import pytest
+from sqlalchemy import event
 
 from longbed.core.geo import Coordinate, compute_distance_m
 from longbed.domains.routing.osrm_gateway import OsrmRoutingGateway
@@ -116,3 +117,17 @@ async def test_route_refuses_stops_in_different_areas(context, post_route):
     response = await post_route((0, 100), (900, 200), dropoff_map=QUADRANT_CITY)
 
     assert (response.status_code, response.json()["code"]) == (422, "out_of_service_area")
+
+
+async def test_route_adds_one_query_to_token_check(context, post_route):
+    await post_route((0, 100), (0, 300))
+    statements = []
+
+    def record_statement(_connection, _cursor, statement, *_):
+        statements.append(statement)
+
+    event.listen(context.engine.sync_engine, "before_cursor_execute", record_statement)
+    await post_route((0, 100), (0, 300))
+    event.remove(context.engine.sync_engine, "before_cursor_execute", record_statement)
+
+    assert len(statements) == 2
