@@ -34,8 +34,8 @@ test('acceptance 7: Mark Complete 2 km from the drop-off asks first, and the dis
   expect((await getJob(customer, job.id)).status).toBe('loaded');
   await getButton(page, 'Complete anyway').click();
   await waitForJobStatus(customer, job.id, 'paid');
-  const { events } = await getOpsJob(job.id);
-  expect(events.find(({ toStatus }) => toStatus === 'delivered').distanceFromStopM).toBeCloseTo(2000, -1);
+  const { timeline } = await getOpsJob(job.id);
+  expect(timeline.find(({ toStatus }) => toStatus === 'delivered').distanceFromStopM).toBeCloseTo(2000, -1);
 });
 
 test('acceptance 12: the screen stays on through 5 idle minutes of a job, and not after it', async ({ openApp }) => {
