@@ -1,5 +1,6 @@
 import { bookJob, captureScreen, createUser, expect, fastForwardJob, getJob, test } from '../support';
-import { finishStop, getButton, getStep, openActiveJob, takeJobPhotos, tapGoOnline } from '../support/driver-app';
+import { getButton } from '../support/booking-app';
+import { finishStop, getStep, openActiveJob, takeJobPhotos, tapGoOnline } from '../support/driver-app';
 
 const COUCH = { itemDescription: 'Three-seat couch', sizeTier: 'large', itemPhotoCount: 1, hasLiftingHelp: true };
 const LONG_JOB = {

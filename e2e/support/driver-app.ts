@@ -1,14 +1,11 @@
 import type { Coordinate } from '@longbed/shared';
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { createJobInStatus, offsetNorth, type JobOptions, type TestUser } from './api';
+import { getButton } from './booking-app';
 import type { Phone, PhoneOptions } from './phone';
 
 type OpenApp = (user: TestUser, options?: PhoneOptions) => Promise<Phone>;
-
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 export async function tapGoOnline({ page }: Phone) {
   await getButton(page, 'Go Online').click();

@@ -1,5 +1,7 @@
 import { createUser, expect, fastForwardJob, getJob, test, waitForJobStatus } from '../support';
-import { finishStop, getButton, getStep, openActiveJob, takeJobPhotos } from '../support/driver-app';
+import { getButton } from '../support/booking-app';
+import { finishStop, getStep, openActiveJob, takeJobPhotos } from '../support/driver-app';
+import { getGatewayTotals } from '../support/job-screen';
 
 async function getOpsJob(jobId) {
   const agent = await createUser('ops');
@@ -79,8 +81,7 @@ test('a job finished without a signal reaches the server once and in order, afte
   await expect(pendingWork).toHaveCount(0);
   expect(writes).toEqual(['photos', 'photos', 'start', 'photos', 'complete']);
   expect(paidJob.photos.map(({ purpose }) => purpose)).toEqual(['pickup', 'pickup', 'delivery']);
-  const { data: totals } = await customer.http.get(`/dev/users/${customer.user.id}/gateway-totals`);
-  expect(totals).toMatchObject({ authorizationCount: 1, capturedCents: job.fareCents });
+  expect(await getGatewayTotals(customer)).toMatchObject({ authorizationCount: 1, capturedCents: job.fareCents });
 });
 
 test('a queued Start Job that arrives after a cancellation tells the driver and opens support', async ({ openApp }) => {

@@ -1,5 +1,6 @@
 import { bookJob, createUser, expect, getJob, test, waitForJobStatus } from '../support';
-import { getButton, getStep, tapGoOnline } from '../support/driver-app';
+import { getButton } from '../support/booking-app';
+import { getStep, tapGoOnline } from '../support/driver-app';
 
 const OFFER_TIMEOUT_MS = 30_000;
 const ONLINE_PING_INTERVAL_MS = 10_000;

@@ -4,7 +4,7 @@ import { formatCount, formatMiles, formatMoney, joinDetails } from '@longbed/sha
 import type { DeviceAdapters } from '@/device';
 import { showInBackground, type AppNotification } from '@/features/notifications/local-notification';
 
-import { selectActiveJob, selectPendingOffer, type LocalDriverState } from './driver-state';
+import { isJobLost, selectActiveJob, selectPendingOffer, type LocalDriverState } from './driver-state';
 
 const OFFER_NOTIFICATION_ID = 'offer';
 
@@ -23,8 +23,7 @@ const describeNewOffer: Describe = (state, previousState) => {
 
 const describeLostJob: Describe = ({ assignment }, previousState) => {
   const job = selectActiveJob(previousState);
-  if (!job || assignment?.job.id !== job.id) return null;
-  if (!assignment.isReleased && assignment.job.status !== 'cancelled') return null;
+  if (!job || assignment?.job.id !== job.id || !isJobLost(assignment)) return null;
   return {
     id: `job:${job.id}`,
     title: assignment.isReleased ? 'Your haul was reassigned' : 'Your haul was cancelled',

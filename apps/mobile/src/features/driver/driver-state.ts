@@ -57,6 +57,11 @@ export function selectActiveJob({ assignment }: Pick<LocalDriverState, 'assignme
   return assignment && !assignment.isReleased && isActiveStatus(assignment.job.status) ? assignment.job : null;
 }
 
+/** True when the job ended for its driver without a delivery. */
+export function isJobLost({ job, isReleased }: Assignment): boolean {
+  return isReleased || job.status === 'cancelled';
+}
+
 export function selectPendingOffer({ offer, offerPhase }: LocalDriverState): OfferResponse | null {
   return offerPhase === 'pending' ? offer : null;
 }

@@ -2,7 +2,6 @@ import type { JobResponse, OfferResponse } from '@longbed/api-client';
 import { createStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-import { storeJob } from '@/api/job-cache';
 import { createUserScope } from '@/session/user-scope';
 
 import { notifyDriverOfChanges } from './driver-notifications';
@@ -62,8 +61,6 @@ export const getDriverStore = createUserScope((adapters, userId) => {
       offerPhase: 'dismissed',
       unreadMessageCount: 0,
     });
-    // The chat screen reads the job from the query cache, also without a signal.
-    storeJob(job);
   }
 
   /** An offer that has been shown once never opens again. */

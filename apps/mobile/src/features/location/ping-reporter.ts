@@ -14,6 +14,10 @@ const MAX_BUFFERED_PING_COUNT = 500;
 /** Fixes arrive with jitter, so one that is this share of the interval after the last ping is already due. */
 const DUE_INTERVAL_SHARE = 0.85;
 
+export function getPingBufferKey(userId: string): string {
+  return `ping-buffer:${userId}`;
+}
+
 function toPing({ lat, lng, heading, timestamp }: LocationFix, jobId: string | null): Ping {
   return { lat, lng, heading, recordedAt: new Date(toServerTime(timestamp)).toISOString(), jobId };
 }
@@ -27,7 +31,7 @@ function trimBuffer(pings: Ping[]): Ping[] {
 export const getPingReporter = createUserScope((adapters, userId) => {
   const { appState, storage } = adapters;
   const driver = getDriverService(adapters, userId);
-  const storageKey = `ping-buffer:${userId}`;
+  const storageKey = getPingBufferKey(userId);
   let lastFixTimestamp = -Infinity;
   let unsentPings: Ping[] = [];
   let hasStoredPings = true;

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 
 import { useDevice } from '@/device';
+import { getPingBufferKey } from '@/features/location/ping-reporter';
 import { useResync, useSocketEvent } from '@/realtime/hooks';
 import { useCurrentUser } from '@/session/session-store';
 import { useSignOutHandler } from '@/session/sign-out';
@@ -13,7 +14,7 @@ const OFFLINE_RETRY_INTERVAL_MS = 10_000;
 
 /** Keeps the driver's state current from launch to sign-out. */
 export function useDriverSync(): void {
-  const { appState } = useDevice();
+  const { appState, storage, crashReporter } = useDevice();
   const userId = useCurrentUser().id;
   const driver = useDriverService();
   const hasPendingOffline = useDriverState((state) => state.hasPendingOffline);
@@ -24,10 +25,12 @@ export function useDriverSync(): void {
     const unsubscribe = appState.subscribe((isForeground) => isForeground && driver.sync());
     return () => {
       unsubscribe();
+      if (isSignedInAs(userId)) return;
       // This covers an expired session too, which runs no sign-out handler.
-      if (!isSignedInAs(userId)) void driver.shutDown();
+      void driver.shutDown();
+      storage.removeItem(getPingBufferKey(userId)).catch(crashReporter.recordError);
     };
-  }, [appState, driver, userId]);
+  }, [appState, crashReporter, driver, storage, userId]);
 
   useEffect(() => {
     if (!hasPendingOffline) return;

@@ -1,10 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { Button } from '@/components';
 import { expireSession } from '@/session/session-store';
+import { useSignOut } from '@/session/sign-out';
 import { buildFix, createTestAdapters } from '@/testing/adapters';
 import { buildDriverJob, mockDriverServer, renderDriverScreen, restartAdapters } from '@/testing/driver';
 import { buildError, getSentBodies, httpMock } from '@/testing/http';
-import { pressButton } from '@/testing/render';
+import { getCurrentRoute, pressButton } from '@/testing/render';
 import { getSentSocketEvents, openSocket } from '@/testing/socket';
 
 import { DriverHomeScreen } from './driver-home-screen';
@@ -168,4 +170,41 @@ it('stops the tracking when the session ends', async () => {
   unmount();
 
   await waitForTracking(adapters, false);
+});
+
+it('opens the job’s summary when it is cancelled while the driver is on another screen', async () => {
+  const server = mockDriverServer({ job: buildDriverJob() });
+  await renderDriverScreen(DriverHomeScreen);
+  await screen.findByRole('button', { name: 'Back to your haul' });
+  server.job = buildDriverJob({ status: 'cancelled', version: 2 });
+
+  await openSocket();
+
+  await waitFor(() => expect(getCurrentRoute()).toEqual({ name: 'ActiveJob', params: { jobId: 'job-1' } }));
+});
+
+it('sends a driver whose insurance expired to renew it, instead of Online', async () => {
+  mockDriverServer();
+  httpMock
+    .onGet('/driver-applications/me')
+    .reply(200, { profile: { status: 'suspended', suspensionCause: 'insurance' } });
+  await renderDriverScreen(DriverHomeScreen);
+
+  await pressButton('Update insurance');
+
+  expect(getCurrentRoute().name).toBe('ApplyToDrive');
+});
+
+it('refuses to sign out during a job', async () => {
+  function SignOutButton() {
+    const signOut = useSignOut();
+    return <Button label="Sign out" onPress={() => signOut.mutate()} />;
+  }
+  mockDriverServer({ job: buildDriverJob() });
+  const { adapters } = await renderDriverScreen(SignOutButton);
+  await waitForTracking(adapters, true);
+
+  await pressButton('Sign out');
+
+  expect(await screen.findByText('You can sign out once your haul is complete and sent.')).toBeOnTheScreen();
 });

@@ -5,6 +5,8 @@ import { PendingWorkBanner, RefusedWorkBanner } from '@/features/active-job/comp
 import { SupersededStepBanner } from '@/features/active-job/components/superseded-step-banner';
 import { useJobInProgress, type JobInProgress } from '@/features/active-job/hooks/use-job-in-progress';
 import { stopWordings } from '@/features/active-job/stop-wordings';
+import { FailedPayoutBanner } from '@/features/earnings/components/failed-payout-banner';
+import { TodayEarnings } from '@/features/earnings/components/today-earnings';
 
 import { OfflineControls, OnlineControls } from '../components/availability-controls';
 import { DriverMap } from '../components/driver-map';
@@ -28,7 +30,9 @@ export function DriverHomeScreen() {
       <SupersededStepBanner />
       <RefusedWorkBanner />
       <PendingWorkBanner />
+      <FailedPayoutBanner />
       <InsuranceReminder />
+      <TodayEarnings />
     </MapScreen>
   );
 }

@@ -15,6 +15,7 @@ import { OfferMap } from './offer-map';
 
 /** How long a closed offer stays up, so that a driver at the wheel need not tap it away. */
 const CLOSED_OFFER_DURATION_MS = 12_000;
+const HAPTIC_INTERVAL_MS = 4000;
 
 const closedStates = {
   expired: { icon: 'timer-outline', title: 'Offer expired', message: 'We’ll keep looking for your next haul.' },
@@ -45,9 +46,15 @@ function OfferScreen({ offer, phase }: { offer: OfferResponse; phase: Exclude<Of
   useEffect(() => {
     Keyboard.dismiss();
     dismissOverlays();
-    haptics.play('warning');
     AccessibilityInfo.announceForAccessibility(`New haul offer. You earn ${formatMoney(payCents)}.`);
-  }, [haptics, payCents]);
+  }, [payCents]);
+
+  useEffect(() => {
+    if (phase !== 'pending') return;
+    haptics.play('warning');
+    const interval = setInterval(() => haptics.play('warning'), HAPTIC_INTERVAL_MS);
+    return () => clearInterval(interval);
+  }, [haptics, phase]);
 
   useEffect(() => {
     if (hasTimedOut) closeOffer(id, 'expired');
