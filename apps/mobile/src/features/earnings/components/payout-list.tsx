@@ -15,14 +15,14 @@ export function PayoutList() {
     ...listPayoutsInfiniteOptions({ query: { limit: PAGE_SIZE } }),
     initialPageParam: {},
     getNextPageParam: (page) => page.nextCursor,
+    select: ({ pages }) => pages.flatMap((page) => page.items),
   });
 
   return (
     <Section title="Payouts">
       <QueryState query={payoutsQuery} skeleton={<SkeletonList rowCount={2} rowHeight={56} />}>
-        {({ pages }) => {
-          const payouts = pages.flatMap((page) => page.items);
-          return payouts.length === 0 ? (
+        {(payouts) =>
+          payouts.length === 0 ? (
             <Text color="textSecondary">We send your earnings to your bank every Tuesday and Friday.</Text>
           ) : (
             <Stack>
@@ -39,8 +39,8 @@ export function PayoutList() {
                 />
               ))}
             </Stack>
-          );
-        }}
+          )
+        }
       </QueryState>
       {payoutsQuery.isFetchNextPageError && <ErrorBanner error={payoutsQuery.error} />}
       {payoutsQuery.hasNextPage && (

@@ -38,6 +38,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
     ...listJobsInfiniteOptions({ query: { filter: filter.value } }),
     initialPageParam: {},
     getNextPageParam: (page) => page.nextCursor,
+    select: ({ pages }) => pages.flatMap((page) => page.items),
   });
 
   async function refreshJobs() {
@@ -67,11 +68,11 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
   return (
     <Screen title="History" header={filterChips} isScrollable={false}>
       <QueryState query={jobsQuery} skeleton={<SkeletonList rowCount={5} />}>
-        {({ pages }) =>
-          pages[0]?.items.length ? (
+        {(jobs) =>
+          jobs.length > 0 ? (
             <FlashList
               key={filter.value}
-              data={buildHistoryRows(pages.flatMap((page) => page.items))}
+              data={buildHistoryRows(jobs)}
               keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
               getItemType={(row) => typeof row}
               renderItem={renderRow}

@@ -1,0 +1,127 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Page } from '@playwright/test';
+
+import { bookJob, captureScreen, createJobInStatus, createUser, expect, test } from '../support';
+import {
+  addCard,
+  APPROVED_CARD,
+  createUnpaidJob,
+  fillCard,
+  getVisibleText,
+  openMenuRow,
+  PAYOUT_FAILING_ACCOUNT,
+  runPayout,
+  setBankAccount,
+} from '../support/money-app';
+
+const LONG_DESCRIPTION = 'Mid-century walnut sideboard with glass doors, plus two matching bookcases and a lamp';
+
+async function captureWhenShown(page: Page, text: string | RegExp, name: string) {
+  await expect(getVisibleText(page, text)).toBeVisible();
+  await captureScreen(page, `money/${name}`);
+}
+
+function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name }).click();
+}
+
+test('payment methods', async ({ openApp }) => {
+  const customer = await createUser('customer', { hasCard: false });
+  const { page } = await openApp(customer);
+  await openMenuRow(page, 'Payment methods');
+  await captureWhenShown(page, 'No cards yet', 'cards-empty');
+  await pressButton(page, 'Add a card');
+  await page.getByLabel('Card number').fill('4242424242424241');
+  await pressButton(page, 'Save card');
+  await captureWhenShown(page, 'Enter it as MM/YY.', 'add-card-errors');
+  await fillCard(page, '4242424242424242');
+  await captureWhenShown(page, 'Visa', 'add-card');
+  await pressButton(page, 'Save card');
+  await expect(getVisibleText(page, 'Default')).toBeVisible();
+  await addCard(customer, APPROVED_CARD);
+  await pressButton(page, 'Back');
+  await openMenuRow(page, 'Payment methods');
+  await captureWhenShown(page, 'Mastercard ···· 4444', 'cards');
+  await pressButton(page, /Mastercard/);
+  await captureWhenShown(page, 'Remove card', 'card-actions');
+});
+
+test('Complete & Pay and the receipt', async ({ openApp }) => {
+  const { customer, job } = await createJobInStatus('paid', { itemDescription: 'Three-seat couch', sizeTier: 'large' });
+  const { page } = await openApp(customer, { path: `/receipts/${job.id}` });
+  await captureWhenShown(page, 'Paid with', 'receipt');
+  await pressButton(page, /Rate or tip/);
+  await captureWhenShown(page, 'How did Dana do?', 'complete');
+  await page.getByRole('radio', { name: /Other/ }).click();
+  await page.getByLabel('Tip amount').fill('250');
+  await pressButton(page, /Send|View receipt/);
+  await captureWhenShown(page, 'The most you can tip is $200.', 'complete-tip-error');
+  await page.getByRole('radio', { name: '5 stars' }).click();
+  await page.getByRole('radio', { name: /15%/ }).click();
+  await page.getByLabel('Comment').fill('Careful with the couch, and right on time.');
+  await captureWhenShown(page, 'Tip', 'complete-filled');
+  await pressButton(page, /^Send/);
+  await expect(getVisibleText(page, 'Tip for Dana')).toBeVisible();
+  const agent = await createUser('ops');
+  await agent.http.post(`/ops/jobs/${job.id}/refunds`, { id: randomUUID(), amountCents: 1500, reason: 'Scuffed leg' });
+  await expect(getVisibleText(page, /^Refund/)).toBeVisible();
+  await getVisibleText(page, 'Report damage').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'money/receipt-refunded');
+});
+
+test('failed payment', async ({ openApp }) => {
+  const { customer, job } = await createUnpaidJob();
+  const { page } = await openApp(customer, { path: `/jobs/${job.id}` });
+  await captureWhenShown(page, 'Fare · not paid', 'complete-unpaid');
+  await pressButton(page, 'Pay now');
+  await pressButton(page, /^Pay \$/);
+  await captureWhenShown(page, /That card was declined/, 'pay-declined');
+  await pressButton(page, 'Add a card');
+  await captureWhenShown(page, 'Save card', 'pay-add-card');
+  const home = await openApp(customer);
+  await captureWhenShown(home.page, 'Pay now', 'home-unpaid');
+});
+
+test('History', async ({ openApp }) => {
+  const customer = await createUser('customer');
+  const { page } = await openApp(customer);
+  await openMenuRow(page, 'History');
+  await captureWhenShown(page, 'No hauls yet', 'history-empty');
+  await createJobInStatus('paid', { customer, itemDescription: LONG_DESCRIPTION, sizeTier: 'extra_large' });
+  await createJobInStatus('paid', { customer, itemDescription: 'Three-seat couch', sizeTier: 'large' });
+  const cancelledJob = await bookJob(customer, { itemDescription: 'Patio chairs', sizeTier: 'small' });
+  await customer.http.post(`/jobs/${cancelledJob.id}/cancel`, { expectedFeeCents: 0 });
+  await bookJob(customer);
+  await captureWhenShown(page, 'Finding driver', 'history');
+  await pressButton(page, /Patio chairs/);
+  await captureWhenShown(page, 'You weren’t charged.', 'receipt-cancelled');
+  await pressButton(page, 'Back');
+  await page.route('**/jobs?filter=completed*', (route) => route.abort());
+  await pressButton(page, 'Completed');
+  await captureWhenShown(page, 'No connection', 'history-error');
+  await page.route('**/jobs?filter=cancelled*', () => {});
+  await page.getByRole('button', { name: 'Cancelled', exact: true }).click();
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'money/history-loading');
+});
+
+test('Earnings and payouts', async ({ openApp }) => {
+  const driver = await createUser('driver', { displayName: 'Dana Brooks' });
+  const { page } = await openApp(driver, { path: '/earnings' });
+  await captureWhenShown(page, /No hauls yet/, 'earnings-empty');
+  await createJobInStatus('paid', { driver, itemDescription: LONG_DESCRIPTION, sizeTier: 'extra_large' });
+  const { customer, job } = await createJobInStatus('paid', { driver, itemDescription: 'Gas grill' });
+  await customer.http.post(`/jobs/${job.id}/tip`, { amountCents: 960 });
+  await captureWhenShown(page, /includes \$9\.60 tip/, 'earnings');
+  await setBankAccount(driver, PAYOUT_FAILING_ACCOUNT);
+  await runPayout(driver, 'failed');
+  await captureWhenShown(page, /We couldn’t send/, 'earnings-failed-payout');
+  await pressButton(page, /Failed/);
+  await captureWhenShown(page, 'In this payout', 'payout-failed');
+  await pressButton(page, 'Update');
+  await captureWhenShown(page, 'Use a different account', 'bank-details');
+  await setBankAccount(driver, '000123456789');
+  await pressButton(page, 'Back');
+  await captureWhenShown(page, 'Sent', 'payout');
+});
