@@ -12,6 +12,8 @@ from longbed.core.settings import Settings
 from longbed.worker.definitions import TaskDefinition, load_task_definitions
 
 MAX_TASK_RETRIES = 5
+# A task that a stopped worker held is delivered again after this time. Every countdown must be shorter.
+VISIBILITY_TIMEOUT_S = 120
 
 
 class ProcessRuntime:
@@ -36,6 +38,9 @@ class ProcessRuntime:
 
 def create_worker(settings: Settings, gateways: Gateways) -> Celery:
     celery = create_celery_client(settings)
+    celery.conf.broker_transport = "longbed.worker.transport:NonRestoringTransport"
+    celery.conf.broker_transport_options["visibility_timeout"] = VISIBILITY_TIMEOUT_S
+    celery.conf.worker_enable_remote_control = False
     runtime = ProcessRuntime(settings, gateways)
     definitions = load_task_definitions()
     for name, definition in definitions.items():
