@@ -32,7 +32,7 @@ export function useQuote(request: CreateQuoteRequest, isPaused: boolean) {
   const requoteOnce = useEffectEvent(requote);
   useEffect(() => {
     if (needsQuote) requoteOnce();
-  }, [needsQuote, requestKey]);
+  }, [needsQuote, requestKey, locked]);
 
   return {
     quote: locked?.quote,
