@@ -61,8 +61,18 @@ function buildClientServices({ isServingLan, publicHost, ports }: DevOptions, ur
   ];
 }
 
+/** Metro bundles on the first request, and the page would stay blank for that long. */
+async function bundlePreview(previewUrl: string): Promise<void> {
+  console.log('Bundling the preview, which takes a minute the first time.');
+  const page = await (await fetch(previewUrl)).text();
+  const bundlePath = /<script src="([^"]+)"/.exec(page)?.[1];
+  if (!bundlePath) throw new Error(`The page at ${previewUrl} names no script`);
+  await (await fetch(previewUrl + bundlePath)).arrayBuffer();
+}
+
 async function printSummaryWhenReady(urls: Urls, { isServingLan }: DevOptions): Promise<void> {
-  await Promise.all(Object.values(urls).map(waitForUrl));
+  await Promise.all([urls.api, urls.preview, urls.console, urls.inbox, `${urls.metro}/status`].map(waitForUrl));
+  await bundlePreview(urls.preview);
   const response = await fetch(`${urls.api}/dev/logins`);
   const { items: logins } = (await response.json()) as { items: { role: string; email: string }[] };
   const phoneHint = isServingLan ? 'anyone on this network can sign in' : 'for a phone: npm run dev -- --lan';

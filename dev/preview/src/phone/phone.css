@@ -25,9 +25,7 @@
   border: 0;
   border-radius: 16px;
   background: light-dark(#f2f2f2, #2a2a2c);
-  font:
-    600 16px/21px system-ui,
-    sans-serif;
+  font: 16px/21px PlusJakartaSans_600SemiBold, sans-serif;
   text-align: center;
 }
 
