@@ -25,7 +25,9 @@
   border: 0;
   border-radius: 16px;
   background: light-dark(#f2f2f2, #2a2a2c);
-  font: 16px/21px PlusJakartaSans_600SemiBold, sans-serif;
+  font:
+    16px/21px PlusJakartaSans_600SemiBold,
+    sans-serif;
   text-align: center;
 }
 
