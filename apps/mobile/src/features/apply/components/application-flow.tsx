@@ -1,9 +1,9 @@
 import type { DriverProfileResponse } from '@longbed/api-client';
 import { createNativeStackNavigator, type NativeStackNavigationProp } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
-import { FormProvider } from 'react-hook-form';
+import { FormProvider, useFormState } from 'react-hook-form';
 
-import { Button, ErrorBanner, Screen, StepProgress } from '@/components';
+import { Button, ErrorBanner, FieldMessage, Screen, StepProgress } from '@/components';
 import { stackScreenOptions } from '@/navigation/stack';
 import { useDiscardGuard } from '@/navigation/use-discard-guard';
 
@@ -31,8 +31,11 @@ type StepScreenProps = {
   children: ReactNode;
 };
 
-function StepScreen({ step, application: { stepMutation, stepPhotos }, navigation, children }: StepScreenProps) {
+function StepScreen({ step, application: { form, stepMutation, stepPhotos }, navigation, children }: StepScreenProps) {
   const stepIndex = STEP_NAMES.indexOf(step);
+  const { errors } = useFormState({ control: form.control });
+  // On a small phone the checkboxes and their errors are below the fold.
+  const lacksConsent = step === 'Payouts' && (errors.hasConsentedToBackgroundCheck || errors.hasAcceptedDriverTerms);
   const isActive = stepMutation.variables === step;
 
   function completeStep() {
@@ -48,6 +51,7 @@ function StepScreen({ step, application: { stepMutation, stepPhotos }, navigatio
       header={<StepProgress steps={STEP_NAMES} currentIndex={stepIndex} />}
       footer={
         <>
+          {lacksConsent && <FieldMessage error="Check both boxes at the end to apply." />}
           <ErrorBanner error={isActive && stepMutation.error} onRetry={completeStep} />
           <Button
             label={stepIndex === STEP_NAMES.length - 1 ? 'Submit application' : 'Continue'}

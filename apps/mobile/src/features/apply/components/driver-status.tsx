@@ -54,14 +54,11 @@ function StatusActions({ profile }: ProfileProps) {
   return (
     <>
       {canStartDriving && <Button label="Start driving" disabled={!isDriver(user)} onPress={startDriving} />}
-      {profile.status !== 'submitted' && (
-        <Button
-          label="Update insurance"
-          variant={isRenewalDue && !canStartDriving ? 'primary' : 'outline'}
-          onPress={() => navigation.navigate('RenewInsurance')}
-        />
-      )}
-      {!canStartDriving && <ContactSupportButton />}
+      <Button
+        label="Update insurance"
+        variant={isRenewalDue && !canStartDriving ? 'primary' : 'outline'}
+        onPress={() => navigation.navigate('RenewInsurance')}
+      />
     </>
   );
 }
@@ -71,12 +68,13 @@ export function DriverStatus({ profile, onRefresh }: ProfileProps & { onRefresh:
   return (
     <Screen
       title={profile.status === 'submitted' ? 'Your application' : 'Truck and insurance'}
-      footer={<StatusActions profile={profile} />}
+      footer={profile.status !== 'submitted' && <StatusActions profile={profile} />}
       onRefresh={onRefresh}
     >
-      <InsuranceNotice profile={profile} />
       <StatusHero profile={profile} {...getHeroText(profile)} />
+      <InsuranceNotice profile={profile} />
       <DriverDetails profile={profile} />
+      <ContactSupportButton />
     </Screen>
   );
 }

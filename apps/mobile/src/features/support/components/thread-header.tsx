@@ -1,14 +1,12 @@
 import type { SupportThreadResponse } from '@longbed/api-client';
-import { formatDate, joinDetails } from '@longbed/shared';
+import { formatDate } from '@longbed/shared';
 import { StyleSheet } from 'react-native';
 
 import { Card, ItemCard, ListRow, Stack, StatusPill } from '@/components';
-import { PhotoGrid } from '@/features/photos/components/photo-grid';
+import { PhotoStrip } from '@/features/photos/components/photo-strip';
 import { toDisplayPhotos } from '@/features/photos/local-photo';
 
 import { threadStatusPills, topics } from '../topics';
-
-const PHOTO_HEIGHT = 52;
 
 /** What the thread is about. A damage report also shows the haul's pickup and delivery photos. */
 export function ThreadHeader({ thread: { job, topic, status, createdAt } }: { thread: SupportThreadResponse }) {
@@ -29,14 +27,17 @@ export function ThreadHeader({ thread: { job, topic, status, createdAt } }: { th
       <ItemCard
         sizeTier={job.sizeTier}
         title={job.itemDescription}
-        subtitle={joinDetails(formatDate(job.createdAt), title)}
+        subtitle={formatDate(job.createdAt)}
         trailing={statusPill}
       />
-      {topic === 'damage' && (
-        <PhotoGrid label="Pickup and delivery photos" photos={toDisplayPhotos(proofPhotos)} height={PHOTO_HEIGHT} />
+      {topic === 'damage' && proofPhotos.length > 0 && (
+        <PhotoStrip label="Pickup and delivery photos" photos={toDisplayPhotos(proofPhotos)} tileStyle={styles.photo} />
       )}
     </Stack>
   );
 }
 
-const styles = StyleSheet.create({ topicCard: { paddingVertical: 0 } });
+const styles = StyleSheet.create({
+  topicCard: { paddingVertical: 0 },
+  photo: { width: 56, height: 56, flexShrink: 1 },
+});

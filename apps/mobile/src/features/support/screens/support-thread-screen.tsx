@@ -7,6 +7,7 @@ import { Chat, ChatSkeleton } from '@/features/chat/components/chat';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { ThreadHeader } from '../components/thread-header';
+import { topics } from '../topics';
 
 export function SupportThreadScreen({ route }: ScreenProps<'SupportThread'>) {
   const { threadId } = route.params;
@@ -17,7 +18,7 @@ export function SupportThreadScreen({ route }: ScreenProps<'SupportThread'>) {
 
   return (
     <Screen
-      title="Support"
+      title={query.data?.job ? topics[query.data.topic].title : 'Support'}
       subtitle={agentName ? `${agentName} is helping you` : 'A person answers every message'}
       header={query.data && !isKeyboardVisible && <ThreadHeader thread={query.data} />}
       isScrollable={false}
