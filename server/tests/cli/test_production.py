@@ -7,22 +7,12 @@ from longbed.cli.administration import store_ops_user
 from longbed.cli.production import load_gateways, load_settings
 from longbed.domains.users.identifiers import parse_identifier
 from longbed.domains.users.models import User
-
-ENVIRONMENT = {
-    "DATABASE_URL": "postgresql://localhost/longbed",
-    "TOKEN_SECRET": "Jv1x0bq3uY8mZt6KcP2sWd9RfL4hNe7A",
-    "PUBLIC_URL": "https://api.longbed.example",
-    "PHOTO_DIRECTORY": "photos",
-    "MAP_DIRECTORY": "maps",
-    "EMAIL_SENDER": "hello@longbed.example",
-    "PAYMENT_TOKENIZATION_URL": "https://payments.example/tokens",
-    "PAYMENT_GATEWAY": "tests.fakes.payments:FakePaymentGateway",
-}
+from tests.factories.environment import PRODUCTION_ENVIRONMENT
 
 
 @pytest.fixture
 def production_environment(monkeypatch):
-    for name, value in ENVIRONMENT.items():
+    for name, value in PRODUCTION_ENVIRONMENT.items():
         monkeypatch.setenv(name, value)
 
 
