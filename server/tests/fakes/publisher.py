@@ -1,4 +1,6 @@
 import json
+from typing import Any
+from uuid import UUID
 
 from longbed.core.context import AppContext
 from longbed.core.outbox import Outbox, PendingEvent, PendingTask, Publisher
@@ -20,7 +22,7 @@ class RecordingPublisher:
         self.tasks += outbox.tasks
         await self.redis_publisher.publish(Outbox(events=outbox.events))
 
-    def get_events(self, audience, event_type):
+    def get_events(self, audience: UUID | str, event_type: str) -> list[dict[str, Any]]:
         """Return the payloads of `event_type` sent to `audience`: a user id or "ops"."""
         payloads = [json.loads(event.payload) for event in self.events if str(audience) in event.audiences]
         return [payload for payload in payloads if payload["type"] == event_type]
