@@ -28,4 +28,4 @@ async def test_import_metro_exits_with_cause_of_failure(context, tmp_path):
     result = await run_command(context.settings, request)
 
     assert result.exit_code == 1
-    assert "Nothing was imported. boundary.geojson: The boundary holds no Polygon" in result.output
+    assert "Nothing was imported. boundary.geojson: The boundary is not GeoJSON" in result.output

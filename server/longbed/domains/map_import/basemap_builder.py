@@ -23,7 +23,7 @@ SIMPLIFY_TOLERANCE = 6
 MAX_ZOOM_SIMPLIFY_TOLERANCE = 1
 MIN_POLYGON_AREA = 1024
 
-ROAD_MIN_ZOOMS: dict[RoadClass, int] = {"highway": MIN_ZOOM, "major": 10, "minor": 12}
+ROAD_MIN_ZOOMS: dict[RoadClass, int] = {"highway": MIN_ZOOM, "major": 9, "minor": 10}
 ROAD_NAME_MIN_ZOOM = 13
 NEIGHBORHOOD_MIN_ZOOM = 11
 

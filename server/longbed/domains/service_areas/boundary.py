@@ -62,6 +62,12 @@ def _list_polygons(geojson: object) -> Iterator[shapely.Polygon]:
             yield from _list_polygons(geometry)
         case {"type": "Polygon" | "MultiPolygon" as geometry_type, "coordinates": coordinates}:
             yield from shapely.get_parts(shapely.force_2d(shape({"type": geometry_type, "coordinates": coordinates})))
+        case None | {"type": "Point" | "MultiPoint" | "LineString" | "MultiLineString"}:
+            return
+        case {"type": str(object_type)}:
+            raise InvalidBoundaryError(f"The boundary has an unknown or incomplete GeoJSON type, {object_type[:40]!r}.")
+        case _:
+            raise InvalidBoundaryError('The boundary is not GeoJSON: it holds a value with no "type".')
 
 
 def _validate_coordinates(boundary: shapely.MultiPolygon) -> None:

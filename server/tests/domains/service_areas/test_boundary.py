@@ -63,7 +63,8 @@ def test_parse_boundary_accepts_geojson_forms(geojson, expected_area, expected_p
         (build_polygon(SQUARE[:2]), "at least three"),
         (build_polygon([["a", "b"]] * 4), "at least three"),
         ({"type": "LineString", "coordinates": SQUARE}, "no Polygon or MultiPolygon"),
-        ([SQUARE], "no Polygon or MultiPolygon"),
+        ([SQUARE], "not GeoJSON"),
+        (build_collection(build_polygon(SQUARE), {"type": "polygon", "coordinates": [HOLE]}), "type, 'polygon'"),
     ],
 )
 def test_parse_boundary_names_cause_of_refusal(geojson, expected_message):
