@@ -8,6 +8,7 @@ import {
   createUser,
   expect,
   fastForwardJob,
+  getApiUrl,
   sendPing,
   startJob,
   test,
@@ -48,7 +49,10 @@ test('a job from matching to loaded', async ({ openApp }) => {
 
   await page.getByRole('button', { name: 'Share tracking' }).click();
   await capture('share', 'Share live tracking');
-  await page.getByRole('button', { name: 'Close', exact: true }).click();
+  await page.getByRole('button', { name: 'Share link' }).click();
+  await page.getByRole('button', { name: 'Share tracking' }).click();
+  await page.getByRole('button', { name: 'Stop sharing' }).click();
+  await capture('toast', /Sharing stopped/);
 
   await sendPing(driver, job.pickup, job.id);
   await capture('arrived', 'Dana is at the pickup');
@@ -87,7 +91,8 @@ test('a no-show and a cancellation, with long text', async ({ openApp }) => {
 test('a scheduled job', async ({ openApp }) => {
   const customer = await createUser('customer');
   const job = await bookJob(customer, { ...COUCH, scheduledFor: getFutureSlot() });
-  const { page } = await openApp(customer, { path: `/jobs/${job.id}` });
+  const phone = await openApp(customer, { path: `/jobs/${job.id}` });
+  const { page } = phone;
   const capture = createScreenCapture(page);
   await capture('scheduled', /We start finding your driver/);
 
@@ -95,6 +100,17 @@ test('a scheduled job', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Cancel haul' }).click();
   await capture('cancelled-free', 'You cancelled this haul.');
 
-  await page.goto(`/jobs/${randomUUID()}`);
-  await capture('not-found', 'That didn’t load');
+  await phone.setDevice({ isConnected: false });
+  await capture('offline', /You’re offline/);
+});
+
+test('a job that is loading or missing', async ({ openApp }) => {
+  const path = `/jobs/${randomUUID()}`;
+  const { page } = await openApp(await createUser('customer'), { path });
+  await createScreenCapture(page)('not-found', 'That didn’t load');
+
+  await page.route(getApiUrl() + path, () => {});
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await expect(page.getByLabel('Loading').last()).toBeVisible();
+  await captureScreen(page, 'job/loading');
 });

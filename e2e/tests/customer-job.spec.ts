@@ -148,3 +148,19 @@ test('a shared tracking link stops working when it is revoked', async ({ openApp
   await expect(page.getByText('Sharing stopped. The link no longer works.')).toBeVisible();
   await expect(createHttpClient().get('/shared-tracking', { headers })).rejects.toThrow('404');
 });
+
+test('dragging the Tracking sheet up reveals the timeline, with motion on', async ({ openApp }) => {
+  const { customer, job } = await createJobInStatus('en_route_pickup');
+  const { page } = await openApp(customer, {
+    path: `/jobs/${job.id}`,
+    beforeLoad: (newPage) => newPage.emulateMedia({ reducedMotion: 'no-preference' }),
+  });
+  await expect(page.getByText('Oak dresser').last()).toBeInViewport();
+
+  await page.getByText('Dana is on the way').last().hover();
+  await page.mouse.down();
+  await page.mouse.move(195, 150, { steps: 12 });
+  await page.mouse.up();
+
+  await expect(page.getByText('Timeline')).toBeInViewport();
+});

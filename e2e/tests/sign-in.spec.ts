@@ -1,4 +1,4 @@
-import { createUser, expect, test } from '../support';
+import { createJobInStatus, createUser, expect, test } from '../support';
 import { createEmailAddress, enterSentCode, enterWrongCode, submitIdentifier } from '../support/sign-in';
 
 test('a new user signs in by email, gives a name, and stays signed in after a restart', async ({ openApp }) => {
@@ -64,4 +64,15 @@ test('signing out revokes the token', async ({ openApp }) => {
 
   await expect(page.getByLabel('Phone or email')).toBeVisible();
   await expect(customer.http.get('/me')).rejects.toThrow('401');
+});
+
+test('a driver on a job cannot sign out', async ({ openApp }) => {
+  const { driver } = await createJobInStatus('en_route_pickup');
+  const { page } = await openApp(driver);
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+
+  await pressSignOut(page);
+
+  await expect(page.getByRole('status').filter({ hasText: /Finish/ })).toBeVisible();
+  expect((await driver.http.get('/me')).status).toBe(200);
 });

@@ -1,6 +1,6 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { TextInput, View, type StyleProp, type TextInputProps, type ViewProps, type ViewStyle } from 'react-native';
 
 import { CONTROL_HEIGHT, createStyles, fonts, MAX_FONT_SCALE, radius, spacing, useTheme } from '@/theme';
 
@@ -42,7 +42,7 @@ export function Field({
   return (
     <View style={[styles.field, style]}>
       {!isLabelHidden && <Text variant="label">{label}</Text>}
-      <View style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
+      <FieldBox isFocused={isFocused} isInvalid={Boolean(error)}>
         {icon && (
           <View style={styles.icon}>
             <Icon name={icon} size={18} color="textSecondary" />
@@ -75,10 +75,18 @@ export function Field({
           />
         )}
         {trailing && <View style={styles.trailing}>{trailing}</View>}
-      </View>
+      </FieldBox>
       <FieldMessage error={error} hint={hint} />
     </View>
   );
+}
+
+type FieldBoxProps = ViewProps & { isFocused: boolean; isInvalid: boolean };
+
+export function FieldBox({ isFocused, isInvalid, style, ...viewProps }: FieldBoxProps) {
+  const styles = useStyles();
+
+  return <View style={[styles.box, isFocused && styles.focused, isInvalid && styles.invalid, style]} {...viewProps} />;
 }
 
 /** Shows `error` below a control, or else `hint`. */

@@ -1,6 +1,6 @@
 import type { ColorName } from '@longbed/shared';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createStyles, spacing } from '@/theme';
 
@@ -11,10 +11,13 @@ import { Pressable } from './pressable';
 import { Text } from './text';
 import { TruckIllustration, type TruckLoad } from './truck-illustration';
 
+/** Below this width, at the default text size, an item card has no room for a third column. */
+const MIN_THREE_COLUMN_WIDTH = 360;
+
 type RowTextProps = { title: string; subtitle?: string | null; titleColor?: ColorName };
 
 /** The title and subtitle of a row. It takes the row's remaining width. */
-export function RowText({ title, subtitle, titleColor }: RowTextProps) {
+export function RowText({ title, subtitle, titleColor, children }: RowTextProps & { children?: ReactNode }) {
   return (
     <Stack isFlexible>
       <Text variant="bodyStrong" color={titleColor} numberOfLines={2}>
@@ -25,6 +28,7 @@ export function RowText({ title, subtitle, titleColor }: RowTextProps) {
           {subtitle}
         </Text>
       )}
+      {children}
     </Stack>
   );
 }
@@ -78,12 +82,14 @@ type ItemCardProps = RowTextProps & {
 /** A haul at a glance: the loaded truck, two lines, and a price or status. */
 export function ItemCard({ sizeTier, trailing, onPress, ...text }: ItemCardProps) {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width < MIN_THREE_COLUMN_WIDTH * fontScale;
 
   return (
     <Card onPress={onPress} style={styles.itemCard}>
       <TruckIllustration load={sizeTier} width={68} />
-      <RowText {...text} />
-      {trailing}
+      <RowText {...text}>{isNarrow && trailing && <View style={styles.stackedTrailing}>{trailing}</View>}</RowText>
+      {!isNarrow && trailing}
     </Card>
   );
 }
@@ -97,5 +103,6 @@ const useStyles = createStyles(({ colors }) => ({
     paddingVertical: 10,
   },
   divider: { borderBottomWidth: 1, borderBottomColor: colors.border },
+  stackedTrailing: { alignItems: 'flex-start', marginTop: spacing.xs },
   itemCard: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 14 },
 }));

@@ -1,7 +1,8 @@
 import { createToastHook } from '@gluestack-ui/toast';
 import { toneColorNames, type Tone } from '@longbed/shared';
 import { useEffect } from 'react';
-import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
+import { AccessibilityInfo, Platform, useWindowDimensions, View, type ViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
 import { getErrorMessage } from '@/api/errors';
@@ -16,7 +17,12 @@ const TOAST_DURATION_MS = 4000;
 
 type ToastContent = { message: string; tone: Tone };
 
-const useToast = createToastHook(View, View);
+/** Lets touches reach the controls under a toast, such as Back. */
+function NonInteractiveView(props: ViewProps) {
+  return <View {...props} style={{ pointerEvents: 'none' }} />;
+}
+
+const useToast = createToastHook(View, NonInteractiveView);
 const usePendingToastStore = create<{ content?: ToastContent }>(() => ({}));
 
 export function showToast(message: string, tone: Tone = 'success'): void {
@@ -38,6 +44,7 @@ export function ToastHost() {
     }
     usePendingToastStore.setState({ content: undefined });
     AccessibilityInfo.announceForAccessibility(content.message);
+    toast.closeAll();
     toast.show({
       placement: 'top',
       duration: TOAST_DURATION_MS,
@@ -51,9 +58,12 @@ export function ToastHost() {
 function Toast({ message, tone }: ToastContent) {
   const styles = useStyles();
   const { width } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  // gluestack wraps a toast in React Native's SafeAreaView, which pads on iOS only.
+  const marginTop = spacing.sm + (Platform.OS === 'ios' ? 0 : insets.top);
 
   return (
-    <FadeIn role="status" style={[styles.toast, { maxWidth: width - 2 * spacing.lg }]}>
+    <FadeIn role="status" style={[styles.toast, { marginTop, maxWidth: width - 2 * spacing.lg }]}>
       <Icon name={toneIcons[tone]} color={toneColorNames[tone]} />
       <Text variant="captionStrong" style={styles.message}>
         {message}
@@ -67,7 +77,6 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    marginTop: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderWidth: 1,
@@ -75,7 +84,6 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     borderRadius: radius.card,
     backgroundColor: colors.card,
     boxShadow: shadows.floating,
-    pointerEvents: 'none',
   },
   message: { flexShrink: 1 },
 }));

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
@@ -21,59 +22,61 @@ type ToggleRowProps = {
   disabled?: boolean;
 };
 
-function ToggleLabel({ label, description }: Pick<ToggleRowProps, 'label' | 'description'>) {
-  return (
-    <Stack isFlexible>
-      <Text>{label}</Text>
-      <FieldMessage hint={description} />
-    </Stack>
-  );
-}
+type ToggleFrameProps = ToggleRowProps & { role: 'checkbox' | 'switch'; leading?: ReactNode; trailing?: ReactNode };
 
-export function CheckboxRow({ value, onValueChange, error, disabled, ...text }: ToggleRowProps) {
+function ToggleFrame({
+  label,
+  description,
+  value,
+  onValueChange,
+  error,
+  leading,
+  trailing,
+  ...pressableProps
+}: ToggleFrameProps) {
   const styles = useStyles();
-  const uncheckedColor = error ? 'danger' : 'textSecondary';
 
   return (
     <Stack gap="xs">
-      <Pressable
-        role="checkbox"
-        aria-checked={value}
-        disabled={disabled}
-        onPress={() => onValueChange(!value)}
-        style={styles.row}
-      >
-        <Icon name={value ? 'checkbox' : 'square-outline'} size={24} color={value ? 'accent' : uncheckedColor} />
-        <ToggleLabel {...text} />
+      <Pressable aria-checked={value} onPress={() => onValueChange(!value)} style={styles.row} {...pressableProps}>
+        {leading}
+        <Stack isFlexible>
+          <Text>{label}</Text>
+          <FieldMessage hint={description} />
+        </Stack>
+        {trailing}
       </Pressable>
       <FieldMessage error={error} />
     </Stack>
   );
 }
 
-export function SwitchRow({ value, onValueChange, error, disabled, ...text }: ToggleRowProps) {
+export function CheckboxRow(props: ToggleRowProps) {
+  const uncheckedColor = props.error ? 'danger' : 'textSecondary';
+  const checkbox = props.value ? (
+    <Icon name="checkbox" size={24} color="accent" />
+  ) : (
+    <Icon name="square-outline" size={24} color={uncheckedColor} />
+  );
+
+  return <ToggleFrame role="checkbox" leading={checkbox} {...props} />;
+}
+
+function SwitchTrack({ isOn }: { isOn: boolean }) {
   const styles = useStyles();
   const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: motion.pressDurationMs }) }],
+    transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: motion.pressDurationMs }) }],
   }));
 
   return (
-    <Stack gap="xs">
-      <Pressable
-        role="switch"
-        aria-checked={value}
-        disabled={disabled}
-        onPress={() => onValueChange(!value)}
-        style={styles.row}
-      >
-        <ToggleLabel {...text} />
-        <View style={[styles.track, value && styles.checkedTrack]}>
-          <Animated.View style={[styles.thumb, value && styles.checkedThumb, thumbStyle]} />
-        </View>
-      </Pressable>
-      <FieldMessage error={error} />
-    </Stack>
+    <View style={[styles.track, isOn && styles.checkedTrack]}>
+      <Animated.View style={[styles.thumb, isOn && styles.checkedThumb, thumbStyle]} />
+    </View>
   );
+}
+
+export function SwitchRow(props: ToggleRowProps) {
+  return <ToggleFrame role="switch" trailing={<SwitchTrack isOn={props.value} />} {...props} />;
 }
 
 const useStyles = createStyles(({ colors }) => ({

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, View } from 'react-native';
 
-import { FieldMessage, Row, Stack, Text } from '@/components';
-import { createStyles, radius, useTheme } from '@/theme';
+import { FieldBox, FieldMessage, Row, Stack, Text } from '@/components';
+import { useTheme } from '@/theme';
 
 export const CODE_LENGTH = 6;
 
@@ -15,7 +15,6 @@ type CodeInputProps = { value: string; error?: string; onChange: (code: string) 
 
 /** Six boxes under one transparent input, so that paste and the system's autofill work as in any field. */
 export function CodeInput({ value, error, onChange }: CodeInputProps) {
-  const styles = useStyles();
   const { scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const activeIndex = isFocused ? Math.min(value.length, CODE_LENGTH - 1) : undefined;
@@ -25,14 +24,11 @@ export function CodeInput({ value, error, onChange }: CodeInputProps) {
       <View>
         <Row aria-hidden gap="sm">
           {Array.from({ length: CODE_LENGTH }, (_, index) => (
-            <View
-              key={index}
-              style={[styles.box, index === activeIndex && styles.active, Boolean(error) && styles.invalid]}
-            >
+            <FieldBox key={index} isFocused={index === activeIndex} isInvalid={Boolean(error)} style={styles.box}>
               <Text variant="title" isTabular>
                 {value[index]}
               </Text>
-            </View>
+            </FieldBox>
           ))}
         </Row>
         <TextInput
@@ -55,19 +51,8 @@ export function CodeInput({ value, error, onChange }: CodeInputProps) {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  box: {
-    flex: 1,
-    minHeight: 60,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 1,
-    borderColor: colors.borderStrong,
-    borderRadius: radius.control,
-    backgroundColor: colors.card,
-  },
-  active: { borderColor: colors.accent, backgroundColor: colors.accentTint },
-  invalid: { borderColor: colors.danger },
+const styles = StyleSheet.create({
+  box: { flex: 1, minHeight: 60, justifyContent: 'center' },
   // iOS does not deliver touches to a view whose opacity is 0.01 or less.
   input: { position: 'absolute', inset: 0, opacity: 0.02, color: 'transparent' },
-}));
+});
