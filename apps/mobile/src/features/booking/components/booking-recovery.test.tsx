@@ -1,6 +1,6 @@
 import { act, waitFor } from '@testing-library/react-native';
 
-import { signOutLocally } from '@/session/sign-out';
+import { signOutAfter } from '@/session/sign-out';
 import { renderWithDraft, STOPS } from '@/testing/booking';
 import { httpMock } from '@/testing/http';
 
@@ -30,7 +30,7 @@ it('keeps the draft and books nothing when the quote expired without a job', asy
 it('erases the draft from the device at sign-out', async () => {
   const { adapters } = await renderWithDraft(BookingRecovery, STOPS);
 
-  await act(signOutLocally);
+  await act(() => signOutAfter(async () => {}));
 
   expect(JSON.parse(adapters.storage.values.get('booking-draft:user-1')!).state).toEqual(EMPTY_DRAFT);
 });
