@@ -28,7 +28,7 @@ function describeEnding(job: JobResponse, isReleased: boolean) {
     const message = cancellationMessages[job.cancellationCause ?? 'ops'] ?? 'Longbed support cancelled this haul.';
     return { icon: 'close', tone: 'warning', title: 'Haul cancelled', message } as const;
   }
-  const message = `Nice work. ${job.customerFirstName} gets your photos as proof.`;
+  const message = 'Nice work. This haul is done.';
   return { icon: 'checkmark', tone: 'success', title: 'Delivered', message } as const;
 }
 

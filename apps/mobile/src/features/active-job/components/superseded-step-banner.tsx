@@ -19,8 +19,8 @@ export function SupersededStepBanner() {
     <Banner
       tone="warning"
       icon="chatbubbles-outline"
-      title="The haul ended before your step reached us"
-      message="We kept your photos. Support will settle your pay and what to do with the item."
+      title="This haul ended before your update arrived"
+      message="We kept your photos. Support will settle the item and your pay."
       action={{ label: 'Open', onPress: () => openThread(supersededStep.supportThreadId) }}
     />
   );

@@ -26,7 +26,7 @@ export function useStopWork(
   { job, stopKind, entries }: JobInProgress,
   { arrivalRadiusM, maxPhotoCount }: ClientConfig,
 ) {
-  const { createUuid, haptics, crashReporter } = useDevice();
+  const { haptics, crashReporter } = useDevice();
   const { updateAssignment } = useDriverService();
   const { getCurrentPosition } = usePositionStore();
   const queue = useOfflineQueue();

@@ -23,12 +23,14 @@ export function CargoSummary({ cargo }: CargoSummaryProps) {
         ) : (
           <TruckIllustration load={cargo.sizeTier} width={THUMBNAIL_SIZE} />
         )}
-        <Stack isFlexible align="flex-start">
+        <Stack isFlexible gap="xs">
           <Text variant="bodyStrong">{cargo.itemDescription}</Text>
-          <Text variant="caption" color="textSecondary" style={styles.help}>
-            {cargo.hasLiftingHelp ? 'Someone will help lift' : 'No one to help lift'}
-          </Text>
-          <StatusPill label={sizeTierLabels[cargo.sizeTier]} tone="info" />
+          <Row style={styles.facts}>
+            <StatusPill label={sizeTierLabels[cargo.sizeTier]} tone="info" />
+            <Text variant="caption" color="textSecondary">
+              {cargo.hasLiftingHelp ? 'Someone will help lift' : 'No one to help lift'}
+            </Text>
+          </Row>
         </Stack>
       </Row>
       {photos.length > 1 && <PhotoStrip photos={photos} />}
@@ -36,4 +38,4 @@ export function CargoSummary({ cargo }: CargoSummaryProps) {
   );
 }
 
-const styles = StyleSheet.create({ help: { marginBottom: spacing.xs } });
+const styles = StyleSheet.create({ facts: { flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.xs } });
