@@ -1,6 +1,7 @@
 import { bookJob, captureScreen, createUser, expect, fastForwardJob, getJob, test } from '../support';
 import { getButton } from '../support/booking-app';
 import { finishStop, getStep, openActiveJob, takeJobPhotos, tapGoOnline } from '../support/driver-app';
+import { getFutureSlot } from '../support/job-screen';
 
 const COUCH = { itemDescription: 'Three-seat couch', sizeTier: 'large', itemPhotoCount: 1, hasLiftingHelp: true };
 const LONG_JOB = {
@@ -160,4 +161,43 @@ test('reassigned job', async ({ openApp }) => {
 
   await expect(page.getByRole('heading', { name: 'Haul reassigned' })).toBeVisible();
   await captureScreen(page, 'driver/job-reassigned');
+});
+
+test('scheduled job', async ({ openApp }) => {
+  const phone = await openApp(await createUser('driver'));
+  const { page } = phone;
+  await tapGoOnline(phone);
+  const job = await bookJob(await createUser('customer'), { ...COUCH, scheduledFor: getFutureSlot() });
+  await fastForwardJob(job.id, Math.ceil((Date.parse(job.deadlineAt) - Date.now()) / 1000));
+
+  await expect(getButton(page, 'Accept')).toBeVisible();
+  await captureScreen(page, 'driver/offer-scheduled');
+});
+
+test('failed pickup', async ({ openApp }) => {
+  const { customer, job, phone, page } = await openActiveJob(openApp, 'en_route_pickup', { distanceMeters: 20 });
+  await expect.poll(async () => (await getJob(customer, job.id)).hasDriverArrived).toBe(true);
+  await phone.setDevice({ isForeground: false });
+  await phone.setPermission('backgroundLocation', 'denied');
+  await phone.setDevice({ isForeground: true });
+  await expect(getButton(page, 'Settings')).toBeVisible();
+  await captureScreen(page, 'driver/job-location-revoked');
+
+  await fastForwardJob(job.id, 600);
+  await getButton(page, 'Report a problem').click();
+  await page.getByRole('button', { name: /Can’t pick up/ }).click();
+  await page.getByRole('radio', { name: 'Nobody is here' }).click();
+  await captureScreen(page, 'driver/job-cannot-pick-up');
+});
+
+test('delivery without a signal', async ({ openApp }) => {
+  const { job, phone, page } = await openActiveJob(openApp, 'loaded', COUCH);
+  await phone.setDevice({ isConnected: false });
+
+  await finishStop(phone, job.dropoff, 'Mark Complete');
+  await expect(getButton(page, 'Done')).toBeVisible();
+  await captureScreen(page, 'driver/job-delivered-no-signal');
+
+  await getButton(page, 'Done').click();
+  await captureScreen(page, 'driver/home-pending-work');
 });

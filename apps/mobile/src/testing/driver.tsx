@@ -8,6 +8,7 @@ import { QueueRunner } from '@/features/offline-queue/components/queue-runner';
 import { createTestAdapters, type TestAdapters } from './adapters';
 import { buildJob, buildPhoto, buildUser } from './builders';
 import { httpMock } from './http';
+import { buildEarnings } from './payments';
 import { renderScreen } from './render';
 
 export const DRIVER = buildUser({ id: 'driver-1', displayName: 'Dana Brooks', roles: ['customer', 'driver'] });
@@ -83,6 +84,7 @@ export function mockDriverServer(initialState: Partial<DriverState> = {}) {
   }
 
   httpMock.onGet('/config').reply(whenReachable(() => [200, CONFIG]));
+  httpMock.onGet('/driver/earnings').reply(200, buildEarnings());
   httpMock.onGet('/driver/state').reply(replyWithState());
   httpMock.onPost('/driver/pings').reply(replyWithState());
   httpMock.onPost('/driver/online').reply(replyWithState({ isOnline: true }));

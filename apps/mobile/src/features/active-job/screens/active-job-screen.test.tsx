@@ -9,6 +9,9 @@ import { dropSocket, emitSocketEvent, openSocket } from '@/testing/socket';
 
 import { ActiveJobScreen } from './active-job-screen';
 
+// The test navigator gives this screen another route name, so the redirect would open a second one above it.
+jest.mock('../hooks/use-active-job-redirect');
+
 const METERS_PER_DEGREE = 111_195;
 
 /** `distanceMeters` is north of the pickup; null is an unknown position. */
