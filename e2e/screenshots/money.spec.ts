@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
-import { bookJob, captureScreen, createJobInStatus, createUser, expect, test } from '../support';
+import { bookJob, captureScreen, createJobInStatus, createUser, expect, fastForwardJob, test } from '../support';
 import {
   addCard,
   APPROVED_CARD,
@@ -11,10 +11,12 @@ import {
   getVisibleText,
   openMenuRow,
   PAYOUT_FAILING_ACCOUNT,
+  RENEWAL_FAILING_CARD,
   runPayout,
   setBankAccount,
 } from '../support/money-app';
 
+const HOUR_MS = 3_600_000;
 const LONG_DESCRIPTION = 'Mid-century walnut sideboard with glass doors, plus two matching bookcases and a lamp';
 
 async function captureWhenShown(page: Page, text: string | RegExp, name: string) {
@@ -55,7 +57,7 @@ test('Complete & Pay and the receipt', async ({ openApp }) => {
   await captureWhenShown(page, 'How did Dana do?', 'complete');
   await page.getByRole('radio', { name: /Other/ }).click();
   await page.getByLabel('Tip amount').fill('250');
-  await pressButton(page, /Send|View receipt/);
+  await pressButton(page, 'Send tip');
   await captureWhenShown(page, 'The most you can tip is $200.', 'complete-tip-error');
   await page.getByRole('radio', { name: '5 stars' }).click();
   await page.getByRole('radio', { name: /15%/ }).click();
@@ -81,6 +83,20 @@ test('failed payment', async ({ openApp }) => {
   await captureWhenShown(page, 'Save card', 'pay-add-card');
   const home = await openApp(customer);
   await captureWhenShown(home.page, 'Pay now', 'home-unpaid');
+});
+
+test('declined renewal', async ({ openApp }) => {
+  const customer = await createUser('customer', { hasCard: false });
+  await addCard(customer, RENEWAL_FAILING_CARD);
+  const slotTimeMs = (Math.floor(Date.now() / HOUR_MS) + 48) * HOUR_MS;
+  const job = await bookJob(customer, { scheduledFor: new Date(slotTimeMs).toISOString() });
+  await fastForwardJob(job.id, 43 * 3600);
+  const { page } = await openApp(customer, { path: `/jobs/${job.id}` });
+  // The worker looks for due renewals every 30 s.
+  await expect(getVisibleText(page, 'Your card was declined')).toBeVisible({ timeout: 60_000 });
+  await captureScreen(page, 'money/renewal-declined');
+  await pressButton(page, 'Update');
+  await captureWhenShown(page, 'Choose a card', 'renewal-choose-card');
 });
 
 test('History', async ({ openApp }) => {

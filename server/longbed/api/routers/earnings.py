@@ -46,6 +46,7 @@ async def update_payout_account(
     body: PaymentTokenRequest, session: Session, context: Context, driver: CurrentDriver
 ) -> PayoutAccountResponse:
     """Replace the driver's bank account. Failed payouts are sent again to the new one."""
+    await session.commit()  # Frees the connection while the gateway answers.
     bank_account = await attach_bank_account(context.gateways.payment, user_id=driver.id, token=body.token)
     account = await save_payout_account(session, driver_id=driver.id, bank_account=bank_account)
     return PayoutAccountResponse.model_validate(account)

@@ -21,6 +21,7 @@ async def list_payment_methods(session: Session, user: CurrentUser) -> Page[Paym
 async def add_payment_method(
     body: PaymentTokenRequest, session: Session, context: Context, user: CurrentUser
 ) -> PaymentMethodResponse:
+    await session.commit()  # Frees the connection while the gateway answers.
     card = await methods.attach_token(context.gateways.payment, Card, user_id=user.id, token=body.token)
     return PaymentMethodResponse.model_validate(await methods.save_card(session, user_id=user.id, card=card))
 

@@ -14,7 +14,7 @@ export function FailedPayoutBanner({ hasAction = true }: { hasAction?: boolean }
     <Banner
       tone="danger"
       title={`We couldn’t send ${formatMoney(failedCents)}`}
-      message="Update your bank details and we’ll send it right away."
+      message="It goes out once you update your bank details."
       action={hasAction ? { label: 'Update', onPress: () => navigation.navigate('BankDetails') } : undefined}
     />
   ) : null;

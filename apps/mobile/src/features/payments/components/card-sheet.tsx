@@ -37,16 +37,18 @@ type CardSheetProps = CardSelectionProps & {
 export function CardSheet({ title, message, selectedCard, onSelect, onClose, children }: CardSheetProps) {
   const cardsQuery = useQuery(listPaymentMethodsOptions());
   const [hasChosenToAdd, setHasChosenToAdd] = useState(false);
-  const { form, saveCard, isSaving, error } = useCardForm((card) => {
-    closeForm();
-    onSelect(card);
-  });
+  const { form, saveCard, isSaving, error } = useCardForm();
   const { isDirty } = form.formState;
   const hasNoCard = cardsQuery.data?.items.length === 0;
 
   function closeForm() {
     form.reset();
     setHasChosenToAdd(false);
+  }
+
+  function handleSaved(card: PaymentMethodResponse) {
+    closeForm();
+    onSelect(card);
   }
 
   if (hasChosenToAdd || hasNoCard || isSaving) {
@@ -56,7 +58,7 @@ export function CardSheet({ title, message, selectedCard, onSelect, onClose, chi
         <CardFields form={form} />
         <ErrorBanner error={error} />
         <Stack gap="xs">
-          <Button label="Save card" isLoading={isSaving} onPress={saveCard} />
+          <Button label="Save card" isLoading={isSaving} onPress={() => saveCard(handleSaved)} />
           <Button label="Cancel" variant="text" disabled={isSaving} onPress={hasNoCard ? onClose : closeForm} />
         </Stack>
       </ModalSheet>

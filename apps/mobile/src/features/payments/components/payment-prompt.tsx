@@ -74,7 +74,8 @@ function CardPrompt({ job, title, message, actionLabel, confirmLabel, successMes
     onSuccess(paidJob) {
       setIsOpen(false);
       storeJob(paidJob);
-      showToast(successMessage, 'success');
+      // Support may have waived the charge while the sheet was open.
+      if (paidJob.paymentStatus !== 'written_off') showToast(successMessage, 'success');
     },
   });
 

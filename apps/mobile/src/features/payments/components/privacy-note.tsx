@@ -6,7 +6,7 @@ export function PrivacyNote({ subject }: { subject: 'card' | 'account' }) {
       <Icon name="lock-closed-outline" size={16} color="textSecondary" />
       <Stack isFlexible>
         <Text variant="caption" color="textSecondary">
-          Your {subject} number goes straight to our payment provider. Longbed keeps only the last four digits.
+          Your {subject} number goes straight to our payment provider. Longbed sees only its last four digits.
         </Text>
       </Stack>
     </Row>

@@ -16,7 +16,7 @@ function cacheCard(card: PaymentMethodResponse): void {
   }));
 }
 
-export function useCardForm(onAdded: (card: PaymentMethodResponse) => void) {
+export function useCardForm() {
   const form = useForm({ resolver: zodResolver(cardSchema), defaultValues: EMPTY_CARD, mode: 'onTouched' });
   // The server stores one card for each token, so a retry after a lost response reuses the token.
   const lastToken = useRef<{ detailsJson: string; token: string }>(undefined);
@@ -37,7 +37,8 @@ export function useCardForm(onAdded: (card: PaymentMethodResponse) => void) {
 
   return {
     form,
-    saveCard: form.handleSubmit((details) => mutation.mutate(details, { onSuccess: (card) => onAdded(card) })),
+    saveCard: (onSaved: (card: PaymentMethodResponse) => void) =>
+      form.handleSubmit((details) => mutation.mutate(details, { onSuccess: (card) => onSaved(card) }))(),
     isSaving: mutation.isPending,
     error: mutation.error,
   };

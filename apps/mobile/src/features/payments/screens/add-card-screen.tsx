@@ -1,3 +1,5 @@
+import type { CardSummary } from '@longbed/api-client';
+
 import { Button, ErrorBanner, Screen, showToast } from '@/components';
 import { useDiscardGuard } from '@/navigation/use-discard-guard';
 
@@ -6,11 +8,13 @@ import { CardFields } from '../components/card-fields';
 import { useCardForm } from '../hooks/use-card-form';
 
 export function AddCardScreen() {
-  const { form, saveCard, isSaving, error } = useCardForm((card) => {
+  const { form, saveCard, isSaving, error } = useCardForm();
+  const leaveScreen = useDiscardGuard(form.formState.isDirty);
+
+  function handleSaved(card: CardSummary) {
     showToast(`${formatCard(card)} added`, 'success');
     leaveScreen();
-  });
-  const leaveScreen = useDiscardGuard(form.formState.isDirty);
+  }
 
   return (
     <Screen
@@ -19,7 +23,7 @@ export function AddCardScreen() {
       footer={
         <>
           <ErrorBanner error={error} />
-          <Button label="Save card" isLoading={isSaving} onPress={saveCard} />
+          <Button label="Save card" isLoading={isSaving} onPress={() => saveCard(handleSaved)} />
         </>
       }
     >

@@ -29,9 +29,10 @@ export function CompleteAndPay({ job }: { job: JobResponse }) {
   );
 }
 
-function getSubmitLabel(tipCents: number, hasNewRating: boolean): string {
-  if (tipCents > 0) return `Send ${formatMoney(tipCents)} tip${hasNewRating ? ' and rating' : ''}`;
-  return hasNewRating ? 'Send rating' : 'View receipt';
+function getSubmitLabel({ tipCents, isTipCustom, hasNewRating }: ReturnType<typeof useFeedbackForm>): string {
+  const tipLabel = tipCents > 0 ? `${formatMoney(tipCents)} tip` : isTipCustom && 'tip';
+  const parts = [tipLabel, hasNewRating && 'rating'].filter(Boolean);
+  return parts.length > 0 ? `Send ${parts.join(' and ')}` : 'View receipt';
 }
 
 function FeedbackScreen({ job, receipt }: { job: JobResponse; receipt: ReceiptResponse }) {
@@ -51,11 +52,7 @@ function FeedbackScreen({ job, receipt }: { job: JobResponse; receipt: ReceiptRe
       {cardSelection && tipCents > 0 && (
         <CardPicker selectedCard={cardSelection.selectedCard} onSelect={cardSelection.selectCard} />
       )}
-      <Button
-        label={getSubmitLabel(tipCents, feedback.hasNewRating)}
-        isLoading={submission.isPending}
-        onPress={feedback.sendFeedback}
-      />
+      <Button label={getSubmitLabel(feedback)} isLoading={submission.isPending} onPress={feedback.sendFeedback} />
     </>
   );
 

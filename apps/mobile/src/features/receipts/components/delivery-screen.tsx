@@ -22,7 +22,7 @@ export function DeliveryScreen({ job, footer, children }: DeliveryScreenProps) {
         <Text variant="title" role="heading">
           Delivered
         </Text>
-        <Text color="textSecondary" numberOfLines={2}>
+        <Text variant="caption" color="textSecondary" numberOfLines={2}>
           {joinDetails(job.deliveredAt && formatTime(job.deliveredAt), job.dropoff.label)}
         </Text>
       </Stack>
@@ -33,7 +33,7 @@ export function DeliveryScreen({ job, footer, children }: DeliveryScreenProps) {
   return (
     <Screen header={header} footer={footer}>
       <PaymentPrompt job={job} />
-      <PhotoGrid photos={photos} height={photos.length > 2 ? 80 : 132} />
+      <PhotoGrid photos={photos} height={photos.length > 2 ? 80 : 120} />
       {children}
     </Screen>
   );

@@ -1,4 +1,4 @@
-import type { JobResponse, ReceiptResponse } from '@longbed/api-client';
+import type { JobResponse, ReceiptResponse, TipOptions } from '@longbed/api-client';
 import { formatDayTime, formatMoney, formatTime, joinDetails } from '@longbed/shared';
 import { useNavigation } from '@react-navigation/native';
 
@@ -21,6 +21,7 @@ const PHOTO_GROUPS = [
 
 export function ReceiptDetails({ job, receipt }: ReceiptProps) {
   const navigation = useNavigation();
+  const { rating } = useRating(job.id, receipt);
   const hasLines = receipt.lines.length > 0;
 
   return (
@@ -32,6 +33,7 @@ export function ReceiptDetails({ job, receipt }: ReceiptProps) {
         caption={hasLines ? undefined : 'You weren’t charged.'}
         trailing={<ChargePill job={job} />}
       />
+      {job.deliveredAt && <FeedbackLink job={job} tipOptions={receipt.tipOptions} isRated={rating !== null} />}
       <Card>
         <StopList
           pickup={{
@@ -50,7 +52,7 @@ export function ReceiptDetails({ job, receipt }: ReceiptProps) {
           <AmountLines lines={buildReceiptLines(job, receipt)} />
         </Card>
       )}
-      {job.deliveredAt && <Feedback job={job} receipt={receipt} />}
+      {rating && <SavedRating rating={rating} driverName={getDriverName(job)} />}
       <Stack>
         {job.driver && (
           <ListRow
@@ -64,7 +66,7 @@ export function ReceiptDetails({ job, receipt }: ReceiptProps) {
           <ListRow
             icon="alert-circle-outline"
             title="Report damage"
-            subtitle="We’ll compare the pickup and delivery photos."
+            subtitle="We’ll check it against the photos."
             hasChevron
             onPress={() => navigation.navigate('NewSupportThread', { jobId: job.id, topic: 'damage' })}
           />
@@ -96,29 +98,24 @@ function JobPhotos({ job }: { job: JobResponse }) {
   );
 }
 
-/** The rating, and the way back to Complete & Pay while a rating or a tip can still be added. */
-function Feedback({ job, receipt }: ReceiptProps) {
-  const navigation = useNavigation();
-  const { rating } = useRating(job.id, receipt);
-  const { tipOptions } = receipt;
-  const driverName = getDriverName(job);
-  const openAction = rating ? 'Tip' : `Rate${tipOptions ? ' or tip' : ''}`;
+type FeedbackLinkProps = { job: JobResponse; tipOptions: TipOptions | null; isRated: boolean };
 
+/** Leads back to Complete & Pay while a rating or a tip can still be added. */
+function FeedbackLink({ job, tipOptions, isRated }: FeedbackLinkProps) {
+  const navigation = useNavigation();
+  const action = isRated ? 'Tip' : `Rate${tipOptions ? ' or tip' : ''}`;
+
+  if (isRated && !tipOptions) return null;
   return (
-    <>
-      {rating && <SavedRating rating={rating} driverName={driverName} />}
-      {(tipOptions || !rating) && (
-        <Card onPress={() => navigation.navigate('Job', { jobId: job.id })}>
-          <Row gap="md">
-            <IconTile name={rating ? 'heart-outline' : 'star-outline'} tone="accent" />
-            <RowText
-              title={`${openAction} ${driverName}`}
-              subtitle={tipOptions && `You can tip until ${formatDayTime(tipOptions.availableUntil)}`}
-            />
-            <Icon name="chevron-forward" size={18} color="textSecondary" />
-          </Row>
-        </Card>
-      )}
-    </>
+    <Card onPress={() => navigation.navigate('Job', { jobId: job.id })}>
+      <Row gap="md">
+        <IconTile name={isRated ? 'heart-outline' : 'star-outline'} tone="accent" />
+        <RowText
+          title={`${action} ${getDriverName(job)}`}
+          subtitle={tipOptions && `Tip until ${formatDayTime(tipOptions.availableUntil)}`}
+        />
+        <Icon name="chevron-forward" size={18} color="textSecondary" />
+      </Row>
+    </Card>
   );
 }

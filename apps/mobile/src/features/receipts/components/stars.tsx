@@ -3,11 +3,15 @@ import { StyleSheet } from 'react-native';
 
 import { Icon, Pressable, Row } from '@/components';
 import { useDevice } from '@/device';
+import { useTheme } from '@/theme';
 
 const STAR_COUNTS = [1, 2, 3, 4, 5];
 
 function Star({ isFilled, size }: { isFilled: boolean; size: number }) {
-  return <Icon name={isFilled ? 'star' : 'star-outline'} size={size} color={isFilled ? 'warning' : 'textSecondary'} />;
+  // The light theme's warning color is a brown that suits text only.
+  const fillColor = useTheme().scheme === 'dark' ? 'warning' : 'accent';
+
+  return <Icon name={isFilled ? 'star' : 'star-outline'} size={size} color={isFilled ? fillColor : 'textSecondary'} />;
 }
 
 export function Stars({ value, size = 16 }: { value: number; size?: number }) {

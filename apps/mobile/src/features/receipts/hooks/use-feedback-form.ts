@@ -42,6 +42,7 @@ export function useFeedbackForm(job: JobResponse, receipt: ReceiptResponse) {
     rating,
     isRatingRefused: isRefused,
     hasNewRating: !rating && feedback.stars > 0,
+    isTipCustom: receipt.tipOptions !== null && feedback.tipChoice === 'custom',
     hasUnsentComment: !rating && feedback.comment !== '' && !submission.isSuccess,
     tipCents: getTipCents(feedback, receipt.tipOptions),
     cardSelection: needsCardChoice ? cardSelection : undefined,

@@ -1,28 +1,15 @@
-import { listJobsInfiniteOptions, type JobSummary } from '@longbed/api-client';
-import { formatDate, formatPrice, joinDetails } from '@longbed/shared';
-import { useNavigation } from '@react-navigation/native';
+import { listJobsInfiniteOptions } from '@longbed/api-client';
 import { FlashList } from '@shopify/flash-list';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  Chip,
-  ChipRow,
-  EmptyState,
-  ErrorBanner,
-  ItemCard,
-  QueryState,
-  Screen,
-  SkeletonList,
-  Stack,
-  Text,
-} from '@/components';
+import { Chip, ChipRow, EmptyState, ErrorBanner, QueryState, Screen, SkeletonList, Text } from '@/components';
 import type { ScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme';
 
-import { ChargePill } from '../components/charge-pill';
-import { buildHistoryRows, getJobTotalCents, hasEnded, type HistoryRow } from '../history-rows';
+import { HistoryCard } from '../components/history-card';
+import { buildHistoryRows, type HistoryRow } from '../history-rows';
 
 const FILTERS = [
   { value: 'all', label: 'All', emptyTitle: 'No hauls yet' },
@@ -103,29 +90,8 @@ function renderRow({ item, index }: { item: HistoryRow; index: number }) {
       {item}
     </Text>
   ) : (
-    <JobRow job={item} />
-  );
-}
-
-function JobRow({ job }: { job: JobSummary }) {
-  const navigation = useNavigation();
-
-  return (
     <View style={styles.row}>
-      <ItemCard
-        sizeTier={job.sizeTier}
-        title={job.itemDescription}
-        subtitle={joinDetails(formatDate(job.scheduledFor ?? job.createdAt), `to ${job.dropoff.street}`)}
-        trailing={
-          <Stack gap="xs" align="flex-end">
-            <Text variant="bodyStrong" isTabular>
-              {formatPrice(getJobTotalCents(job))}
-            </Text>
-            <ChargePill job={job} />
-          </Stack>
-        }
-        onPress={() => navigation.navigate(hasEnded(job) ? 'Receipt' : 'Job', { jobId: job.id })}
-      />
+      <HistoryCard job={item} />
     </View>
   );
 }
