@@ -1,5 +1,5 @@
 import type { Place } from '@longbed/api-client';
-import { joinDetails, type Coordinate } from '@longbed/shared';
+import { joinDetails, type Coordinate, type MapPadding } from '@longbed/shared';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
@@ -51,6 +51,8 @@ export function PinPicker({ title, kind, origin, onConfirm }: PinPickerProps) {
   const { area, isInside } = useLocalArea(origin?.stop ?? position);
   // Set at the first drag at the latest, so that a late GPS fix cannot move the map from under the pin.
   const [fixedCamera, setFixedCamera] = useState(origin && getDoorCamera(origin.stop));
+  // Set at the first drag, so that a longer address, which grows the sheet, cannot move the pin off the door.
+  const [fixedPadding, setFixedPadding] = useState<MapPadding>();
   const [draggedCenter, setDraggedCenter] = useState<Coordinate>();
   const [isDragging, setIsDragging] = useState(false);
   const [recenterCount, setRecenterCount] = useState(0);
@@ -64,9 +66,15 @@ export function PinPicker({ title, kind, origin, onConfirm }: PinPickerProps) {
 
   function movePin(newCamera: typeof camera) {
     setFixedCamera(newCamera);
+    setFixedPadding(undefined);
     setDraggedCenter(undefined);
     setIsDragging(false);
     setRecenterCount((count) => count + 1);
+  }
+
+  function fixViewport(padding: MapPadding) {
+    setFixedCamera(camera);
+    setFixedPadding(fixedPadding ?? padding);
   }
 
   async function moveToUser() {
@@ -85,20 +93,20 @@ export function PinPicker({ title, kind, origin, onConfirm }: PinPickerProps) {
           <Map
             camera={camera ?? { fit: [] }}
             cameraKey={recenterCount}
-            padding={padding}
+            padding={fixedPadding ?? padding}
             boundary={area?.boundary}
             userPosition={position}
             onDragStart={() => {
-              setFixedCamera(camera);
+              fixViewport(padding);
               setIsDragging(true);
             }}
             onCenterChange={(newCenter) => {
-              setFixedCamera(camera);
+              fixViewport(padding);
               setDraggedCenter(newCenter);
               setIsDragging(false);
             }}
           />
-          <CenterPin kind={kind} padding={padding} isLifted={isDragging} />
+          <CenterPin kind={kind} padding={fixedPadding ?? padding} isLifted={isDragging} />
         </>
       )}
       footer={<Button label="Use this spot" disabled={!place?.inServiceArea} onPress={() => stop && onConfirm(stop)} />}
