@@ -145,9 +145,7 @@ async def active_user(client, context, publisher, clock):
     return user
 
 
-async def test_no_personal_data_outlasts_the_damage_window(
-    client, context, settings, clock, active_user
-):
+async def test_no_personal_data_outlasts_the_damage_window(client, context, settings, clock, active_user):
     assert set(await find_personal_texts(context)) == set(PERSONAL_TEXTS)
     assert len(list_photo_ids(settings)) == 11
 

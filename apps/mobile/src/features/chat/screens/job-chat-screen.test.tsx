@@ -1,0 +1,117 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { createTestAdapters } from '@/testing/adapters';
+import { buildUser } from '@/testing/builders';
+import { buildError, getSentBodies, httpMock } from '@/testing/http';
+import { buildMessage } from '@/testing/message-builders';
+import { renderScreen } from '@/testing/render';
+import { emitSocketEvent } from '@/testing/socket';
+
+import { ChatSync } from '../components/chat-sync';
+import { JobChatScreen } from './job-chat-screen';
+
+const MESSAGES_PATH = '/jobs/job-1/messages';
+
+function SyncedChatScreen(props) {
+  return (
+    <>
+      <JobChatScreen {...props} />
+      <ChatSync />
+    </>
+  );
+}
+
+async function renderChat({ messages = [], adapters = createTestAdapters(), ...chat }: any = {}) {
+  const defaultChat = { viewerRole: 'customer', counterpartFirstName: 'Dana', itemDescription: 'Couch', isOpen: true };
+  httpMock.onGet('/jobs/job-1/chat').reply(200, { ...defaultChat, ...chat });
+  httpMock.onGet(MESSAGES_PATH).reply(200, { items: messages, nextCursor: null });
+  httpMock.onPost('/messages/read').reply(200, { jobs: {}, supportThreads: {} });
+  renderScreen(SyncedChatScreen, { params: { jobId: 'job-1' }, adapters });
+  await screen.findByText(messages[0]?.body ?? 'No messages yet');
+}
+
+function acceptMessages() {
+  httpMock.onPost(MESSAGES_PATH).reply(({ data }) => {
+    const { id, body } = JSON.parse(data);
+    return [200, buildMessage({ id, body, senderId: buildUser().id })];
+  });
+}
+
+async function sendText(text: string) {
+  fireEvent.changeText(screen.getByLabelText('Message'), text);
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Send' })));
+}
+
+function emitMessage(message) {
+  return emitSocketEvent({ type: 'message.new', channel: 'job', channelId: 'job-1', message });
+}
+
+it('shows a sent message once, although the socket repeats it', async () => {
+  acceptMessages();
+  await renderChat();
+  await sendText(' Side gate ');
+  await waitFor(() => expect(getSentBodies(MESSAGES_PATH)).toHaveLength(1));
+
+  const [{ id, body }] = getSentBodies(MESSAGES_PATH) as any;
+  await emitMessage(buildMessage({ id, body, senderId: buildUser().id }));
+
+  await waitFor(() => expect(screen.queryByText('Sending…')).toBeNull());
+  expect(screen.getAllByText('Side gate')).toHaveLength(1);
+});
+
+it('sends a driver’s quick reply with one tap', async () => {
+  acceptMessages();
+  await renderChat({ viewerRole: 'driver' });
+
+  fireEvent.press(screen.getByRole('button', { name: 'On my way' }));
+
+  await waitFor(() => expect(getSentBodies(MESSAGES_PATH)).toMatchObject([{ body: 'On my way' }]));
+});
+
+it('keeps a refused message on screen with the reason', async () => {
+  httpMock.onPost(MESSAGES_PATH).reply(409, buildError('chat_closed'));
+  await renderChat();
+
+  await sendText('Thanks');
+
+  expect(await screen.findByText('Not sent. This chat has ended.')).toBeOnTheScreen();
+  expect(screen.getByText('Thanks')).toBeOnTheScreen();
+});
+
+it('restores the typed text when the device cannot store the message', async () => {
+  const adapters = createTestAdapters();
+  await renderChat({ adapters });
+  adapters.storage.setItem.mockRejectedValue(new Error('disk full'));
+
+  await sendText('Thanks');
+
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('Thanks');
+});
+
+it('marks a message that arrived in the background as read only on resume', async () => {
+  const adapters = createTestAdapters();
+  await renderChat({ adapters });
+  act(() => adapters.appState.setForeground(false));
+  await emitMessage(buildMessage({ id: 'incoming' }));
+  await screen.findByText('Hello');
+  expect(getSentBodies('/messages/read')).toEqual([]);
+
+  act(() => adapters.appState.setForeground(true));
+
+  await waitFor(() => expect(getSentBodies('/messages/read')).toEqual([{ lastMessageId: 'incoming' }]));
+});
+
+it('drops the earlier chat when a replacement driver writes', async () => {
+  await renderChat({ messages: [buildMessage({ body: 'From the first driver' })] });
+
+  await emitMessage(buildMessage({ id: 'new', threadId: 'thread-2', body: 'From the second driver' }));
+
+  expect(await screen.findByText('From the second driver')).toBeOnTheScreen();
+  expect(screen.queryByText('From the first driver')).toBeNull();
+});
+
+it('has no composer once the chat has ended', async () => {
+  await renderChat({ isOpen: false });
+
+  expect(screen.queryByLabelText('Message')).toBeNull();
+});
