@@ -53,6 +53,7 @@ test('a job from matching to loaded', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Share tracking' }).click();
   await page.getByRole('button', { name: 'Stop sharing' }).click();
   await capture('toast', /Sharing stopped/);
+  await expect(page.getByText(/Sharing stopped/)).toBeHidden();
 
   await sendPing(driver, job.pickup, job.id);
   await capture('arrived', 'Dana is at the pickup');
@@ -75,7 +76,7 @@ test('a no-show and a cancellation, with long text', async ({ openApp }) => {
   await fastForwardJob(job.id, 310);
   const { page } = await openApp(customer, { path: `/jobs/${job.id}` });
   const capture = createScreenCapture(page);
-  await capture('no-show', /seems held up/);
+  await capture('no-show', 'Your driver is late');
 
   await expandSheet(page);
   await page.getByRole('button', { name: /^Cancel/ }).scrollIntoViewIfNeeded();

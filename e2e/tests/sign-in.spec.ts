@@ -73,6 +73,6 @@ test('a driver on a job cannot sign out', async ({ openApp }) => {
 
   await pressSignOut(page);
 
-  await expect(page.getByRole('status').filter({ hasText: /Finish/ })).toBeVisible();
+  await expect(page.getByText('You can sign out once your haul is complete and sent.')).toBeVisible();
   expect((await driver.http.get('/me')).status).toBe(200);
 });

@@ -7,6 +7,7 @@ import { Row, Stack } from './layout';
 import { Text } from './text';
 import { useLoopProgress } from './use-loop-progress';
 
+const STEP_GAP = 6;
 const SWEEP_DURATION_MS = 1800;
 const SWEEP_WIDTH_PERCENT = 34;
 
@@ -29,6 +30,7 @@ export function StepProgress({ steps, currentIndex }: StepProgressProps) {
           <Text
             variant={index === currentIndex ? 'smallStrong' : 'small'}
             color={index === currentIndex ? 'text' : 'textSecondary'}
+            style={styles.stepLabel}
           >
             {step}
           </Text>
@@ -70,7 +72,9 @@ export function ProgressBar({ progress, label = 'Progress' }: ProgressBarProps) 
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  steps: { gap: 6 },
+  steps: { gap: STEP_GAP },
+  // A label may extend into the gap after its bar.
+  stepLabel: { marginRight: -STEP_GAP },
   track: {
     height: 4,
     overflow: 'hidden',

@@ -63,7 +63,7 @@ function Toast({ message, tone }: ToastContent) {
   const marginTop = spacing.sm + (Platform.OS === 'ios' ? 0 : insets.top);
 
   return (
-    <FadeIn role="status" style={[styles.toast, { marginTop, maxWidth: width - 2 * spacing.lg }]}>
+    <FadeIn role="status" style={[styles.toast, { marginTop, width: width - 2 * spacing.lg }]}>
       <Icon name={toneIcons[tone]} color={toneColorNames[tone]} />
       <Text variant="captionStrong" style={styles.message}>
         {message}
@@ -78,7 +78,7 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     alignItems: 'center',
     gap: 10,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    paddingVertical: 14,
     borderWidth: 1,
     borderColor: colors.borderStrong,
     borderRadius: radius.card,

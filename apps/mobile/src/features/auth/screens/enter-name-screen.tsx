@@ -25,7 +25,7 @@ export function EnterNameScreen() {
       onBack={() => signOut.mutate()}
       footer={<Button label="Continue" isLoading={updateMe.isPending} onPress={submit} />}
     >
-      <StepIntro icon="hand-left-outline" title="What should we call you?">
+      <StepIntro icon="happy-outline" title="What should we call you?">
         Drivers see only your first name.
       </StepIntro>
       <FormField

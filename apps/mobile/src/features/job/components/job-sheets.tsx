@@ -109,7 +109,7 @@ export function buildTrackingSheet({ job, actions, tracking, isDriverReplaceable
         {isDriverReplaceable && (
           <Banner
             tone="warning"
-            title="Your driver seems held up"
+            title="Your driver is late"
             message="You can switch to another driver for free."
             action={{ label: 'Replace', onPress: () => actions.run('replaceDriver') }}
           />
