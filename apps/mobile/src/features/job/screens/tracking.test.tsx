@@ -127,6 +127,14 @@ it('keeps the last position under a Reconnecting notice', async () => {
   expect(getTruckLatitude()).toBe(38.91);
 });
 
+it('shows the unread count on the chat button', async () => {
+  httpMock.onGet('/messages/unread').reply(200, { jobs: { 'job-1': 2 }, supportThreads: {} });
+
+  await renderTracking();
+
+  expect(await screen.findByRole('button', { name: 'Message Dana, 2 unread' })).toBeOnTheScreen();
+});
+
 it('opens a pickup photo in the viewer', async () => {
   await renderTracking({ status: 'loaded', photos: [buildPhoto(), buildPhoto({ id: 'photo-2' })] });
 
