@@ -41,7 +41,12 @@ SIZE_TIERS_BY_ITEM = {
     "Lumber and drywall": "extra_large",
 }
 NOTES = [None, None, "Ring the side bell.", "There's a loading zone out front.", "The seller is home after 10."]
-STOP_DETAILS = [{"floor": 1}, {"floor": 1}, {"unit": "3C", "floor": 3, "hasElevator": True}, {"unit": "2", "floor": 2}]
+STOP_DETAILS: list[dict[str, object]] = [
+    {"floor": 1},
+    {"floor": 1},
+    {"unit": "3C", "floor": 3, "hasElevator": True},
+    {"unit": "2", "floor": 2},
+]
 CHATS = [
     ("On my way. Is there somewhere to park?", "Yes, the alley behind the building is free."),
     ("I'm about ten minutes out.", "Great, it's by the front door already."),

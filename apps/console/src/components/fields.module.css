@@ -52,6 +52,16 @@
   padding-left: 40px;
 }
 
+.inputBox > select {
+  padding-right: 34px;
+  appearance: none;
+}
+
+.inputBox > select + svg {
+  right: 12px;
+  left: auto;
+}
+
 .message {
   color: var(--text-secondary);
   font-size: 13px;

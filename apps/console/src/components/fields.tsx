@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import { useId, type ComponentProps, type ReactNode } from 'react';
 import type { IconType } from 'react-icons';
+import { IoChevronDown } from 'react-icons/io5';
 
 import styles from './fields.module.css';
 
@@ -60,13 +61,16 @@ export function SelectField({ label, isLabelHidden, hint, error, optionLabels, .
     <FieldFrame
       {...{ label, isLabelHidden, hint, error }}
       renderControl={(control) => (
-        <select {...control} {...props}>
-          {Object.entries(optionLabels).map(([value, optionLabel]) => (
-            <option key={value} value={value}>
-              {optionLabel}
-            </option>
-          ))}
-        </select>
+        <div className={styles.inputBox}>
+          <select {...control} {...props}>
+            {Object.entries(optionLabels).map(([value, optionLabel]) => (
+              <option key={value} value={value}>
+                {optionLabel}
+              </option>
+            ))}
+          </select>
+          <IoChevronDown size={14} />
+        </div>
       )}
     />
   );

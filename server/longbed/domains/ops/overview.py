@@ -67,8 +67,8 @@ def build_stale_driver_group(drivers: list[LiveDriver]) -> AttentionGroup:
         key=lambda driver: (driver.job_id is None, driver.last_seen_at),
     )
     items = [
-        AttentionItem(id=driver.id, person_name=driver.display_name, since=driver.last_seen_at)
-        for driver in stale_drivers[:MAX_ATTENTION_ITEMS]
+        AttentionItem(id=driver.id, person_name=driver.display_name, job_id=driver.job_id, since=driver.last_seen_at)
+        for driver in stale_drivers
     ]
     return AttentionGroup(kind=AttentionKind.STALE_DRIVER, total_count=len(stale_drivers), items=items)
 

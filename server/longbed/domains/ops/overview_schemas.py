@@ -56,13 +56,15 @@ class AttentionItem(ApiModel):
     person_name: str
     description: str | None = None
     amount_cents: int | None = None
+    # The job of a driver whose location is stale.
+    job_id: UUID | None = None
     since: datetime
 
 
 class AttentionGroup(ApiModel):
     kind: AttentionKind
     total_count: int
-    # The few that have waited longest.
+    # The few that have waited longest. Stale drivers, who have no list of their own, are all here.
     items: list[AttentionItem]
 
 

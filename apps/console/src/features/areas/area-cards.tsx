@@ -7,7 +7,7 @@ import {
 } from '@longbed/api-client';
 import { formatFullDate } from '@longbed/shared';
 
-import { Button, Card, ConfirmDialog, FactList, Pill, Row, Text } from '@/components';
+import { Button, Card, ConfirmDialog, FactList, Pill, Row, Stack, Text } from '@/components';
 import { formatIdentifier, formatNumber } from '@/format';
 
 import { BoundaryUpload } from './boundary-upload';
@@ -68,13 +68,13 @@ export function AreaCard({ area, onEdit }: AreaCardProps) {
           { label: 'Timezone', value: area.timezone.replaceAll('_', ' ') },
         ]}
       />
-      <Row gap={8} canWrap>
+      <Stack gap={8}>
         <Button variant="primary" onClick={() => onEdit(area)}>
           Edit boundary
         </Button>
         <BoundaryUpload areaId={area.id} onUpload={onEdit} />
-      </Row>
-      <Row gap={8} canWrap>
+      </Stack>
+      <Row gap={8} isSpread canWrap>
         <Button isSmall onClick={() => downloadBoundary(area)}>
           Download GeoJSON
         </Button>

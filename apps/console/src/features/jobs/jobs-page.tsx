@@ -1,6 +1,7 @@
 import { listOpsJobsOptions, type OpsJobFilter, type OpsJobSummary } from '@longbed/api-client';
 import { sizeTierLabels } from '@longbed/shared';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import { IoClose } from 'react-icons/io5';
 
 import {
@@ -32,17 +33,21 @@ const STATUS_LABELS: Record<OpsJobFilter, string> = {
 
 function DateFilter({ name, label }: { name: string; label: string }) {
   const { getText, setFilter } = useListParams();
-  const value = getText(name) ?? '';
+  const [draft, setDraft] = useState<string>();
+
   return (
     <TextField
-      // Uncontrolled, because the URL changes a moment after each keystroke. The key empties it with the filters.
-      key={String(value === '')}
       type="date"
       label={label}
       isLabelHidden
       max="9999-12-31"
-      defaultValue={value}
-      onChange={({ target }) => setFilter(name, target.value)}
+      // The URL changes a moment after each keystroke, which would reset a half-typed year.
+      value={draft ?? getText(name) ?? ''}
+      onChange={({ target }) => {
+        setDraft(target.value);
+        setFilter(name, target.value);
+      }}
+      onBlur={() => setDraft(undefined)}
     />
   );
 }

@@ -21,7 +21,7 @@ const PAYMENT_LOOKS: Record<JobPaymentStatus, StatusLook> = {
 type Transaction = { id: string; createdAt: string; title: string; detail: string | null; amount: string };
 
 function describePayment({ id, createdAt, purpose, status, method, ...payment }: OpsPayment): Transaction {
-  const card = `${formatIdentifier(method.brand)} ${method.lastFour}`;
+  const card = `${method.brand} ${method.lastFour}`;
   return {
     id,
     createdAt,

@@ -1,5 +1,6 @@
 import type { AttentionGroup, AttentionItem, AttentionKind } from '@longbed/api-client';
 import { formatMoney, joinDetails, type Tone } from '@longbed/shared';
+import { useState } from 'react';
 import type { IconType } from 'react-icons';
 import {
   IoBusinessOutline,
@@ -10,8 +11,10 @@ import {
   IoLocateOutline,
 } from 'react-icons/io5';
 
-import { Card, IconTile, LinkRow, Row, Stack, Text, TextLink, TwoLineText } from '@/components';
+import { Button, Card, IconTile, LinkRow, Row, Stack, Text, TextLink, TwoLineText } from '@/components';
 import { formatElapsed, getPersonName } from '@/format';
+
+const COLLAPSED_ITEM_COUNT = 3;
 
 type KindLook = { title: string; icon: IconType; tone: Tone; path: string; filter?: string };
 
@@ -28,7 +31,6 @@ const KIND_LOOKS: Record<AttentionKind, KindLook> = {
     icon: IoLocateOutline,
     tone: 'warning',
     path: '/drivers',
-    filter: 'status=approved',
   },
   waiting_thread: { title: 'Waiting for a reply', icon: IoChatbubblesOutline, tone: 'accent', path: '/support' },
   failed_payment: {
@@ -47,12 +49,14 @@ const KIND_LOOKS: Record<AttentionKind, KindLook> = {
   },
 };
 
-function describeItem({ amountCents, description }: AttentionItem): string {
-  return joinDetails(amountCents !== null && formatMoney(amountCents), description);
+function describeItem({ amountCents, description, jobId }: AttentionItem): string {
+  return joinDetails(amountCents !== null && formatMoney(amountCents), description, jobId && 'On a job');
 }
 
 function GroupRows({ group }: { group: AttentionGroup }) {
   const { title, icon, tone, path, filter } = KIND_LOOKS[group.kind];
+  const [isExpanded, setIsExpanded] = useState(false);
+  const items = isExpanded ? group.items : group.items.slice(0, COLLAPSED_ITEM_COUNT);
 
   return (
     <Stack gap={2}>
@@ -64,16 +68,21 @@ function GroupRows({ group }: { group: AttentionGroup }) {
           </Text>
         )}
       </Row>
-      {group.items.map((item) => (
+      {items.map((item) => (
         <LinkRow
           key={item.id}
-          to={`${path}/${item.id}`}
+          to={item.jobId ? `/jobs/${item.jobId}` : `${path}/${item.id}`}
           leading={<IconTile icon={icon} tone={tone} />}
           title={getPersonName({ displayName: item.personName })}
           caption={describeItem(item)}
           trailing={formatElapsed(item.since)}
         />
       ))}
+      {items.length < group.items.length && (
+        <Button isSmall variant="text" onClick={() => setIsExpanded(true)}>
+          Show all {group.items.length}
+        </Button>
+      )}
     </Stack>
   );
 }

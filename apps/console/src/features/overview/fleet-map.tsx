@@ -6,7 +6,7 @@ import { useNavigate } from 'react-router';
 import { ButtonLink, Card, EmptyState, MapPanel, QueryState, Skeleton, type LegendEntry } from '@/components';
 import { getAreaCamera } from '@/features/areas/area-camera';
 
-const MAP_HEIGHT = 440;
+const MAP_HEIGHT = 480;
 const WAITING_PICKUP_RADIUS_METERS = 300;
 const LEGEND: LegendEntry[] = [
   { label: 'On a job', color: 'accent' },

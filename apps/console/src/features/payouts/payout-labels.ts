@@ -10,7 +10,7 @@ export const PAYOUT_STATUS_LOOKS: Record<PayoutStatus, StatusLook> = {
 };
 
 export function formatAccount({ account }: OpsPayoutSummary): string {
-  return account ? `${account.bankName} ···· ${account.lastFour}` : 'No bank account';
+  return account ? `${account.bankName} •••• ${account.lastFour}` : 'No bank account';
 }
 
 export function getDriverName({ driverName }: OpsPayoutSummary): string {

@@ -1,0 +1,24 @@
+import { expect, it } from 'vitest';
+
+import { formatElapsed, formatIdentifier, formatReference, getPersonName } from './format';
+
+it('formats the first eight digits of an id as its reference', () => {
+  expect(formatReference('7f3a92c1-0000-4000-8000-000000000000')).toBe('7F3A-92C1');
+});
+
+it.each([
+  ['2027-01-13T15:00:05Z', '1 min'],
+  ['2027-01-13T06:55:00-05:00', '3 h 5 min'],
+  ['2027-01-11T03:00:00Z', '2 days'],
+])('formats the time since %s as %s', (timestamp, expectedText) => {
+  expect(formatElapsed(timestamp, Date.parse('2027-01-13T15:00:00Z'))).toBe(expectedText);
+});
+
+it.each(['driver_pay', 'driverPay'])('formats the identifier %s as words', (identifier) => {
+  expect(formatIdentifier(identifier)).toBe('Driver pay');
+});
+
+it('names an account without a name by its email, and a deleted one as deleted', () => {
+  expect(getPersonName({ displayName: '', email: 'new@example.com' })).toBe('new@example.com');
+  expect(getPersonName({ displayName: '', email: null, phone: null })).toBe('Deleted account');
+});

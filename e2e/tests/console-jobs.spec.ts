@@ -1,0 +1,146 @@
+import { bookJob, createJobInStatus, createUser, expect, getJob, test } from '../support';
+import { createAgent, submitDialog } from '../support/console';
+import { createUnpaidJob, getGatewayTotals } from '../support/money-app';
+
+test('a partial refund shows on the customer’s receipt', async ({ openApp, openConsole }) => {
+  const { customer, job } = await createJobInStatus('paid');
+  const page = await openConsole(await createAgent(), `/jobs/${job.id}`);
+
+  await submitDialog(page, 'Refund…', { Amount: '12.5', Reason: 'Scuffed corner' }, 'Refund $12.50');
+
+  await expect(page.getByRole('list', { name: 'Transactions' })).toContainText('−$12.50');
+  const phone = await openApp(customer, { path: `/receipts/${job.id}` });
+  await expect(phone.page.getByText('−$12.50')).toBeVisible();
+});
+
+test('two agents who refund at once cannot exceed the capture', async ({ openConsole }) => {
+  const { customer, job } = await createJobInStatus('paid');
+  const pages = [
+    await openConsole(await createAgent(), `/jobs/${job.id}`),
+    await openConsole(await createAgent(), `/jobs/${job.id}`),
+  ];
+  const { promise: bothSubmitted, resolve: releaseRequests } = createGate();
+  let requestCount = 0;
+  for (const page of pages) {
+    await page.route('**/refunds', async (route) => {
+      if (++requestCount === pages.length) releaseRequests();
+      await bothSubmitted;
+      await route.continue();
+    });
+    await page.getByRole('button', { name: 'Refund…' }).click();
+    await page.getByRole('button', { name: 'Use the full amount' }).click();
+    await page.getByLabel('Reason').fill('Damaged');
+  }
+
+  const statuses = await Promise.all(
+    pages.map(async (page) => {
+      const response = page.waitForResponse('**/refunds');
+      await page.getByRole('button', { name: /^Refund \$/ }).click();
+      return (await response).status();
+    }),
+  );
+
+  expect([...statuses].sort()).toEqual([200, 409]);
+  await expect(pages[statuses.indexOf(409)].getByText('That’s more than is left to refund.')).toBeVisible();
+  expect((await getGatewayTotals(customer)).refundedCents).toBe(job.fareCents);
+});
+
+function createGate() {
+  let resolve = () => {};
+  const promise = new Promise<void>((resolvePromise) => (resolve = resolvePromise));
+  return { promise, resolve };
+}
+
+test('a refund above the capture is refused beside its field', async ({ openConsole }) => {
+  const { job } = await createJobInStatus('paid');
+  const page = await openConsole(await createAgent(), `/jobs/${job.id}`);
+  await page.getByRole('button', { name: 'Refund…' }).click();
+
+  await page.getByLabel('Amount').fill('9,000');
+  await page.keyboard.press('Enter');
+
+  await expect(page.getByLabel('Amount')).toHaveAccessibleDescription(/^Enter at most \$\d+\.00\.$/);
+});
+
+test('a deduction lowers the driver’s pay and is audited', async ({ openConsole }) => {
+  const { job } = await createJobInStatus('paid');
+  const page = await openConsole(await createAgent(), `/jobs/${job.id}`);
+  await page.getByRole('button', { name: 'Adjust driver pay…' }).click();
+  await page.getByLabel('Change').selectOption('deduct');
+  await page.getByLabel('Amount').fill('5');
+  await page.getByLabel('Reason').fill('Unstrapped load');
+
+  await page.getByRole('button', { name: 'Deduct $5.00' }).click();
+  await page.getByRole('region', { name: 'Booking' }).getByRole('link', { name: 'Audit log' }).click();
+
+  await expect(page.getByRole('row', { name: /Adjust driver pay.*Unstrapped load.*Amount −\$5\.00/ })).toBeVisible();
+});
+
+test('a failed charge is written off', async ({ openConsole }) => {
+  const { customer, job } = await createUnpaidJob();
+  const page = await openConsole(await createAgent(), `/jobs/${job.id}`);
+
+  await submitDialog(page, 'Write off…', { Reason: 'Goodwill' }, `Write off $${job.fareCents / 100}.00`);
+
+  expect((await getJob(customer, job.id)).paymentStatus).toBe('written_off');
+});
+
+test('a loaded job is completed at the agent’s price', async ({ openConsole }) => {
+  const { customer, job } = await createJobInStatus('loaded');
+  const page = await openConsole(await createAgent(), `/jobs/${job.id}`);
+
+  const fields = { 'Charge the customer': '40', Reason: 'The driver’s phone died' };
+  await submitDialog(page, 'Complete…', fields, 'Complete and charge $40.00');
+
+  await expect(page.getByText('Completed by Olive Park')).toBeVisible();
+  expect((await getJob(customer, job.id)).chargeCents).toBe(4000);
+});
+
+test('a driver is replaced, and the search is then cancelled free', async ({ openConsole }) => {
+  const { customer, job } = await createJobInStatus('en_route_pickup');
+  const page = await openConsole(await createAgent(), `/jobs/${job.id}`);
+
+  await submitDialog(page, 'Replace driver…', { Reason: 'Not moving' }, 'Replace driver');
+  await expect(page.getByText('Driver replaced by Olive Park')).toBeVisible();
+  await submitDialog(page, 'Cancel job…', { Reason: 'Asked by phone' }, 'Cancel and charge $0.00');
+
+  expect(await getJob(customer, job.id)).toMatchObject({ status: 'cancelled', chargeCents: 0 });
+});
+
+test('a new booking appears on the overview without a reload', async ({ openConsole }) => {
+  const page = await openConsole(await createAgent());
+  await expect(page.getByText('No job is under way.')).toBeVisible();
+
+  await createJobInStatus('en_route_pickup', { itemDescription: 'Upright piano' });
+
+  await expect(page.getByRole('row', { name: /Upright piano.*On the way/ })).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Dana Brooks · on a job' })).toBeVisible();
+});
+
+test('the jobs list keeps its search and page in the URL', async ({ openConsole }) => {
+  const customer = await createUser('customer');
+  for (let index = 1; index <= 26; index++) await bookJob(customer, { itemDescription: `Paged crate ${index}` });
+  const page = await openConsole(await createAgent(), '/jobs');
+
+  await page.getByLabel('Filter jobs').fill('paged crate');
+  await expect(page).toHaveURL(/q=paged\+crate/);
+  await expect(async () => {
+    await page.getByRole('button', { name: 'Next' }).click();
+    await expect(page).toHaveURL(/cursor=/, { timeout: 1000 });
+  }).toPass();
+  await page.reload();
+
+  await expect(page.getByRole('link', { name: /^Paged crate/ })).toHaveText([/^Paged crate 1/]);
+  await page.getByRole('button', { name: 'Previous' }).click();
+  await expect(page.getByRole('link', { name: /^Paged crate/ })).toHaveCount(25);
+});
+
+test('a date typed into the jobs filter is applied', async ({ openConsole }) => {
+  const page = await openConsole(await createAgent(), '/jobs');
+
+  await page.getByLabel('Booked from').pressSequentially('01152099', { delay: 100 });
+
+  await expect(page).toHaveURL(/bookedFrom=2099-01-15/);
+  await page.getByRole('button', { name: 'Clear filters' }).click();
+  await expect(page.getByLabel('Booked from')).toHaveValue('');
+});
