@@ -48,3 +48,11 @@ it('labels the first message of each day', () => {
 
   expect(rows.map(({ dayLabel }) => dayLabel)).toEqual(['Wed, Jan 13', 'Thu, Jan 14', undefined]);
 });
+
+it('marks a message as blocked while an earlier one has failed', () => {
+  const queuedEntries = [buildEntry('a', 'chat_closed'), buildEntry('b')];
+
+  const rows = buildChatRows({ sentMessages: [], queuedEntries, userId: 'me' });
+
+  expect(rows.map(({ state }) => state)).toEqual(['failed', 'blocked']);
+});

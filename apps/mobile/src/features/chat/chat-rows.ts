@@ -13,7 +13,8 @@ export type ChatMessage = {
   body: string;
   photos: DisplayPhoto[];
   time: string;
-  state: 'sent' | 'pending' | 'failed';
+  /** A `blocked` message is queued behind a failed one. */
+  state: 'sent' | 'pending' | 'blocked' | 'failed';
   errorCode?: string;
 };
 
@@ -35,6 +36,10 @@ function continuesRun(message: ChatMessage, nextMessage: ChatMessage | undefined
     message.senderName === nextMessage.senderName &&
     Date.parse(nextMessage.time) - Date.parse(message.time) <= MAX_RUN_GAP_MS
   );
+}
+
+function getWaitingState(earlierEntries: StoredEntry[]): ChatMessage['state'] {
+  return earlierEntries.some(({ errorCode }) => errorCode !== null) ? 'blocked' : 'pending';
 }
 
 type ChatSources = {
@@ -61,14 +66,14 @@ export function buildChatRows({ sentMessages, queuedEntries, userId }: ChatSourc
       })),
     ...queuedEntries
       .filter(({ id }) => !sentIds.has(id))
-      .map(({ id, payload, errorCode }): ChatMessage => ({
+      .map(({ id, payload, errorCode }, index, entries): ChatMessage => ({
         id,
         isOwn: true,
         senderName: '',
         body: payload.body,
         photos: payload.photos,
         time: payload.createdAt,
-        state: errorCode === null ? 'pending' : 'failed',
+        state: errorCode === null ? getWaitingState(entries.slice(0, index)) : 'failed',
         errorCode: errorCode ?? undefined,
       })),
   ];

@@ -78,7 +78,7 @@ export function ContactSupportButton() {
   return (
     <Button
       label="Contact support"
-      variant="outline"
+      variant="text"
       onPress={() => navigation.navigate('NewSupportThread', { topic: 'driving' })}
     />
   );

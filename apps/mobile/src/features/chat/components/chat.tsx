@@ -28,12 +28,12 @@ export function Chat({ conversation, emptyMessage, quickReplies = [], notice, is
   const listRef = useRef<FlashListRef<ChatRow>>(null);
   const { query, rows, sendMessage } = useConversation(conversation);
   const lastRow = rows.at(-1);
-  const pendingRowId = lastRow?.state === 'pending' ? lastRow.id : undefined;
+  const queuedRowId = lastRow?.state === 'sent' ? undefined : lastRow?.id;
 
   // The list follows new messages only near its end, but the user's own message is always brought into view.
   useEffect(() => {
-    if (pendingRowId) listRef.current?.scrollToEnd();
-  }, [pendingRowId]);
+    if (queuedRowId) listRef.current?.scrollToEnd();
+  }, [queuedRowId]);
 
   function loadEarlierMessages() {
     if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();

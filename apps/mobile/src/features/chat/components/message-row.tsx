@@ -42,10 +42,11 @@ export function MessageRow({ row }: { row: ChatRow }) {
 
 function RunCaption({ row: { state, isOwn, senderName, time } }: { row: ChatRow }) {
   const pendingText = useIsQueueStalled() ? 'Sends when you’re back online' : 'Sending…';
+  const queuedText = state === 'blocked' ? 'Retry or remove the message above to send this' : pendingText;
   const sentText = isOwn ? formatTime(time) : joinDetails(senderName, formatTime(time));
   return (
     <Text variant="small" color="textSecondary">
-      {state === 'pending' ? pendingText : sentText}
+      {state === 'sent' ? sentText : queuedText}
     </Text>
   );
 }
