@@ -10,7 +10,7 @@ import {
   waitForJobStatus,
   type TestUser,
 } from '../support';
-import { getButton, getStopField, getVisibleText, openNewJob } from '../support/booking-app';
+import { chooseAddress, getButton, getVisibleText, openNewJob } from '../support/booking-app';
 import { createAgent, SOUTHERN_BOUNDARY, submitDialog, uploadBoundary, waitUntilLoaded } from '../support/console';
 
 async function fetchArea(agent: TestUser) {
@@ -42,7 +42,7 @@ test('shrinking the boundary makes an address "Not in our area yet"', async ({ a
   await expect(page.getByRole('button', { name: DROPOFF_ADDRESS }).first()).toContainText('Not in our area yet');
   const phone = await openApp(await createUser('customer'));
   await openNewJob(phone.page);
-  await getStopField(phone.page, 'Drop-off').fill(DROPOFF_ADDRESS);
+  await chooseAddress(phone.page, 'Drop-off', DROPOFF_ADDRESS);
   await expect(getVisibleText(phone.page, 'Not in our area yet').first()).toBeVisible();
   await expect(getButton(phone.page, 'Continue')).toBeDisabled();
 });

@@ -21,6 +21,11 @@ export function AreaWorkspace({ area }: { area: OpsServiceArea }) {
   const [draft, setDraft] = useState<Draft>();
   const [checkedPlace, setCheckedPlace] = useState<Place>();
   const serviceAreas = useMemo(() => [area], [area]);
+  // The map's own boundary line is faint, so the outer ring is also drawn as a solid line.
+  const outerRing = useMemo(
+    () => area.boundary.coordinates[0]?.[0]?.map(([lng = 0, lat = 0]) => ({ lat, lng })),
+    [area],
+  );
 
   function startDraft({ boundary, bounds }: Omit<Draft, 'id'>) {
     setDraft({ id: crypto.randomUUID(), boundary, bounds });
@@ -46,6 +51,7 @@ export function AreaWorkspace({ area }: { area: OpsServiceArea }) {
           camera={getAreaCamera(area)}
           serviceAreas={serviceAreas}
           boundary={area.boundary}
+          route={outerRing}
           pickup={checkedPlace}
         />
       )}
