@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { formatMoney, formatPrice } from '@longbed/shared';
+
 import { createJobInStatus, createUser, expect, test } from '../support';
 import {
   createUnpaidJob,
@@ -38,16 +40,16 @@ test('a failed capture is settled from Home with a new card', async ({ openApp }
   const { page } = await openApp(customer);
 
   await page.getByRole('button', { name: 'Pay now' }).click();
-  await page.getByRole('button', { name: 'Pay $56' }).click();
+  await page.getByRole('button', { name: `Pay ${formatPrice(job.fareCents)}` }).click();
   await expect(page.getByText('That card was declined.')).toBeVisible();
   await page.getByRole('button', { name: 'Add a card' }).click();
   await fillCard(page);
   await page.getByRole('button', { name: 'Save card' }).click();
-  await page.getByRole('button', { name: 'Pay $56' }).click();
+  await page.getByRole('button', { name: `Pay ${formatPrice(job.fareCents)}` }).click();
 
   await expect(page.getByText('Your payment didn’t go through')).toBeHidden();
   expect((await customer.http.get(`/jobs/${job.id}`)).data.status).toBe('paid');
-  expect(await getGatewayTotals(customer)).toMatchObject({ capturedCents: 5600, heldCents: 0 });
+  expect(await getGatewayTotals(customer)).toMatchObject({ capturedCents: job.fareCents, heldCents: 0 });
 });
 
 test('a rating made offline is sent when the connection returns', async ({ openApp }) => {
@@ -74,7 +76,7 @@ test('History opens a receipt that shows a refund as it happens', async ({ openA
   await agent.http.post(`/ops/jobs/${job.id}/refunds`, { id: randomUUID(), amountCents: 1500, reason: 'Late' });
 
   await expect(getVisibleText(page, '−$15.00')).toBeVisible();
-  await expect(getVisibleText(page, '$41.00')).toBeVisible();
+  await expect(getVisibleText(page, formatMoney(job.fareCents - 1500))).toBeVisible();
 });
 
 test('a card is added, made the default and removed', async ({ openApp }) => {
@@ -97,7 +99,7 @@ test('a card is added, made the default and removed', async ({ openApp }) => {
 });
 
 test('a failed payout is sent again once the bank details change', async ({ openApp }) => {
-  const { driver } = await createJobInStatus('paid');
+  const { driver, job } = await createJobInStatus('paid');
   await setBankAccount(driver, PAYOUT_FAILING_ACCOUNT);
   await runPayout(driver, 'failed');
   const { page } = await openApp(driver, { path: '/earnings' });
@@ -106,6 +108,6 @@ test('a failed payout is sent again once the bank details change', async ({ open
   await fillBankDetails(page);
   await page.getByRole('button', { name: 'Save bank details' }).click();
 
-  await expect(page.getByRole('button', { name: /\$47\.60.*Sent/ })).toBeVisible();
-  expect((await getGatewayTotals(driver)).paidOutCents).toBe(4760);
+  await expect(page.getByRole('button', { name: /Sent/ })).toContainText(formatMoney(job.driverShareCents));
+  expect((await getGatewayTotals(driver)).paidOutCents).toBe(job.driverShareCents);
 });
