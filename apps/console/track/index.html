@@ -26,7 +26,7 @@
       </section>
       <ol id="steps" aria-label="Progress" hidden>
         <li>Booked</li>
-        <li>On the way</li>
+        <li>En route</li>
         <li>Loaded</li>
         <li>Delivered</li>
       </ol>

@@ -18,7 +18,7 @@
 
 .titles {
   display: grid;
-  flex: 1 1 280px;
+  flex: auto;
   gap: 2px;
   min-width: 0;
 }

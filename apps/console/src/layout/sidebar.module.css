@@ -51,13 +51,22 @@
 
 @media (max-width: 900px) {
   .sidebar {
-    flex-direction: row;
+    flex-flow: row wrap;
+    gap: 0 4px;
     padding: 6px 12px;
     border-right: 0;
     border-bottom: 1px solid var(--border);
   }
 
-  .brand {
+  .brand,
+  .link > svg {
     display: none;
+  }
+
+  .link {
+    gap: 6px;
+    height: 44px;
+    padding: 0 8px;
+    font-size: 13px;
   }
 }

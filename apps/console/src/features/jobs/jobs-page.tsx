@@ -10,6 +10,7 @@ import {
   FilterRow,
   Page,
   PagedList,
+  Row,
   SearchFilter,
   SelectField,
   Table,
@@ -90,9 +91,11 @@ export function JobsPage() {
           value={filters.sizeTier ?? ''}
           onChange={({ target }) => setFilter('sizeTier', target.value)}
         />
-        <DateFilter name="bookedFrom" label="Booked from" />
-        <Text variant="caption">to</Text>
-        <DateFilter name="bookedTo" label="Booked until" />
+        <Row gap={10}>
+          <DateFilter name="bookedFrom" label="Booked from" />
+          <Text variant="caption">to</Text>
+          <DateFilter name="bookedTo" label="Booked until" />
+        </Row>
         {filters.personId && (
           <Button isSmall icon={IoClose} title="Show everyone’s jobs" onClick={() => setFilter('personId', '')}>
             {findPersonName(query.data?.items[0], filters.personId)}

@@ -8,7 +8,7 @@
 }
 
 .figures > div {
-  flex: 1 1 135px;
+  flex: 1 1 120px;
   padding: 16px 20px;
   border: 1px solid var(--border);
   border-radius: var(--radius-card);
@@ -31,7 +31,7 @@
 }
 
 .figures > div:first-child {
-  flex-basis: 200px;
+  flex-basis: 180px;
   border-color: var(--accent-border);
   background: linear-gradient(140deg, var(--glow-start), var(--glow-end));
 }
