@@ -2,16 +2,16 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from longbed.core.clock import get_current_time
 from longbed.core.errors import ConflictError
 from longbed.core.geo import Coordinate, compute_distance_m
 from longbed.core.settings import Settings
-from longbed.domains.jobs.models import Job
+from longbed.domains.jobs.models import Job, JobEvent
 from longbed.domains.jobs.service import JobStateError, mark_job_changed
-from longbed.domains.jobs.states import PICKUP_STATUSES, JobStatus
+from longbed.domains.jobs.states import PICKUP_STATUSES, JobAction, JobStatus
 from longbed.domains.matching.offers import lock_accepted_job
 from longbed.domains.photos.models import Photo, PhotoPurpose
 from longbed.domains.photos.schemas import JobPhotoUpload
@@ -34,10 +34,22 @@ def get_open_purpose(job: Job) -> PhotoPurpose | None:
     return PhotoPurpose.DELIVERY if job.status == JobStatus.LOADED else None
 
 
+async def has_finished_step(session: AsyncSession, *, job: Job, driver_id: UUID, purpose: PhotoPurpose) -> bool:
+    """Return whether the driver has done the step that photos of `purpose` prove."""
+    if purpose == get_open_purpose(job):
+        return False
+    action = JobAction.START if purpose == PhotoPurpose.PICKUP else JobAction.COMPLETE
+    has_event = exists().where(JobEvent.job_id == job.id, JobEvent.actor_id == driver_id, JobEvent.action == action)
+    return bool(await session.scalar(select(has_event)))
+
+
 async def add_job_photo(
     session: AsyncSession, settings: Settings, *, job_id: UUID, driver: User, upload: JobPhotoUpload
 ) -> Photo:
-    """Store a photo. One that a queue sends after a cancellation or replacement is kept as evidence."""
+    """Store a photo. One that a queue sends after a cancellation or replacement is kept as evidence.
+
+    A finished step takes no new photo: one added later could pass off damage on the way as damage at the pickup.
+    """
     content = await read_uploaded_photo(upload.file)
     job = await lock_accepted_job(session, job_id=job_id, driver_id=driver.id)
     purpose = PhotoPurpose(upload.purpose)
@@ -46,6 +58,9 @@ async def add_job_photo(
         raise JobStateError(f"a job in status={job.status} takes no delivery photo")
     is_same_step = match_driver_photos(job_id=job.id, driver_id=driver.id, purpose=purpose)
     photo_ids = set(await session.scalars(select(Photo.id).where(is_same_step)))
+    is_new = upload.id not in photo_ids
+    if is_new and await has_finished_step(session, job=job, driver_id=driver.id, purpose=purpose):
+        raise JobStateError(f"the step for purpose={purpose} is finished and takes no new photo")
     if len(photo_ids | {upload.id}) > MAX_PHOTOS_PER_PURPOSE:
         raise TooManyPhotosError(f"the job already has photo_count={len(photo_ids)} with purpose={purpose}")
 
@@ -62,7 +77,7 @@ async def add_job_photo(
         stop = job.quote.pickup if purpose == PhotoPurpose.PICKUP else job.quote.dropoff
         photo.lat, photo.lng = upload.lat, upload.lng
         photo.distance_from_stop_m = round(compute_distance_m(Coordinate(lat=upload.lat, lng=upload.lng), stop))
-    if is_current_driver and upload.id not in photo_ids:
+    if is_current_driver and is_new:
         mark_job_changed(session, job)
     return await store_photo(session, settings, photo=photo, content=content)
 

@@ -1,9 +1,11 @@
 from io import BytesIO
+from itertools import product
 from uuid import uuid4
 
 import pytest
 from PIL import ExifTags, Image
 
+from longbed.domains.photos.images import InvalidPhotoError, reencode_photo
 from longbed.worker.tasks.photos import purge_unattached_photos
 from tests.factories.jobs import book_job, fetch_job
 from tests.factories.photos import build_jpeg, upload_photo
@@ -89,3 +91,19 @@ async def test_purge_deletes_only_unattached_photos(client, context, clock, cust
 
     assert [path.stem for path in context.settings.photo_directory.rglob("*.jpg")] == [item_photo["id"]]
     assert [photo["id"] for photo in (await fetch_job(client, haul))["photos"]] == [item_photo["id"]]
+
+
+@pytest.mark.filterwarnings("ignore::UserWarning:PIL")
+def test_damaged_metadata_gives_photo_or_refusal():
+    tags = {ExifTags.Base.Orientation: 6, ExifTags.Base.Make: "Camera", ExifTags.Base.XResolution: 72.0}
+    content = build_jpeg(exif=build_exif(tags))
+    outcomes = set()
+
+    for index, value in product(range(100), (0, 2, 5, 255)):
+        try:
+            reencode_photo(content[:index] + bytes([value]) + content[index + 1 :])
+            outcomes.add("stored")
+        except InvalidPhotoError:
+            outcomes.add("refused")
+
+    assert outcomes == {"stored", "refused"}

@@ -1,6 +1,7 @@
 from datetime import timedelta
 from uuid import uuid4
 
+import pytest
 from sqlalchemy import select
 
 from longbed.core.clock import get_current_time
@@ -186,3 +187,32 @@ async def test_other_driver_cannot_add_photo(client, context):
     response = await upload_job_photo(client, await create_driver(context), job_id=haul.job_id, purpose="pickup")
 
     assert response.status_code == 404
+
+
+@pytest.mark.parametrize("purpose", ["pickup", "delivery"])
+async def test_new_photo_after_its_step_is_refused(client, context, purpose):
+    haul = await create_delivered_job(client, context)
+
+    response = await upload_job_photo(client, haul.driver, job_id=haul.job_id, purpose=purpose)
+
+    assert (response.status_code, response.json().get("code")) == (409, "job_state_changed")
+
+
+async def test_replayed_photo_after_its_step_returns_first_upload(client, context):
+    haul = await create_loaded_job(client, context)
+    [photo] = (await fetch_job(client, haul))["photos"]
+
+    response = await upload_job_photo(client, haul.driver, job_id=haul.job_id, purpose="pickup", photo_id=photo["id"])
+
+    assert response.json() == photo
+
+
+async def test_queued_delivery_photo_is_kept_after_ops_completes_job(client, context):
+    haul = await create_loaded_job(client, context)
+    body = {"reason": "Confirmed by phone", "chargeCents": 5600, "driverPayCents": 4760}
+    agent = await create_agent(context)
+    (await client.post(f"/ops/jobs/{haul.job_id}/complete", json=body, headers=agent.headers)).raise_for_status()
+
+    response = await upload_job_photo(client, haul.driver, job_id=haul.job_id, purpose="delivery")
+
+    assert response.status_code == 200

@@ -27,9 +27,12 @@ def reencode_photo(content: bytes) -> bytes:
             if max(image.size) > MAX_PHOTO_SIDE_PX:
                 raise PhotoTooLargeError(f"size={image.width}x{image.height} exceeds max_side_px={MAX_PHOTO_SIDE_PX}")
             upright_image = ImageOps.exif_transpose(image).convert("RGB")
+    except PhotoTooLargeError:
+        raise
     except Image.DecompressionBombError:
         raise PhotoTooLargeError(f"the image exceeds max_side_px={MAX_PHOTO_SIDE_PX}") from None
-    except (OSError, SyntaxError, ValueError):
+    except Exception:
+        # Pillow has no one error type: damaged EXIF data alone raises IndexError, TypeError or struct.error.
         raise InvalidPhotoError(f"file is not a complete image in one of formats={ACCEPTED_FORMATS}") from None
     # Pillow copies a JPEG comment from `info` when it saves.
     upright_image.info.clear()
