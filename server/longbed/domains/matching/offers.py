@@ -54,10 +54,6 @@ async def find_pending_job_offer(session: AsyncSession, *, job_id: UUID) -> Offe
     return await session.scalar(select(Offer).where(Offer.job_id == job_id, IS_OFFER_PENDING))
 
 
-async def find_pending_driver_offer(session: AsyncSession, *, driver_id: UUID) -> Offer | None:
-    return await session.scalar(select(Offer).where(Offer.driver_id == driver_id, IS_OFFER_PENDING))
-
-
 async def lock_accepted_job(session: AsyncSession, *, job_id: UUID, driver_id: UUID) -> Job:
     """Lock a job that the driver once accepted, whether or not they are still its driver."""
     has_accepted = exists().where(

@@ -1,6 +1,7 @@
 from datetime import timedelta
 from uuid import UUID
 
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from longbed.core.clock import get_current_time
@@ -53,7 +54,12 @@ async def start_leg(session: AsyncSession, context: AppContext, *, job: Job) -> 
     progress.arrived_at = get_current_time() if is_at_stop(presence, stop) else None
     progress.is_arrival_notified = progress.arrived_at is not None
     await refresh_eta(session, context, job=job, progress=progress, position=presence)
-    return await session.merge(progress)
+    # Every column is written, because a ping of the previous leg may be changing the row.
+    values = {column.key: getattr(progress, column.key) for column in JobProgress.__table__.columns}
+    await session.execute(
+        insert(JobProgress).values(values).on_conflict_do_update(index_elements=[JobProgress.job_id], set_=values)
+    )
+    return progress
 
 
 async def refresh_progress(
