@@ -41,12 +41,14 @@ class Settings(BaseSettings):
     requests_per_user_per_minute: int = 1200
     requests_per_address_per_minute: int = 6000
     ping_retention_days: int = 90
+    unbooked_quote_retention_days: int = 7
 
     sign_in_code_lifetime_s: int = 10 * 60
     sign_in_resend_delay_s: int = 30
     sign_in_requests_per_identifier_per_hour: int = 10
     sign_in_requests_per_address_per_hour: int = 100
     session_lifetime_s: int = 90 * 24 * 3600
+    socket_session_check_interval_s: float = 5 * 60
 
     quote_lifetime_s: int = 10 * 60
     offer_timeout_s: int = 30

@@ -1,5 +1,10 @@
 import json
+from datetime import timedelta
 
+import pytest
+from sqlalchemy import delete
+
+from longbed.domains.auth.models import AuthSession
 from tests.factories.areas import PICKUP, move_north
 from tests.factories.jobs import book_job, build_ping, create_assigned_job
 from tests.factories.sockets import connect_socket, open_socket, receive_event, wait_for_close_code
@@ -53,3 +58,20 @@ async def test_malformed_message_gets_error_event(context, socket_url):
         await websocket.send("{")
 
         assert (await receive_event(websocket, "error"))["code"] == "invalid_request"
+
+
+@pytest.mark.parametrize("setting_overrides", [{"socket_session_check_interval_s": 0.05}])
+async def test_socket_closes_when_its_revocation_event_is_lost(context, socket_url):
+    async with open_socket(socket_url, await create_customer(context)) as websocket:
+        async with context.open_session() as session:
+            await session.execute(delete(AuthSession))
+
+        assert await wait_for_close_code(websocket) == 4401
+
+
+@pytest.mark.parametrize("setting_overrides", [{"socket_session_check_interval_s": 0.05}])
+async def test_silent_socket_closes_when_its_session_expires(context, clock, socket_url):
+    async with open_socket(socket_url, await create_customer(context)) as websocket:
+        clock.shift(timedelta(days=90))
+
+        assert await wait_for_close_code(websocket) == 4401

@@ -52,19 +52,32 @@ async def run_socket(websocket: WebSocket, context: AppContext, *, token: str) -
         subscriber.send(HeartbeatAckEvent(server_time=get_current_time()).model_dump_json())
         async with asyncio.TaskGroup() as task_group:
             receive_task = task_group.create_task(receive_events(websocket, context, principal, subscriber))
+            check_task = task_group.create_task(close_when_session_ends(context, subscriber, token=token))
             while isinstance(item := await subscriber.queue.get(), str):
                 await websocket.send_text(item)
             receive_task.cancel()
+            check_task.cancel()
     return item
+
+
+async def close_when_session_ends(context: AppContext, subscriber: Subscriber, *, token: str) -> None:
+    """Check the session periodically: an expiry sends no event, and a revocation's event can be lost."""
+    while True:
+        await asyncio.sleep(context.settings.socket_session_check_interval_s)
+        try:
+            async with context.open_session() as session:
+                await authenticate_token(session, context.settings, token=token)
+        except UnauthenticatedError:
+            subscriber.close(CloseCode.UNAUTHENTICATED)
+            return
+        except SQLAlchemyError:
+            logger.exception("a socket's session check failed")
 
 
 async def receive_events(
     websocket: WebSocket, context: AppContext, principal: Principal, subscriber: Subscriber
 ) -> None:
     while (message := await websocket.receive())["type"] == "websocket.receive":
-        if principal.expires_at <= get_current_time():
-            subscriber.close(CloseCode.UNAUTHENTICATED)
-            return
         reply = await handle_message(context, principal, text=message.get("text") or "")
         if reply is not None:
             subscriber.send(reply.model_dump_json())

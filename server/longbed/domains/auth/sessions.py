@@ -1,5 +1,5 @@
 from dataclasses import dataclass
-from datetime import datetime, timedelta
+from datetime import timedelta
 from functools import cache
 from typing import Any
 from uuid import UUID
@@ -20,16 +20,13 @@ from longbed.domains.users.models import User
 TOKEN_ALGORITHM = "HS256"
 
 # Built once, because every authenticated request runs it.
-SELECT_SESSION_USER = (
-    select(User, AuthSession.expires_at).join(AuthSession).where(AuthSession.id == bindparam("auth_session_id"))
-)
+SELECT_SESSION_USER = select(User).join(AuthSession).where(AuthSession.id == bindparam("auth_session_id"))
 
 
 @dataclass(frozen=True)
 class Principal:
     user: User
     auth_session_id: UUID
-    expires_at: datetime
 
 
 @cache
@@ -55,10 +52,10 @@ def decode_token(settings: Settings, token: str) -> dict[str, Any]:
 
 async def authenticate_token(session: AsyncSession, settings: Settings, *, token: str) -> Principal:
     auth_session_id = UUID(decode_token(settings, token)["sid"])
-    row = (await session.execute(SELECT_SESSION_USER, {"auth_session_id": auth_session_id})).first()
-    if row is None:
+    user = await session.scalar(SELECT_SESSION_USER, {"auth_session_id": auth_session_id})
+    if user is None:
         raise UnauthenticatedError("the token's session is revoked")
-    return Principal(user=row.User, auth_session_id=auth_session_id, expires_at=row.expires_at)
+    return Principal(user=user, auth_session_id=auth_session_id)
 
 
 async def revoke_sessions(session: AsyncSession, *, user_id: UUID, auth_session_id: UUID | None = None) -> None:
