@@ -47,6 +47,11 @@ class RateLimitedError(AppError):
         self.retry_after_s = retry_after_s
 
 
+class InternalError(AppError):
+    status_code = 500
+    code = "internal_error"
+
+
 class UnavailableError(AppError):
     status_code = 503
     code = "unavailable"

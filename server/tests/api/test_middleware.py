@@ -3,6 +3,7 @@ import logging
 from io import StringIO
 
 import pytest
+from httpx import ASGITransport, AsyncClient
 
 from longbed.core.logs import create_log_formatter
 from tests.factories.sockets import open_socket, receive_event
@@ -94,3 +95,15 @@ def test_exception_log_has_type_but_not_message(log_output):
 
     assert json.loads(log_output.getvalue())["exceptions"] == [{"type": "ValueError", "frames": []}]
     assert "sam@" not in log_output.getvalue()
+
+
+async def test_unhandled_error_has_error_body_and_request_id(app, log_output):
+    @app.get("/fault")
+    async def raise_error():
+        raise ValueError("sam@example.com")
+
+    async with AsyncClient(transport=ASGITransport(app, raise_app_exceptions=False)) as client:
+        response = await client.get("http://api.test/fault")
+
+    assert (response.status_code, response.json()["code"]) == (500, "internal_error")
+    assert response.headers["X-Request-Id"] == json.loads(log_output.getvalue().splitlines()[0])["request_id"]

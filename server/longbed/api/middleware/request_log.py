@@ -6,6 +6,9 @@ from starlette.datastructures import MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 from structlog.contextvars import bound_contextvars
 
+from longbed.api.errors import build_error_response
+from longbed.core.errors import InternalError
+
 REQUEST_ID_HEADER = "X-Request-Id"
 
 logger = logging.getLogger("longbed.requests")
@@ -23,7 +26,7 @@ class RequestLogMiddleware:
             return
         request_id = uuid4().hex
         started_at = time.perf_counter()
-        status_code = 500
+        status_code: int | None = None
 
         async def send_with_request_id(message: Message) -> None:
             nonlocal status_code
@@ -37,6 +40,10 @@ class RequestLogMiddleware:
                 await self.app(scope, receive, send_with_request_id)
             except Exception:
                 logger.exception("unhandled error")
+                if status_code is None:
+                    # Starlette's own 500 is sent outside this middleware, as plain text without the request id.
+                    error = InternalError(f"request_id={request_id} failed unexpectedly")
+                    await build_error_response(error)(scope, receive, send_with_request_id)
                 raise
             finally:
                 fields = {
