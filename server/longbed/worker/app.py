@@ -1,11 +1,14 @@
 import asyncio
 from collections.abc import Callable
 from contextlib import AsyncExitStack
+from datetime import timedelta
 from functools import cached_property
+from typing import Any
 
 from celery import Celery
 
 from longbed.core.broker import create_celery_client
+from longbed.core.clock import get_current_time
 from longbed.core.context import AppContext, Gateways, open_context
 from longbed.core.errors import UnavailableError
 from longbed.core.settings import Settings
@@ -36,6 +39,18 @@ class ProcessRuntime:
         return run_task
 
 
+def build_schedule_entry(name: str, *, interval_s: float) -> dict[str, Any]:
+    return {
+        "task": name,
+        # An interval, because crontab entries misfire at clock changes.
+        "schedule": interval_s,
+        # Due at once: otherwise a beat that restarts more often than interval_s never runs the task.
+        "last_run_at": get_current_time() - timedelta(seconds=interval_s),
+        # So that no runs pile up in an outage.
+        "options": {"expires": interval_s * 5},
+    }
+
+
 def create_worker(settings: Settings, gateways: Gateways) -> Celery:
     celery = create_celery_client(settings)
     celery.conf.broker_transport = "longbed.worker.transport:NonRestoringTransport"
@@ -50,9 +65,8 @@ def create_worker(settings: Settings, gateways: Gateways) -> Celery:
             retry_backoff=True,
             max_retries=MAX_TASK_RETRIES,
         )(runtime.wrap_task(definition))
-    # Intervals, because crontab entries misfire at clock changes. A run expires so that none pile up in an outage.
     celery.conf.beat_schedule = {
-        name: {"task": name, "schedule": definition.interval_s, "options": {"expires": definition.interval_s * 5}}
+        name: build_schedule_entry(name, interval_s=definition.interval_s)
         for name, definition in definitions.items()
         if definition.interval_s is not None
     }

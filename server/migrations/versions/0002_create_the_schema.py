@@ -51,8 +51,6 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
-        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
-        sa.UniqueConstraint("phone", name=op.f("uq_users_phone")),
     )
     op.create_index(
         "ix_users_display_name_trigrams",
@@ -78,6 +76,8 @@ def upgrade() -> None:
         postgresql_using="gin",
         postgresql_ops={"phone": "gin_trgm_ops"},
     )
+    op.create_index("uq_users_email", "users", ["email"], unique=True, postgresql_where=sa.text("email IS NOT NULL"))
+    op.create_index("uq_users_phone", "users", ["phone"], unique=True, postgresql_where=sa.text("phone IS NOT NULL"))
     op.create_table(
         "audit_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -967,6 +967,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_audit_entries_target_id"), table_name="audit_entries")
     op.drop_index("ix_audit_entries_created_at", table_name="audit_entries")
     op.drop_table("audit_entries")
+    op.drop_index("uq_users_phone", table_name="users", postgresql_where=sa.text("phone IS NOT NULL"))
+    op.drop_index("uq_users_email", table_name="users", postgresql_where=sa.text("email IS NOT NULL"))
     op.drop_index(
         "ix_users_phone_trigrams", table_name="users", postgresql_using="gin", postgresql_ops={"phone": "gin_trgm_ops"}
     )
