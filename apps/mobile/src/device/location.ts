@@ -23,7 +23,7 @@ export type LocationAdapter = {
 export type LocationTask = (fixes: LocationFix[]) => Promise<void>;
 
 export type BackgroundLocationAdapter = {
-  /** "Always" access. A request asks for foreground access first. */
+  /** "Always" access with precise location. A request asks for foreground access first. */
   permission: Permission;
   /** Call it once at module scope of the entry point, since a headless start mounts no component. */
   defineTask: (task: LocationTask) => void;

@@ -35,6 +35,8 @@ export type PhotosAdapter = {
 export type FilesAdapter = {
   /** Copies a cached file to storage that survives a restart, and returns the copy's URI. */
   persist: (uri: string) => Promise<string>;
+  /** Returns where a persisted file is now, for display. A stored URI goes stale when iOS updates the app. */
+  resolveUri: (uri: string) => string;
   /** Deletes a persisted file. Does nothing when it is already gone. */
   remove: (uri: string) => Promise<void>;
   /** Returns a persisted JPEG as a part for `serializeMultipartBody`. Rejects when the file is gone. */

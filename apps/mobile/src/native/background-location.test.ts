@@ -22,6 +22,7 @@ function defineTask() {
 beforeEach(() => {
   jest.resetAllMocks();
   Location.getBackgroundPermissionsAsync.mockResolvedValue(GRANTED);
+  Location.getForegroundPermissionsAsync.mockResolvedValue(GRANTED);
   Location.hasStartedLocationUpdatesAsync.mockResolvedValue(false);
 });
 
@@ -82,3 +83,12 @@ it('does not run the task for a location error', async () => {
 
   expect(task).not.toHaveBeenCalled();
 });
+
+it.each([{ android: { accuracy: 'coarse' } }, { ios: { accuracy: 'reduced' } }])(
+  'treats approximate location as denied: %j',
+  async (details) => {
+    Location.getForegroundPermissionsAsync.mockResolvedValue({ ...GRANTED, ...details });
+
+    expect(await backgroundLocation.permission.getStatus()).toBe('denied');
+  },
+);

@@ -24,11 +24,20 @@ const UPDATE_OPTIONS: Location.LocationTaskOptions = {
   },
 };
 
+/** Approximate access gives a few fixes an hour, kilometers wide, so it counts as a refusal that Settings can undo. */
+async function requirePreciseLocation(backgroundPermission: Location.PermissionResponse) {
+  if (!backgroundPermission.granted) return backgroundPermission;
+  const { android, ios } = await Location.getForegroundPermissionsAsync();
+  const isApproximate = android?.accuracy === 'coarse' || ios?.accuracy === 'reduced';
+  return isApproximate ? { granted: false, canAskAgain: false } : backgroundPermission;
+}
+
 const permission = createPermission(
-  () => Location.getBackgroundPermissionsAsync(),
+  async () => requirePreciseLocation(await Location.getBackgroundPermissionsAsync()),
   async () => {
     const foregroundPermission = await Location.requestForegroundPermissionsAsync();
-    return foregroundPermission.granted ? Location.requestBackgroundPermissionsAsync() : foregroundPermission;
+    if (!foregroundPermission.granted) return foregroundPermission;
+    return requirePreciseLocation(await Location.requestBackgroundPermissionsAsync());
   },
 );
 

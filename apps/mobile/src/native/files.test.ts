@@ -38,3 +38,9 @@ it('rejects the upload of a removed photo', async () => {
 it('ignores the removal of a photo that is already gone', async () => {
   await expect(files.remove('file:///documents/photos/gone.jpg')).resolves.toBeUndefined();
 });
+
+it('resolves a URI from before the documents directory moved', async () => {
+  const uri = await persistCachedPhoto();
+
+  expect(files.resolveUri(`file:///previous-container/photos/${Paths.basename(uri)}`)).toBe(uri);
+});

@@ -21,6 +21,8 @@ export const files: FilesAdapter = {
     return copy.uri;
   },
 
+  resolveUri: (uri) => getPersistedFile(uri).uri,
+
   async remove(uri) {
     const file = getPersistedFile(uri);
     if (file.exists) file.delete();

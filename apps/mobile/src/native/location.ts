@@ -3,6 +3,7 @@ import * as Location from 'expo-location';
 import type { LocationAdapter, LocationFix } from '@/device';
 
 import { createPermission } from './permission';
+import { resolveOrNull } from './resolve-or-null';
 
 const RECENT_FIX_OPTIONS = { maxAge: 10_000, requiredAccuracy: 100 };
 // getCurrentPositionAsync has no timeout of its own, and indoors it can wait for minutes.
@@ -35,14 +36,7 @@ export const location: LocationAdapter = {
     () => Location.requestForegroundPermissionsAsync(),
   ),
 
-  getCurrentFix: () =>
-    new Promise((resolve) => {
-      const timer = setTimeout(() => resolve(null), CURRENT_FIX_TIMEOUT_MS);
-      readPosition()
-        .then(toLocationFix, () => null)
-        .then(resolve)
-        .finally(() => clearTimeout(timer));
-    }),
+  getCurrentFix: () => resolveOrNull(readPosition().then(toLocationFix), CURRENT_FIX_TIMEOUT_MS),
 
   watchFixes(listener) {
     // It rejects without permission or with location services off, and then there is nothing to report.

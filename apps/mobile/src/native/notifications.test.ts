@@ -16,6 +16,7 @@ jest.mock('expo-notifications', () => ({
 const OFFER = { id: 'offer', title: 'New haul', body: '$47.60', data: { offerId: '1' } };
 
 beforeEach(() => jest.resetAllMocks());
+afterEach(() => jest.useRealTimers());
 
 it('shows a notification at once, under its own id', async () => {
   await notifications.show(OFFER);
@@ -47,4 +48,14 @@ it('has no device token when registration fails', async () => {
   Notifications.getDevicePushTokenAsync.mockRejectedValue(new Error('Default FirebaseApp is not initialized'));
 
   expect(await notifications.getDeviceToken()).toBeNull();
+});
+
+it('has no device token when registration does not answer in 5 s', async () => {
+  jest.useFakeTimers();
+  Notifications.getDevicePushTokenAsync.mockReturnValue(new Promise(() => {}));
+
+  const deviceToken = notifications.getDeviceToken();
+  await jest.advanceTimersByTimeAsync(5000);
+
+  expect(await deviceToken).toBeNull();
 });

@@ -4,8 +4,10 @@ import { Platform } from 'react-native';
 import type { NotificationData, NotificationsAdapter } from '@/device';
 
 import { createPermission } from './permission';
+import { resolveOrNull } from './resolve-or-null';
 
 const CHANNEL_ID = 'hauls';
+const DEVICE_TOKEN_TIMEOUT_MS = 5000;
 
 /** Android 13 shows no permission prompt until a channel exists. Creating one again changes nothing. */
 async function createChannel(): Promise<void> {
@@ -38,13 +40,9 @@ export const notifications: NotificationsAdapter = {
   dismiss: (id) => Notifications.dismissNotificationAsync(id),
 
   async getDeviceToken() {
-    try {
-      const { data } = await Notifications.getDevicePushTokenAsync();
-      return { token: String(data), platform: Platform.OS === 'ios' ? 'ios' : 'android' };
-    } catch {
-      // An Android build without Firebase, or an iOS build without the push entitlement, has no token.
-      return null;
-    }
+    // Registration rejects in a build without Firebase or the push entitlement, and never settles on an offline iPhone.
+    const pushToken = await resolveOrNull(Notifications.getDevicePushTokenAsync(), DEVICE_TOKEN_TIMEOUT_MS);
+    return pushToken && { token: String(pushToken.data), platform: Platform.OS === 'ios' ? 'ios' : 'android' };
   },
 
   subscribeToOpens(listener) {

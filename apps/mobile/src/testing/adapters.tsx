@@ -98,6 +98,7 @@ function createFiles() {
       persistedUris.add(persistedUri);
       return persistedUri;
     }),
+    resolveUri: jest.fn((uri: string) => uri),
     remove: jest.fn(async (uri: string) => void persistedUris.delete(uri)),
     getUploadPart: jest.fn(async (uri: string) => new Blob([uri], { type: 'image/jpeg' })),
   };

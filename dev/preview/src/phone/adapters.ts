@@ -41,6 +41,7 @@ export function createPreviewAdapters(): DeviceAdapters {
     },
     files: {
       persist: async (uri) => uri,
+      resolveUri: (uri) => uri,
       remove: async () => {},
       getUploadPart: async (uri) => (await fetch(uri)).blob(),
     },
