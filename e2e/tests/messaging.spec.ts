@@ -55,6 +55,21 @@ test('a long chat opens at its newest message and loads earlier ones on scroll',
   }).toPass();
 });
 
+test('the newest message stays in view when the keyboard shortens the chat', async ({ openApp }) => {
+  const customer = await createUser('customer');
+  const threadId = await createSupportThread(customer, { body: 'Hello' });
+  for (let index = 1; index <= 20; index++) {
+    await postMessage(customer, `/support/threads/${threadId}`, `Message ${index}`);
+  }
+  const { page } = await openApp(customer, { path: `/support/${threadId}` });
+  await expect(page.getByText('Message 20')).toBeInViewport();
+
+  const { width, height } = page.viewportSize()!;
+  await page.setViewportSize({ width, height: height - 336 });
+
+  await expect(page.getByText('Message 20')).toBeInViewport({ ratio: 1 });
+});
+
 test('a new support thread with a photo gets a live reply', async ({ openApp }) => {
   const customer = await createUser('customer');
   const { page } = await openApp(customer, { path: '/support' });

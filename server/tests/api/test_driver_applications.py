@@ -5,7 +5,9 @@ import pytest
 from sqlalchemy import select
 
 from longbed.domains.audit.models import AuditEntry
+from longbed.domains.drivers.models import DriverProfile
 from longbed.domains.payouts.accounts import find_payout_account
+from longbed.domains.service_areas.models import ServiceArea
 from tests.factories.applications import (
     approve_applicant,
     build_application,
@@ -14,7 +16,7 @@ from tests.factories.applications import (
     review_driver,
     send_application,
 )
-from tests.factories.areas import PICKUP
+from tests.factories.areas import PICKUP, get_or_create_area
 from tests.factories.jobs import create_loaded_job, finish_step
 from tests.factories.users import create_agent, create_customer, create_driver
 
@@ -27,6 +29,26 @@ async def customer(context):
 @pytest.fixture
 async def agent(context):
     return await create_agent(context)
+
+
+@pytest.fixture
+async def second_area(context):
+    first_area = await get_or_create_area(context)
+    async with context.open_session() as session:
+        area = ServiceArea(name="West City", polygon=first_area.polygon, timezone="America/Los_Angeles")
+        session.add(area)
+    return area
+
+
+async def test_an_application_needs_an_area_when_several_are_active(client, context, customer, second_area):
+    assert (await send_application(client, context, customer)).json().get("code") == "service_area_required"
+
+
+async def test_an_application_joins_the_chosen_area(client, context, customer, second_area):
+    (await send_application(client, context, customer, serviceAreaId=str(second_area.id))).raise_for_status()
+
+    async with context.open_session() as session:
+        assert (await session.get_one(DriverProfile, customer.id)).service_area_id == second_area.id
 
 
 async def fetch_ops_driver(client, agent, driver):

@@ -3,7 +3,7 @@ from datetime import UTC, date, datetime, timedelta
 import pytest
 
 from longbed.worker.tasks.drivers import enforce_insurance_expiry
-from tests.factories.applications import fetch_profile, review_driver, send_renewal
+from tests.factories.applications import fetch_profile, review_driver, send_renewal, upload_photo_id
 from tests.factories.areas import PICKUP
 from tests.factories.jobs import create_loaded_job, finish_step
 from tests.factories.users import create_agent, create_driver
@@ -101,6 +101,24 @@ async def test_an_approved_renewal_leaves_an_ops_suspension(client, driver, agen
     await send_renewal(client, driver, expires_on="2027-07-14")
 
     assert (await review_driver(client, agent, driver, "renewal/approve")).json()["status"] == "suspended"
+
+
+async def test_a_card_under_review_cannot_be_swapped_before_its_approval(client, driver, agent):
+    await send_renewal(client, driver, expires_on="2027-07-14")
+
+    response = await send_renewal(client, driver, expires_on="2031-01-01")
+
+    assert (await review_driver(client, agent, driver, "renewal/approve")).json()["insuranceExpiresOn"] == "2027-07-14"
+    assert response.json()["code"] == "renewal_pending"
+
+
+async def test_repeating_a_renewal_succeeds(client, driver):
+    photo_id = await upload_photo_id(client, driver, purpose="insurance")
+    await send_renewal(client, driver, expires_on="2027-07-14", photo_id=photo_id)
+
+    response = await send_renewal(client, driver, expires_on="2027-07-14", photo_id=photo_id)
+
+    assert response.json()["renewalExpiresOn"] == "2027-07-14"
 
 
 async def test_a_refused_renewal_keeps_the_current_card_and_gives_the_reason(client, driver, agent):

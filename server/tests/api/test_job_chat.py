@@ -102,6 +102,26 @@ async def test_a_replacement_driver_sees_no_earlier_chat(client, context, haul, 
     assert await fetch_bodies(client, replacement, path) == []
 
 
+async def test_a_message_for_the_earlier_driver_never_reaches_the_replacement(client, context, haul, path):
+    recipient_id = (await client.get(f"{path}/chat", headers=haul.customer.headers)).json()["counterpartId"]
+    replacement = await replace_driver(client, context, haul)
+
+    response = await send_message(client, haul.customer, path, "The gate code is 1234", recipientId=recipient_id)
+
+    assert await fetch_bodies(client, replacement, path) == []
+    assert response.json()["code"] == "chat_recipient_changed"
+
+
+async def test_a_repeat_succeeds_after_its_recipient_is_replaced(client, context, haul, path):
+    fields = {"id": str(uuid4()), "recipientId": str(haul.driver.id)}
+    first_response = await send_message(client, haul.customer, path, **fields)
+    await replace_driver(client, context, haul)
+
+    response = await send_message(client, haul.customer, path, **fields)
+
+    assert (response.status_code, response.json()) == (200, first_response.json())
+
+
 async def test_a_replaced_driver_loses_the_chat(client, context, haul, path):
     await replace_driver(client, context, haul)
 

@@ -51,7 +51,7 @@ async def fetch_profile(client, driver):
     return (await client.get("/driver-applications/me", headers=driver.headers)).raise_for_status().json()["profile"]
 
 
-async def send_renewal(client, driver, *, expires_on):
-    photo_id = await upload_photo_id(client, driver, purpose="insurance")
+async def send_renewal(client, driver, *, expires_on, photo_id=None):
+    photo_id = photo_id or await upload_photo_id(client, driver, purpose="insurance")
     body = {"insurancePhotoId": photo_id, "insuranceExpiresOn": expires_on}
     return await client.post("/driver-applications/me/renewal", json=body, headers=driver.headers)

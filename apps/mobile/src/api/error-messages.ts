@@ -63,6 +63,7 @@ export const errorMessages: Record<string, string> = {
 
   // Accounts and support
   chat_closed: 'This chat has ended.',
+  chat_recipient_changed: 'You wrote this to your earlier driver.',
   damage_not_reportable: 'Damage can be reported once the item has been loaded.',
   damage_window_closed: 'This haul ended over 14 days ago. Choose General help and we’ll see what we can do.',
   deletion_blocked_by_job: 'You have a haul that’s booked or under way. Finish or cancel it first.',
@@ -71,5 +72,7 @@ export const errorMessages: Record<string, string> = {
   identifier_in_use: 'That already belongs to another Longbed account.',
   insurance_expired: 'This card has expired. Use one that’s still valid.',
   no_service_area: 'We aren’t taking applications right now.',
+  renewal_pending: 'We’re still reviewing the card you sent. You can send another once we’ve answered.',
+  service_area_required: 'Choose where you’ll drive.',
   underage: 'You must be 21 or older to drive with Longbed.',
 };

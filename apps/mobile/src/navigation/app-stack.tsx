@@ -1,3 +1,4 @@
+import { ConfirmIdentifierScreen } from '@/features/account/screens/confirm-identifier-screen';
 import { DeleteAccountScreen } from '@/features/account/screens/delete-account-screen';
 import { EditNameScreen } from '@/features/account/screens/edit-name-screen';
 import { LinkIdentifierScreen } from '@/features/account/screens/link-identifier-screen';
@@ -67,6 +68,7 @@ export function AppStack() {
       <RootStack.Screen name="Profile" component={ProfileScreen} />
       <RootStack.Screen name="EditName" component={EditNameScreen} />
       <RootStack.Screen name="LinkIdentifier" component={LinkIdentifierScreen} />
+      <RootStack.Screen name="ConfirmIdentifier" component={ConfirmIdentifierScreen} />
       <RootStack.Screen name="Terms" component={TermsScreen} />
       <RootStack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       <RootStack.Screen name="Support" component={SupportScreen} />

@@ -46,6 +46,7 @@ export type RootStackParamList = {
   Profile: undefined;
   EditName: undefined;
   LinkIdentifier: { channel: 'phone' | 'email' };
+  ConfirmIdentifier: { identifier: string; resendDelayS: number };
   Terms: undefined;
   DeleteAccount: undefined;
 };

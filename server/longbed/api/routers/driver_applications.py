@@ -40,7 +40,5 @@ async def get_driver_application(session: Session, user: CurrentUser) -> Applica
 
 
 @router.post("/me/renewal")
-async def renew_insurance(
-    body: InsuranceRequest, session: Session, context: Context, driver: CurrentDriver
-) -> DriverProfileResponse:
-    return build_profile_response(await submit_renewal(session, context.settings, driver_id=driver.id, request=body))
+async def renew_insurance(body: InsuranceRequest, session: Session, driver: CurrentDriver) -> DriverProfileResponse:
+    return build_profile_response(await submit_renewal(session, driver_id=driver.id, request=body))

@@ -10,7 +10,7 @@ from longbed.domains.messaging.schemas import (
     JobChatResponse,
     MarkReadRequest,
     MessageResponse,
-    SendMessageRequest,
+    SendJobMessageRequest,
     UnreadCounts,
 )
 from longbed.domains.messaging.unread import count_unread_messages, mark_messages_read
@@ -38,7 +38,7 @@ async def list_job_messages(
 
 @router.post("/jobs/{job_id}/messages")
 async def send_job_message(
-    job_id: UUID, body: SendMessageRequest, session: Session, context: Context, user: CurrentUser
+    job_id: UUID, body: SendJobMessageRequest, session: Session, context: Context, user: CurrentUser
 ) -> MessageResponse:
     """Send a message. Repeating an id returns the first message."""
     return await send_chat_message(session, context.settings, job_id=job_id, sender=user, request=body)

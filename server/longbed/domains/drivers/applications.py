@@ -7,8 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from longbed.core.clock import get_current_time
 from longbed.core.context import AppContext
-from longbed.core.errors import InvalidRequestError
-from longbed.core.settings import Settings
+from longbed.core.errors import ConflictError, InvalidRequestError
 from longbed.domains.drivers.eligibility import REMINDER_LEAD_DAYS, check_age, check_insurance, get_local_date
 from longbed.domains.drivers.models import BackgroundCheck, DriverProfile, DriverStatus
 from longbed.domains.drivers.profiles import (
@@ -49,14 +48,24 @@ class NoServiceAreaError(InvalidRequestError):
     code = "no_service_area"
 
 
+class ServiceAreaRequiredError(InvalidRequestError):
+    code = "service_area_required"
+
+
+class RenewalPendingError(ConflictError):
+    code = "renewal_pending"
+
+
 async def get_application_area(session: AsyncSession, *, service_area_id: UUID | None) -> ServiceArea:
-    statement = select(ServiceArea).where(ServiceArea.is_active).order_by(ServiceArea.name).limit(1)
+    statement = select(ServiceArea).where(ServiceArea.is_active).limit(2)
     if service_area_id is not None:
         statement = statement.where(ServiceArea.id == service_area_id)
-    area = await session.scalar(statement)
-    if area is None:
+    areas = (await session.scalars(statement)).all()
+    if not areas:
         raise NoServiceAreaError(f"no active service area matches service_area_id={service_area_id}")
-    return area
+    if len(areas) > 1:
+        raise ServiceAreaRequiredError("serviceAreaId is required, because several service areas are active")
+    return areas[0]
 
 
 async def check_applicant_age(session: AsyncSession, *, request: AgeCheckRequest) -> None:
@@ -107,19 +116,24 @@ async def attach_insurance_photo(session: AsyncSession, *, user_id: UUID, reques
     )
 
 
-async def submit_renewal(
-    session: AsyncSession, settings: Settings, *, driver_id: UUID, request: InsuranceRequest
-) -> DriverProfile:
-    """Store a new insurance card for review, replacing any that still waits. The current card stays in force."""
+async def submit_renewal(session: AsyncSession, *, driver_id: UUID, request: InsuranceRequest) -> DriverProfile:
+    """Store a new insurance card for review. The current card stays in force.
+
+    A pending card cannot be replaced, so ops approves the card that they looked at. Repeating it changes nothing.
+    """
     profile = await get_profile(session, driver_id=driver_id, should_lock=True)
     require_status(profile, DriverStatus.APPROVED, DriverStatus.SUSPENDED)
+    pending_renewal = (profile.renewal_photo_id, profile.renewal_expires_on)
+    if pending_renewal == (request.insurance_photo_id, request.insurance_expires_on):
+        return profile
+    if profile.renewal_submitted_at is not None:
+        raise RenewalPendingError(f"driver_id={driver_id} already has a renewal that awaits review")
     check_insurance(request.insurance_expires_on, today=get_driver_date(profile))
     await attach_insurance_photo(session, user_id=driver_id, request=request)
     profile.renewal_photo_id = request.insurance_photo_id
     profile.renewal_expires_on = request.insurance_expires_on
     profile.renewal_submitted_at = get_current_time()
     profile.renewal_refusal_reason = None
-    await delete_replaced_documents(session, settings, profile)
     publish_profile_update(session, profile)
     return profile
 

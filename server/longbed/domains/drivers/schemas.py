@@ -33,7 +33,7 @@ CalendarDate = Annotated[date, Field(ge=date(1900, 1, 1), le=date(2100, 1, 1))]
 
 class AgeCheckRequest(RequestModel):
     date_of_birth: CalendarDate
-    # Defaults to the first active service area by name.
+    # Required when several service areas are active.
     service_area_id: UUID | None = None
 
 

@@ -23,7 +23,7 @@ from longbed.domains.messaging.schemas import (
     MessageNewEvent,
     MessageResponse,
     OpsJobChat,
-    SendMessageRequest,
+    SendJobMessageRequest,
     ThreadParticipant,
 )
 from longbed.domains.notifications.service import enqueue_push
@@ -35,6 +35,10 @@ CHAT_GRACE_PERIOD = timedelta(hours=24)
 
 class ChatClosedError(ConflictError):
     code = "chat_closed"
+
+
+class ChatRecipientChangedError(ConflictError):
+    code = "chat_recipient_changed"
 
 
 def match_current_party(user_id: UUID) -> ColumnElement[bool]:
@@ -54,8 +58,12 @@ def is_chat_open(job: Job, counterpart: User) -> bool:
     return counterpart.deleted_at is None and (ended_at is None or get_current_time() < ended_at + CHAT_GRACE_PERIOD)
 
 
+def get_counterpart_id(job: Job, user: User) -> UUID | None:
+    return job.driver_id if user.id == job.customer_id else job.customer_id
+
+
 async def find_counterpart(session: AsyncSession, *, job: Job, user: User) -> User | None:
-    counterpart_id = job.driver_id if user.id == job.customer_id else job.customer_id
+    counterpart_id = get_counterpart_id(job, user)
     return None if counterpart_id is None else await session.get_one(User, counterpart_id)
 
 
@@ -64,6 +72,7 @@ async def describe_job_chat(session: AsyncSession, *, job_id: UUID, user: User) 
     counterpart = await find_counterpart(session, job=job, user=user)
     return JobChatResponse(
         viewer_role="customer" if user.id == job.customer_id else "driver",
+        counterpart_id=get_counterpart_id(job, user),
         counterpart_first_name=None if counterpart is None else counterpart.first_name,
         item_description=job.item_description,
         is_open=counterpart is not None and is_chat_open(job, counterpart),
@@ -91,12 +100,14 @@ async def get_or_create_chat(session: AsyncSession, *, job: Job) -> Thread:
 
 
 async def send_chat_message(
-    session: AsyncSession, settings: Settings, *, job_id: UUID, sender: User, request: SendMessageRequest
+    session: AsyncSession, settings: Settings, *, job_id: UUID, sender: User, request: SendJobMessageRequest
 ) -> MessageResponse:
     """Store and deliver a message. The job's lock serializes the sends of its chat."""
     job = await lock_job(session, match_current_party(sender.id), job_id=job_id)
     message = await find_sent_message(session, message_id=request.id, sender=sender)
     if message is None:
+        if request.recipient_id not in (None, get_counterpart_id(job, sender)):
+            raise ChatRecipientChangedError(f"recipient_id={request.recipient_id} is not on job_id={job_id}")
         recipient = await find_counterpart(session, job=job, user=sender)
         if recipient is None or not is_chat_open(job, recipient):
             raise ChatClosedError(f"the chat of job_id={job_id} is closed in status={job.status}")

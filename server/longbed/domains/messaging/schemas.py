@@ -26,7 +26,12 @@ class SendMessageRequest(RequestModel):
         return self
 
 
-class MessageSendEvent(SendMessageRequest):
+class SendJobMessageRequest(SendMessageRequest):
+    # The chat's counterpartId when the message was written. The send is refused if the counterpart has changed since.
+    recipient_id: UUID | None = None
+
+
+class MessageSendEvent(SendJobMessageRequest):
     """Sends to a job's chat or to a support thread. Repeat it until message.ack arrives."""
 
     type: Literal["message.send"]
@@ -92,7 +97,8 @@ class ThreadUpdatedEvent(ApiModel):
 
 class JobChatResponse(ApiModel):
     viewer_role: Literal["customer", "driver"]
-    # None while the job has no driver.
+    # Both are None while the job has no driver.
+    counterpart_id: UUID | None
     counterpart_first_name: str | None
     item_description: str
     is_open: bool

@@ -16,6 +16,8 @@ export const insuranceSchema = z.object({ insuranceExpiresOn: z.string().min(1, 
 export const applicationSchema = z.object({
   legalName: z.string().trim().min(2, 'Enter your name as it’s on your license.'),
   dateOfBirth: z.string().min(1, 'Choose your date of birth.'),
+  // The server requires it when several areas are active.
+  serviceAreaId: z.string().optional(),
   truckMake: z.string().trim().min(1, 'Enter the make.'),
   truckModel: z.string().trim().min(1, 'Enter the model.'),
   truckYear: z.string().trim().refine(isModelYear, 'Enter a year, like 2021.'),
@@ -35,7 +37,7 @@ export const STEP_NAMES = ['You', 'Truck', 'Insurance', 'Payouts'] as const;
 export type StepName = (typeof STEP_NAMES)[number];
 
 export const stepFields: Record<StepName, (keyof ApplicationValues)[]> = {
-  You: ['legalName', 'dateOfBirth'],
+  You: ['legalName', 'dateOfBirth', 'serviceAreaId'],
   Truck: ['truckMake', 'truckModel', 'truckYear', 'plate'],
   Insurance: ['insuranceExpiresOn'],
   Payouts: [
@@ -50,7 +52,9 @@ export const stepFields: Record<StepName, (keyof ApplicationValues)[]> = {
 /** The field beside which each of the server's refusals belongs. */
 export const fieldsByErrorCode: Record<string, keyof ApplicationValues | undefined> = {
   underage: 'dateOfBirth',
+  service_area_required: 'serviceAreaId',
   insurance_expired: 'insuranceExpiresOn',
+  payment_token_refused: 'accountNumber',
 };
 
 /** A rejected applicant starts from their earlier answers. */
@@ -58,6 +62,7 @@ export function buildDefaultValues(profile: DriverProfileResponse | null): Appli
   return {
     legalName: profile?.legalName ?? '',
     dateOfBirth: profile?.dateOfBirth ?? '',
+    serviceAreaId: undefined,
     truckMake: profile?.truckMake ?? '',
     truckModel: profile?.truckModel ?? '',
     truckYear: String(profile?.truckYear ?? ''),

@@ -6,7 +6,13 @@ import { uploadLocalPhoto } from '@/features/photos/upload-photo';
 
 import { storeMessage, type Conversation } from './message-cache';
 
-export type OutgoingMessage = Conversation & { body: string; photos: LocalPhoto[]; createdAt: string };
+export type OutgoingMessage = Conversation & {
+  /** Whom a job message was written to. The server refuses to deliver it to a replacement driver. */
+  recipientId?: string;
+  body: string;
+  photos: LocalPhoto[];
+  createdAt: string;
+};
 
 export const chatMessageHandler: EntryHandler<OutgoingMessage> = {
   async send({ id, payload }, { files }) {
@@ -15,7 +21,7 @@ export const chatMessageHandler: EntryHandler<OutgoingMessage> = {
     }
     const body = { id, body: payload.body, photoIds: payload.photos.map((photo) => photo.id) };
     const { data: message } = await (payload.channel === 'job'
-      ? sendJobMessage({ path: { job_id: payload.channelId }, body })
+      ? sendJobMessage({ path: { job_id: payload.channelId }, body: { ...body, recipientId: payload.recipientId } })
       : sendSupportMessage({ path: { thread_id: payload.channelId }, body }));
     await storeMessage(payload, message);
   },

@@ -27,23 +27,26 @@ export function getMessagesOptions({ channel, channelId }: Conversation) {
   });
 }
 
+function prependMessage<Data extends { pages: { items: MessageResponse[] }[] }>(
+  data: Data,
+  message: MessageResponse,
+): Data {
+  const pages = data.pages.map((page, pageIndex) => {
+    const items = page.items.filter(({ id }) => id !== message.id);
+    return { ...page, items: pageIndex === 0 ? [message, ...items] : items };
+  });
+  return { ...data, pages };
+}
+
 /** Adds a message to a cached conversation. The socket and the send's response both call this, in either order. */
 export async function storeMessage(conversation: Conversation, message: MessageResponse): Promise<void> {
   const { queryKey } = getMessagesOptions(conversation);
   // A fetch in flight may have read the conversation before this message, and would overwrite it.
   const wasFetching = queryClient.isFetching({ queryKey }) > 0;
   await queryClient.cancelQueries({ queryKey });
-  queryClient.setQueryData(
-    queryKey,
-    (data) =>
-      data && {
-        ...data,
-        pages: data.pages.map((page, pageIndex) => {
-          // Another thread id means that the job has a new driver, whose chat starts empty.
-          const items = page.items.filter(({ id, threadId }) => id !== message.id && threadId === message.threadId);
-          return { ...page, items: pageIndex === 0 ? [message, ...items] : items };
-        }),
-      },
-  );
-  if (wasFetching) void queryClient.invalidateQueries({ queryKey });
+  // A job has one thread per driver, and only the server knows which of two threads is the current one.
+  const cachedThreadId = queryClient.getQueryData(queryKey)?.pages[0]?.items[0]?.threadId ?? message.threadId;
+  const isOtherThread = cachedThreadId !== message.threadId;
+  if (!isOtherThread) queryClient.setQueryData(queryKey, (data) => data && prependMessage(data, message));
+  if (wasFetching || isOtherThread) void queryClient.invalidateQueries({ queryKey });
 }

@@ -1,6 +1,7 @@
 import { deleteAccount, getDeletionPreviewOptions, type DeletionPreview } from '@longbed/api-client';
 import { formatMoney } from '@longbed/shared';
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { Image } from 'expo-image';
 
 import { getCodeMessage } from '@/api/errors';
 import {
@@ -67,8 +68,9 @@ export function DeleteAccountScreen() {
   const deletion = useMutation({
     async mutationFn() {
       await signOutAfter(() => deleteAccount());
-      await queue.discard(() => true);
       showToast('Your account is deleted.');
+      // A sign-out keeps both: the unsent writes with their photos, and every photo that the app has shown.
+      await Promise.all([queue.discard(() => true), Image.clearDiskCache()]);
     },
     onError: () => query.refetch(),
   });

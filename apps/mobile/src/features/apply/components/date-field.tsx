@@ -1,18 +1,11 @@
 import { formatFullDate } from '@longbed/shared';
-import dayjs, { type ManipulateType } from 'dayjs';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
-import { getServerNow } from '@/api/server-clock';
-import { FieldMessage, Icon, Pressable, Stack, Text } from '@/components';
+import { FieldBox, FieldMessage, Icon, Pressable, Stack, Text } from '@/components';
 import { useDevice } from '@/device';
-import { CONTROL_HEIGHT, createStyles, radius, spacing } from '@/theme';
-
-/** Returns today plus `amount` of `unit`, as YYYY-MM-DD. */
-export function getRelativeDate(amount: number, unit: ManipulateType): string {
-  return dayjs(getServerNow()).add(amount, unit).format('YYYY-MM-DD');
-}
+import { CONTROL_HEIGHT, spacing } from '@/theme';
 
 type DateFieldProps = {
   /** A YYYY-MM-DD field of the enclosing form. */
@@ -26,7 +19,6 @@ type DateFieldProps = {
 };
 
 export function DateField({ name, label, hint, minDate, maxDate, suggestedDate }: DateFieldProps) {
-  const styles = useStyles();
   const { DatePicker } = useDevice();
   const [isOpen, setIsOpen] = useState(false);
   const { field, fieldState } = useController<Record<string, string>>({ name });
@@ -46,13 +38,11 @@ export function DateField({ name, label, hint, minDate, maxDate, suggestedDate }
   return (
     <Stack style={styles.field}>
       <Text variant="label">{label}</Text>
-      <Pressable
-        aria-label={`${label}, ${text}`}
-        onPress={openPicker}
-        style={[styles.box, fieldState.invalid && styles.invalid]}
-      >
-        <Text color={field.value ? 'text' : 'textSecondary'}>{text}</Text>
-        <Icon name="calendar-outline" color="textSecondary" />
+      <Pressable aria-label={`${label}, ${text}`} onPress={openPicker}>
+        <FieldBox isFocused={isOpen} isInvalid={fieldState.invalid} style={styles.box}>
+          <Text color={field.value ? 'text' : 'textSecondary'}>{text}</Text>
+          <Icon name="calendar-outline" color="textSecondary" />
+        </FieldBox>
       </Pressable>
       <FieldMessage error={fieldState.error?.message} hint={hint} />
       {isOpen && (
@@ -69,19 +59,7 @@ export function DateField({ name, label, hint, minDate, maxDate, suggestedDate }
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   field: { gap: 6 },
-  box: {
-    minHeight: CONTROL_HEIGHT,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-    paddingHorizontal: 14,
-    borderWidth: 1,
-    borderColor: colors.borderStrong,
-    borderRadius: radius.control,
-    backgroundColor: colors.input,
-  },
-  invalid: { borderColor: colors.danger },
-}));
+  box: { minHeight: CONTROL_HEIGHT, justifyContent: 'space-between', gap: spacing.sm, paddingHorizontal: 14 },
+});

@@ -39,36 +39,42 @@ function InsuranceNotice({ profile }: ProfileProps) {
   );
 }
 
-function StatusActions({ profile }: ProfileProps) {
+function StartDrivingButton() {
   const navigation = useNavigation<NativeStackNavigationProp<RootStackParamList>>();
   const user = useCurrentUser();
-  const mode = useSessionStore((state) => state.mode);
-  const canStartDriving = profile.status === 'approved' && mode === 'customer';
-  const isRenewalDue = profile.isInsuranceExpiring && !profile.renewalExpiresOn;
 
   function startDriving() {
     setMode('driver');
     navigation.popTo('Main');
   }
 
-  return (
-    <>
-      {canStartDriving && <Button label="Start driving" disabled={!isDriver(user)} onPress={startDriving} />}
-      <Button
-        label="Update insurance"
-        variant={isRenewalDue && !canStartDriving ? 'primary' : 'outline'}
-        onPress={() => navigation.navigate('RenewInsurance')}
-      />
-    </>
-  );
+  return <Button label="Start driving" disabled={!isDriver(user)} onPress={startDriving} />;
 }
 
 /** A submitted application, or an approved or suspended driver's record. */
 export function DriverStatus({ profile, onRefresh }: ProfileProps & { onRefresh: () => Promise<unknown> }) {
+  const navigation = useNavigation();
+  const mode = useSessionStore((state) => state.mode);
+  const canStartDriving = profile.status === 'approved' && mode === 'customer';
+  const canRenew = profile.status !== 'submitted' && !profile.renewalExpiresOn;
+
   return (
     <Screen
       title={profile.status === 'submitted' ? 'Your application' : 'Truck and insurance'}
-      footer={profile.status !== 'submitted' && <StatusActions profile={profile} />}
+      footer={
+        (canStartDriving || canRenew) && (
+          <>
+            {canStartDriving && <StartDrivingButton />}
+            {canRenew && (
+              <Button
+                label="Update insurance"
+                variant={profile.isInsuranceExpiring && !canStartDriving ? 'primary' : 'outline'}
+                onPress={() => navigation.navigate('RenewInsurance')}
+              />
+            )}
+          </>
+        )
+      }
       onRefresh={onRefresh}
     >
       <StatusHero profile={profile} {...getHeroText(profile)} />

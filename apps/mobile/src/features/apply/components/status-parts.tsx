@@ -6,6 +6,8 @@ import { StyleSheet } from 'react-native';
 import { Button, Card, ListRow, Section, Stack, StatusPill, Text, TruckIllustration } from '@/components';
 import { spacing } from '@/theme';
 
+import { getRelativeDate } from '../relative-date';
+
 type Pill = { label: string; tone: Tone };
 
 const statusPills: Record<DriverProfileResponse['status'], Pill> = {
@@ -49,7 +51,7 @@ export function StatusHero({ profile: { status, statusReason }, title, message }
 }
 
 export function DriverDetails({ profile }: { profile: DriverProfileResponse }) {
-  const isExpired = profile.suspensionCause === 'insurance';
+  const isExpired = profile.insuranceExpiresOn <= getRelativeDate(0, 'day');
   return (
     <Card style={styles.details}>
       <ListRow

@@ -7,8 +7,10 @@ import { BankDetailsFields } from '@/features/earnings/components/bank-details-f
 
 import { serverRules, type ApplicationValues } from '../application-schema';
 import type { DocumentUpload } from '../hooks/use-document-upload';
-import { DateField, getRelativeDate } from './date-field';
+import { getRelativeDate } from '../relative-date';
+import { DateField } from './date-field';
 import { DocumentField } from './document-field';
+import { ServiceAreaField } from './service-area-field';
 
 export function PersonFields() {
   const { control } = useFormContext<ApplicationValues>();
@@ -30,10 +32,11 @@ export function PersonFields() {
         maxDate={getRelativeDate(0, 'day')}
         suggestedDate={getRelativeDate(-30, 'year')}
       />
+      <ServiceAreaField />
       <Banner
         tone="neutral"
         icon="lock-closed-outline"
-        message="We use these only to check that you can drive. Customers see your first name and your truck."
+        message="We use your name and age only to check that you can drive. Customers see your first name and your truck."
       />
     </>
   );

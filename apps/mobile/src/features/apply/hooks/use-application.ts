@@ -60,8 +60,9 @@ export function useApplication(rejectedProfile: DriverProfileResponse | null) {
   async function completeStep(step: StepName): Promise<StepName> {
     if (!(await validateStep(step))) return step;
     try {
+      const { dateOfBirth, serviceAreaId } = form.getValues();
       // Checked first, so that an underage applicant never sends a document or a bank number.
-      if (step === 'You') await checkDriverAge({ body: { dateOfBirth: form.getValues('dateOfBirth') } });
+      if (step === 'You') await checkDriverAge({ body: { dateOfBirth, serviceAreaId } });
       if (step === 'Payouts') await submitApplication();
     } catch (error) {
       const field = fieldsByErrorCode[getErrorCode(error) ?? ''];

@@ -1,7 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import MockAdapter from 'axios-mock-adapter';
 
 import { tokenizationClient } from '@/features/payments/tokenization';
+import { addPhoto, chooseDate, fillFields, pressByLabel } from '@/testing/form-actions';
 import { buildError, getSentBodies, httpMock } from '@/testing/http';
 import { renderScreen } from '@/testing/render';
 
@@ -18,45 +19,25 @@ const PROFILE = {
 
 new MockAdapter(tokenizationClient).onPost().reply(200, { token: 'bank-token' });
 
-// By label, because a role query inspects every element of the five stacked screens.
-async function pressButton(label: string | RegExp) {
-  const button = await screen.findByLabelText(label);
-  await waitFor(() => expect(button).toBeEnabled());
-  await act(async () => void fireEvent.press(button));
-}
+const AREAS = [
+  { id: 'area-1', name: 'Washington, DC' },
+  { id: 'area-2', name: 'Baltimore' },
+];
 
-async function fillFields(values: Record<string, string>) {
-  for (const [label, text] of Object.entries(values)) {
-    const input = await screen.findByLabelText(new RegExp(`^${label}`));
-    await act(async () => void fireEvent.changeText(input, text));
-  }
-}
-
-async function chooseDate(label: RegExp, date: string) {
-  await pressButton(label);
-  await act(async () => void fireEvent(screen.getByTestId('date-picker'), 'confirm', date));
-}
-
-async function addPhoto() {
-  await pressButton('Add a photo');
-  const libraryOption = await screen.findByText('Choose from library');
-  await act(async () => void fireEvent.press(libraryOption));
-  await screen.findByLabelText('Remove photo 1');
-}
-
-function renderApplication(profile: object | null = null) {
+function renderApplication(profile: object | null = null, areas = AREAS.slice(0, 1)) {
+  httpMock.onGet('/service-areas').reply(200, { items: areas });
   httpMock.onGet('/config').reply(200, { driverSharePercent: 85, paymentTokenizationUrl: 'https://pay.test' });
   httpMock.onGet('/driver-applications/me').reply(200, { profile });
   httpMock.onPost('/photos').reply(200, {});
   renderScreen(ApplyToDriveScreen);
 }
 
-async function submitPersonStep() {
-  renderApplication();
-  await pressButton('Start application');
+async function submitPersonStep(areas?: typeof AREAS) {
+  renderApplication(null, areas);
+  await pressByLabel('Start application');
   await fillFields({ 'Legal name': 'Maya Collins' });
   await chooseDate(/^Date of birth/, '1990-05-17');
-  await pressButton('Continue');
+  await pressByLabel('Continue');
 }
 
 async function reachTruckStep() {
@@ -68,15 +49,15 @@ async function reachTruckStep() {
 async function submitApplication(routingNumber = '110000000') {
   await reachTruckStep();
   await addPhoto();
-  await pressButton('Continue');
+  await pressByLabel('Continue');
   await screen.findByText('Step 3 of 4');
   await addPhoto();
   await chooseDate(/^Expiry date/, '2030-01-01');
-  await pressButton('Continue');
+  await pressByLabel('Continue');
   await fillFields({ 'Name on': 'Maya Collins', 'Routing number': routingNumber, 'Account number': '000123456789' });
   for (const checkbox of screen.getAllByText(/^I (consent|accept)/))
     await act(async () => void fireEvent.press(checkbox));
-  await pressButton('Submit application');
+  await pressByLabel('Submit application');
 }
 
 it('shows the age message and keeps the answers', async () => {
@@ -88,10 +69,23 @@ it('shows the age message and keeps the answers', async () => {
   expect(screen.getByLabelText('Legal name')).toHaveDisplayValue('Maya Collins');
 });
 
+it('sends the chosen service area when there are several', async () => {
+  httpMock.onPost('/driver-applications/age-check').replyOnce(422, buildError('service_area_required'));
+  httpMock.onPost('/driver-applications/age-check').reply(204);
+  await submitPersonStep(AREAS);
+  await screen.findByText('Choose where you’ll drive.');
+
+  await pressByLabel('Baltimore');
+  await pressByLabel('Continue');
+
+  await screen.findByText('Step 2 of 4');
+  expect(getSentBodies('/driver-applications/age-check').at(-1)).toMatchObject({ serviceAreaId: 'area-2' });
+});
+
 it('needs a truck photo to continue', async () => {
   await reachTruckStep();
 
-  await pressButton('Continue');
+  await pressByLabel('Continue');
 
   expect(await screen.findByText('Add a photo to continue.')).toBeOnTheScreen();
 });
@@ -136,4 +130,12 @@ it('asks a driver whose insurance expired for a new card', async () => {
 
   expect(await screen.findByText('Your insurance has expired')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Update insurance' })).toBeOnTheScreen();
+});
+
+it('offers no second card while one is under review', async () => {
+  renderApplication({ ...PROFILE, status: 'approved', renewalExpiresOn: '2031-01-01' });
+
+  await screen.findByText('We’re reviewing your new card');
+
+  expect(screen.queryByText('Update insurance')).toBeNull();
 });

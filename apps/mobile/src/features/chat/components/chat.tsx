@@ -15,6 +15,8 @@ const STICK_TO_BOTTOM = { startRenderingFromBottom: true, autoscrollToBottomThre
 
 type ChatProps = {
   conversation: Conversation;
+  /** The other party of a job chat. */
+  recipientId?: string;
   emptyMessage: string;
   quickReplies?: readonly string[];
   /** Shown above the composer. */
@@ -23,10 +25,17 @@ type ChatProps = {
 };
 
 /** The messages and composer of a job chat or a support thread. It fills a `Screen` that does not scroll. */
-export function Chat({ conversation, emptyMessage, quickReplies = [], notice, isReadOnly = false }: ChatProps) {
+export function Chat({
+  conversation,
+  recipientId,
+  emptyMessage,
+  quickReplies = [],
+  notice,
+  isReadOnly = false,
+}: ChatProps) {
   const { colors } = useTheme();
   const listRef = useRef<FlashListRef<ChatRow>>(null);
-  const { query, rows, sendMessage } = useConversation(conversation);
+  const { query, rows, sendMessage } = useConversation(conversation, recipientId);
   const lastRow = rows.at(-1);
   const queuedRowId = lastRow?.state === 'sent' ? undefined : lastRow?.id;
 

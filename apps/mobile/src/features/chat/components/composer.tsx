@@ -1,6 +1,6 @@
 import { zSendMessageRequest } from '@longbed/api-client';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { TextInput } from 'react-native';
+import { TextInput, useWindowDimensions } from 'react-native';
 
 import { IconButton, Row, showToast, Stack } from '@/components';
 import { useDevice } from '@/device';
@@ -14,6 +14,14 @@ import type { MessageContent } from '../hooks/use-conversation';
 
 export const MAX_MESSAGE_LENGTH = zSendMessageRequest.shape.body.maxLength ?? undefined;
 
+const LINE_HEIGHT = 20;
+
+/** The height of the input with one line of text, at the system's text size. */
+function useSingleLineHeight(): number {
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  return MIN_TARGET_SIZE + Math.ceil(LINE_HEIGHT * (fontScale - 1));
+}
+
 type ComposerProps = { conversationKey: string; onSend: (content: MessageContent) => Promise<void> };
 
 export function Composer({ conversationKey, onSend }: ComposerProps) {
@@ -24,6 +32,8 @@ export function Composer({ conversationKey, onSend }: ComposerProps) {
   const text = useChatDrafts((drafts) => drafts[conversationKey] ?? '');
   const [photos, setPhotos] = useState<LocalPhoto[]>([]);
   const [isFocused, setIsFocused] = useState(false);
+  // iOS keeps a multiline input at its last height after the text is cleared.
+  const emptyStyle = { height: useSingleLineHeight() };
 
   async function addPhotos() {
     const pickedPhotos = await pickPhotos({ title: 'Send a photo', maxCount: MAX_PHOTO_COUNT - photos.length });
@@ -74,7 +84,7 @@ export function Composer({ conversationKey, onSend }: ComposerProps) {
           onChangeText={(changedText) => setChatDraft(conversationKey, changedText)}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          style={[styles.input, text === '' && styles.emptyInput, isFocused && styles.focusedInput]}
+          style={[styles.input, text === '' && emptyStyle, isFocused && styles.focusedInput]}
         />
         <IconButton
           icon="arrow-up"
@@ -106,7 +116,5 @@ const useStyles = createStyles(({ colors }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  // iOS keeps a multiline input at its last height after the text is cleared.
-  emptyInput: { height: MIN_TARGET_SIZE },
   focusedInput: { borderColor: colors.accent },
 }));

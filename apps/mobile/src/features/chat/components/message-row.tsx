@@ -11,10 +11,12 @@ import type { ChatRow } from '../chat-rows';
 
 const SINGLE_PHOTO_HEIGHT = 168;
 const PHOTO_HEIGHT = 96;
+/** Refusals that a retry cannot change. */
+const FINAL_ERROR_CODES = ['chat_closed', 'chat_recipient_changed'];
 
 export function MessageRow({ row }: { row: ChatRow }) {
   const styles = useStyles();
-  const { isOwn, body, photos, dayLabel, isRunEnd } = row;
+  const { isOwn, senderName, body, photos, dayLabel, isRunEnd } = row;
 
   return (
     <Stack gap="xs" align={isOwn ? 'flex-end' : 'flex-start'} style={isRunEnd ? styles.runEnd : styles.runMiddle}>
@@ -30,7 +32,7 @@ export function MessageRow({ row }: { row: ChatRow }) {
       )}
       {body !== '' && (
         <View style={[styles.bubble, isOwn ? styles.ownBubble : styles.otherBubble]}>
-          <Text selectable color={isOwn ? 'onAccent' : 'text'}>
+          <Text selectable aria-label={`${isOwn ? 'You' : senderName}: ${body}`} color={isOwn ? 'onAccent' : 'text'}>
             {body}
           </Text>
         </View>
@@ -42,7 +44,7 @@ export function MessageRow({ row }: { row: ChatRow }) {
 
 function RunCaption({ row: { state, isOwn, senderName, time } }: { row: ChatRow }) {
   const pendingText = useIsQueueStalled() ? 'Sends when you’re back online' : 'Sending…';
-  const queuedText = state === 'blocked' ? 'Retry or remove the message above to send this' : pendingText;
+  const queuedText = state === 'blocked' ? 'Waiting on the unsent message above' : pendingText;
   const sentText = isOwn ? formatTime(time) : joinDetails(senderName, formatTime(time));
   return (
     <Text variant="small" color="textSecondary">
@@ -53,12 +55,13 @@ function RunCaption({ row: { state, isOwn, senderName, time } }: { row: ChatRow 
 
 function FailureActions({ row }: { row: ChatRow }) {
   const queue = useOfflineQueue();
+  const canRetry = !FINAL_ERROR_CODES.includes(row.errorCode ?? '');
   return (
     <Stack align="flex-end">
       <FieldMessage error={`Not sent. ${getCodeMessage(row.errorCode)}`} />
       <Row>
         <Button label="Remove" variant="text" onPress={() => queue.discard(({ id }) => id === row.id)} />
-        <Button label="Retry" variant="text" onPress={() => queue.retry(row.id)} />
+        {canRetry && <Button label="Retry" variant="text" onPress={() => queue.retry(row.id)} />}
       </Row>
     </Stack>
   );

@@ -14,7 +14,7 @@ import { useMarkRead } from './use-mark-read';
 export type MessageContent = { body: string; photos: LocalPhoto[] };
 
 /** A conversation's rows, and a send that goes through the offline queue. */
-export function useConversation(conversation: Conversation) {
+export function useConversation(conversation: Conversation, recipientId?: string) {
   const { createUuid } = useDevice();
   const userId = useCurrentUser().id;
   const groupId = getConversationKey(conversation);
@@ -30,7 +30,7 @@ export function useConversation(conversation: Conversation) {
 
   /** Resolves once the message is stored on the device. */
   function sendMessage(content: MessageContent): Promise<void> {
-    const payload = { ...conversation, ...content, createdAt: new Date(getServerNow()).toISOString() };
+    const payload = { ...conversation, ...content, recipientId, createdAt: new Date(getServerNow()).toISOString() };
     return queue.enqueue({ id: createUuid(), kind: 'chat_message', groupId, payload });
   }
 

@@ -22,7 +22,13 @@ function SyncedChatScreen(props) {
 }
 
 async function renderChat({ messages = [], adapters = createTestAdapters(), ...chat }: any = {}) {
-  const defaultChat = { viewerRole: 'customer', counterpartFirstName: 'Dana', itemDescription: 'Couch', isOpen: true };
+  const defaultChat = {
+    viewerRole: 'customer',
+    counterpartId: 'driver-1',
+    counterpartFirstName: 'Dana',
+    itemDescription: 'Couch',
+    isOpen: true,
+  };
   httpMock.onGet('/jobs/job-1/chat').reply(200, { ...defaultChat, ...chat });
   httpMock.onGet(MESSAGES_PATH).reply(200, { items: messages, nextCursor: null });
   httpMock.onPost('/messages/read').reply(200, { jobs: {}, supportThreads: {} });
@@ -68,6 +74,36 @@ it('sends a driver’s quick reply with one tap', async () => {
   await waitFor(() => expect(getSentBodies(MESSAGES_PATH)).toMatchObject([{ body: 'On my way' }]));
 });
 
+it('addresses a message to the driver on screen', async () => {
+  acceptMessages();
+  await renderChat();
+
+  await sendText('The gate code is 1234');
+
+  await waitFor(() => expect(getSentBodies(MESSAGES_PATH)).toMatchObject([{ recipientId: 'driver-1' }]));
+});
+
+it('offers no retry for a message to a replaced driver', async () => {
+  httpMock.onPost(MESSAGES_PATH).reply(409, buildError('chat_recipient_changed'));
+  await renderChat();
+
+  await sendText('The gate code is 1234');
+
+  expect(await screen.findByText('Not sent. You wrote this to your earlier driver.')).toBeOnTheScreen();
+  expect(screen.queryByText('Retry')).toBeNull();
+});
+
+it('keeps the current chat when a retry returns a message of the earlier one', async () => {
+  httpMock.onPost(MESSAGES_PATH).reply(200, buildMessage({ id: 'old', body: 'To the first driver' }));
+  await renderChat({ messages: [buildMessage({ threadId: 'thread-2', body: 'From the second driver' })] });
+
+  await sendText('To the first driver');
+
+  await waitFor(() => expect(getSentBodies(MESSAGES_PATH)).toHaveLength(1));
+  await waitFor(() => expect(screen.queryByText('To the first driver')).toBeNull());
+  expect(screen.getByText('From the second driver')).toBeOnTheScreen();
+});
+
 it('keeps a refused message on screen with the reason', async () => {
   httpMock.onPost(MESSAGES_PATH).reply(409, buildError('chat_closed'));
   await renderChat();
@@ -103,8 +139,10 @@ it('marks a message that arrived in the background as read only on resume', asyn
 
 it('drops the earlier chat when a replacement driver writes', async () => {
   await renderChat({ messages: [buildMessage({ body: 'From the first driver' })] });
+  const message = buildMessage({ id: 'new', threadId: 'thread-2', body: 'From the second driver' });
+  httpMock.onGet(MESSAGES_PATH).reply(200, { items: [message], nextCursor: null });
 
-  await emitMessage(buildMessage({ id: 'new', threadId: 'thread-2', body: 'From the second driver' }));
+  await emitMessage(message);
 
   expect(await screen.findByText('From the second driver')).toBeOnTheScreen();
   expect(screen.queryByText('From the first driver')).toBeNull();

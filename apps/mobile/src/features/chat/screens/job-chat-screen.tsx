@@ -19,13 +19,14 @@ export function JobChatScreen({ navigation, route }: ScreenProps<'JobChat'>) {
   const query = useQuery(getJobChatOptions({ path: { job_id: jobId } }));
   const openSupport = () => navigation.navigate('NewSupportThread', { jobId });
 
-  function renderChat({ viewerRole, counterpartFirstName, isOpen }: JobChatResponse) {
-    if (counterpartFirstName === null) {
+  function renderChat({ viewerRole, counterpartId, isOpen }: JobChatResponse) {
+    if (counterpartId === null) {
       return <EmptyState title="No driver yet" message="You can chat here as soon as a driver takes your haul." />;
     }
     return (
       <Chat
         conversation={{ channel: 'job', channelId: jobId }}
+        recipientId={counterpartId}
         emptyMessage={isOpen ? emptyMessages[viewerRole] : 'Nobody wrote during this haul.'}
         quickReplies={viewerRole === 'driver' ? DRIVER_QUICK_REPLIES : []}
         isReadOnly={!isOpen}

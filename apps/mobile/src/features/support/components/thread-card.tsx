@@ -12,7 +12,10 @@ export function ThreadCard({ thread, unreadCount, onPress }: ThreadCardProps) {
   const isUnread = unreadCount > 0;
 
   return (
-    <Card onPress={onPress} accessibilityLabel={isUnread ? `${title}, ${unreadCount} unread` : undefined}>
+    <Card
+      onPress={onPress}
+      accessibilityLabel={isUnread ? `${title}, ${thread.lastMessagePreview}, ${unreadCount} unread` : undefined}
+    >
       <Row gap="md" align="flex-start">
         <IconTile name={icon} tone={isUnread ? 'accent' : undefined} />
         <Stack isFlexible>
