@@ -14,7 +14,8 @@ import {
 import { captureLoadStates, captureWhenShown } from '../support/account-screenshots';
 
 test('the application form', async ({ openApp }) => {
-  const { page } = await openApp(await createUser('customer'), { path: '/apply', cameraSubject: 'document' });
+  const phone = await openApp(await createUser('customer'), { path: '/apply' });
+  const { page } = phone;
   await captureWhenShown(page, 'apply/introduction', 'Put your pickup to work');
 
   await pressButton(page, 'Start application');
@@ -35,6 +36,7 @@ test('the application form', async ({ openApp }) => {
   await pressButton(page, 'Continue');
   await captureWhenShown(page, 'apply/insurance-empty', 'Step 3 of 4');
 
+  await phone.setDevice({ cameraSubject: 'document' });
   await fillInsuranceStep(page);
   await captureWhenShown(page, 'apply/insurance', 'Step 3 of 4');
 

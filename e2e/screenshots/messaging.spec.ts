@@ -1,4 +1,4 @@
-import { createJobInStatus, createUser, expect, test, uploadPhoto } from '../support';
+import { captureScreen, createJobInStatus, createUser, expect, test, uploadPhoto } from '../support';
 import { createSupportThread, postMessage, pressButton, sendChatMessage } from '../support/account-app';
 import { captureLoadStates, captureWhenShown } from '../support/account-screenshots';
 
@@ -60,11 +60,14 @@ test('support', async ({ openApp }) => {
 
 test('job chat while loading, without the camera, and after it ends', async ({ openApp }) => {
   const { customer, driver, job } = await createJobInStatus('paid');
-  await postMessage(driver, `/jobs/${job.id}`, 'It’s in the hallway. Enjoy!');
   const { page } = await openApp(customer, { path: '/profile', permissions: { camera: 'denied' } });
   await captureLoadStates(page, 'chat/job', `**/jobs/${job.id}/chat`, () => page.goto(`/jobs/${job.id}/chat`));
 
   await pressButton(page, 'Retry');
+  await expect(page.getByText('No messages yet')).toBeVisible();
+  // What a keyboard leaves of the smallest phone.
+  await captureScreen(page, 'chat/keyboard-open', [{ width: 320, height: 380 }]);
+
   await pressButton(page, 'Add a photo');
   await pressButton(page, /Take a photo/);
   await captureWhenShown(page, 'chat/camera-denied', 'Open Settings');

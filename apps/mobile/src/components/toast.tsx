@@ -1,6 +1,6 @@
 import { createToastHook } from '@gluestack-ui/toast';
 import { toneColorNames, type Tone } from '@longbed/shared';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { AccessibilityInfo, Platform, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
@@ -47,20 +47,27 @@ export function ToastHost() {
     toast.closeAll();
     toast.show({
       placement: 'top',
-      duration: TOAST_DURATION_MS,
-      render: () => <Toast {...content} />,
+      // gluestack never clears its own timer, so the toast has one that ends with it.
+      duration: null,
+      render: ({ id }) => <Toast {...content} onTimeout={() => toast.close(id)} />,
     });
   }, [content, toast]);
 
   return null;
 }
 
-function Toast({ message, tone }: ToastContent) {
+function Toast({ message, tone, onTimeout }: ToastContent & { onTimeout: () => void }) {
   const styles = useStyles();
   const { width } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   // gluestack wraps a toast in React Native's SafeAreaView, which pads on iOS only.
   const marginTop = spacing.sm + (Platform.OS === 'ios' ? 0 : insets.top);
+  const handleTimeout = useEffectEvent(onTimeout);
+
+  useEffect(() => {
+    const timer = setTimeout(() => handleTimeout(), TOAST_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   return (
     <FadeIn role="status" style={[styles.toast, { marginTop, width: width - 2 * spacing.lg }]}>

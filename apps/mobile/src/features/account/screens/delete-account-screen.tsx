@@ -16,6 +16,7 @@ import {
   Screen,
   Section,
   showToast,
+  SkeletonList,
   Stack,
   Text,
 } from '@/components';
@@ -108,7 +109,7 @@ export function DeleteAccountScreen() {
         )
       }
     >
-      <QueryState query={query}>
+      <QueryState query={query} skeleton={<SkeletonList rowCount={2} rowHeight={200} />}>
         {(preview) => (
           <>
             <Text color="textSecondary">This signs you out on every device, and it can’t be undone.</Text>

@@ -17,7 +17,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
     <Screen title="Profile">
       <Stack gap="xs" align="center" style={styles.hero}>
         <Avatar name={user.displayName} size={80} />
-        <Text variant="title" align="center" numberOfLines={2} style={styles.name}>
+        <Text variant="title" align="center" style={styles.name}>
           {user.displayName}
         </Text>
         <Text variant="caption" color="textSecondary">

@@ -1,7 +1,7 @@
 import { getConfigOptions } from '@longbed/api-client';
 import { useQuery } from '@tanstack/react-query';
 
-import { Card, QueryState, Screen, Section, Stack, Text } from '@/components';
+import { Card, QueryState, Screen, Section, SkeletonList, Stack, Text } from '@/components';
 
 import { buildTerms, type Clause } from '../terms';
 
@@ -21,7 +21,7 @@ export function TermsScreen() {
 
   return (
     <Screen title="Terms and data credits">
-      <QueryState query={query}>
+      <QueryState query={query} skeleton={<SkeletonList rowCount={2} rowHeight={320} />}>
         {(config) =>
           Object.entries(buildTerms(config)).map(([heading, clauses]) => (
             <Section key={heading} title={heading}>

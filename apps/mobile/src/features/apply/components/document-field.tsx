@@ -7,8 +7,6 @@ import { createStyles, radius, spacing } from '@/theme';
 
 import type { DocumentUpload } from '../hooks/use-document-upload';
 
-const FRAME_HEIGHT = 208;
-
 type DocumentFieldProps = { upload: DocumentUpload; illustration: ReactNode };
 
 export function DocumentField({ upload, illustration }: DocumentFieldProps) {
@@ -17,7 +15,10 @@ export function DocumentField({ upload, illustration }: DocumentFieldProps) {
   return (
     <Section title={upload.title}>
       {upload.photos.length > 0 ? (
-        <PhotoStrip photos={upload.photos} tileStyle={styles.photo} onRemove={upload.remove} onRetry={upload.retry} />
+        <>
+          <PhotoStrip photos={upload.photos} tileStyle={styles.photo} onRemove={upload.remove} onRetry={upload.retry} />
+          <FieldMessage error={upload.error} />
+        </>
       ) : (
         <Pressable
           aria-label="Add a photo"
@@ -29,20 +30,23 @@ export function DocumentField({ upload, illustration }: DocumentFieldProps) {
             <Icon name="camera-outline" />
             <Text variant="bodyStrong">Add a photo</Text>
           </Row>
-          <Text variant="caption" color="textSecondary" align="center">
-            {upload.hint}
-          </Text>
+          {upload.error ? (
+            <FieldMessage error={upload.error} />
+          ) : (
+            <Text variant="caption" color="textSecondary" align="center">
+              {upload.hint}
+            </Text>
+          )}
         </Pressable>
       )}
-      <FieldMessage error={upload.error} />
     </Section>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  photo: { flex: 1, height: FRAME_HEIGHT },
+  photo: { flex: 1, aspectRatio: 4 / 3 },
   frame: {
-    minHeight: FRAME_HEIGHT,
+    minHeight: 208,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,

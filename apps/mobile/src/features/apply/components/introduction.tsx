@@ -11,6 +11,7 @@ import {
   Row,
   Screen,
   Section,
+  SkeletonList,
   Stack,
   StatTile,
   Text,
@@ -30,7 +31,7 @@ export function Introduction({ onStart }: { onStart: () => void }) {
 
   return (
     <Screen title="Apply to Drive" footer={config.data && <Button label="Start application" onPress={onStart} />}>
-      <QueryState query={config}>
+      <QueryState query={config} skeleton={<SkeletonList rowCount={2} rowHeight={200} />}>
         {({ driverSharePercent }) => (
           <>
             <GlowCard>
@@ -39,13 +40,15 @@ export function Introduction({ onStart }: { onStart: () => void }) {
                 <Text variant="title" role="heading">
                   Put your pickup to work
                 </Text>
-                <Text color="textSecondary">Drive when you like, and see the pay before you accept a haul.</Text>
+                <Text color="textSecondary">
+                  Drive when you like, see the pay before you accept, and get paid twice a week.
+                </Text>
               </Stack>
             </GlowCard>
             <Row gap="sm">
               <StatTile value={`${driverSharePercent}%`} label="of each fare" />
               <StatTile value="100%" label="of your tips" />
-              <StatTile value="Tue, Fri" label="paid twice a week" />
+              <StatTile value="Tue, Fri" label="payouts" />
             </Row>
             <Section title="To drive, you need to">
               <Card style={styles.requirements}>

@@ -24,6 +24,7 @@ export function ServiceAreaField() {
 
   return (
     <Section title="Where you’ll drive">
+      <FieldMessage error={fieldState.error?.message} />
       <QueryState query={query}>
         {({ items }) =>
           items.map(({ id, name }) => (
@@ -43,7 +44,6 @@ export function ServiceAreaField() {
           ))
         }
       </QueryState>
-      <FieldMessage error={fieldState.error?.message} />
     </Section>
   );
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useController, useFormContext } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import { Banner, Button, CheckboxRow, FormField, Icon, Row, Section, Text, TruckIllustration } from '@/components';
+import { Banner, Button, CheckboxRow, FormField, Row, Section, Text, TruckIllustration } from '@/components';
 import { BankDetailsFields } from '@/features/earnings/components/bank-details-fields';
 
 import { serverRules, type ApplicationValues } from '../application-schema';
@@ -10,6 +10,7 @@ import type { DocumentUpload } from '../hooks/use-document-upload';
 import { getRelativeDate } from '../relative-date';
 import { DateField } from './date-field';
 import { DocumentField } from './document-field';
+import { InsuranceCardIllustration } from './insurance-card-illustration';
 import { ServiceAreaField } from './service-area-field';
 
 export function PersonFields() {
@@ -81,7 +82,7 @@ export function TruckFields({ photo }: { photo: DocumentUpload }) {
 export function InsuranceFields({ photo }: { photo: DocumentUpload }) {
   return (
     <>
-      <DocumentField upload={photo} illustration={<Icon name="id-card-outline" size={72} color="accent" />} />
+      <DocumentField upload={photo} illustration={<InsuranceCardIllustration />} />
       <DateField
         name="insuranceExpiresOn"
         label="Expiry date"

@@ -1,4 +1,4 @@
-import { QueryState, Screen } from '@/components';
+import { QueryState, Screen, SkeletonList } from '@/components';
 
 import { ApplicationFlow } from '../components/application-flow';
 import { DriverStatus } from '../components/driver-status';
@@ -11,7 +11,9 @@ export function ApplyToDriveScreen() {
   if (profile === undefined) {
     return (
       <Screen title="Drive with Longbed">
-        <QueryState query={query}>{() => null}</QueryState>
+        <QueryState query={query} skeleton={<SkeletonList rowCount={2} rowHeight={200} />}>
+          {() => null}
+        </QueryState>
       </Screen>
     );
   }

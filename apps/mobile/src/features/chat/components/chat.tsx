@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
 
 import { Chip, ChipRow, EmptyState, ErrorBanner, QueryState, showErrorToast, Skeleton, Stack } from '@/components';
 import { useTheme } from '@/theme';
@@ -17,7 +17,7 @@ type ChatProps = {
   conversation: Conversation;
   /** The other party of a job chat. */
   recipientId?: string;
-  emptyMessage: string;
+  emptyMessage?: string;
   quickReplies?: readonly string[];
   /** Shown above the composer. */
   notice?: ReactNode;
@@ -66,9 +66,22 @@ export function Chat({
             keyboardShouldPersistTaps="handled"
           />
         ) : (
-          <QueryState query={query} skeleton={<ChatSkeleton />}>
-            {() => <EmptyState icon="chatbubbles-outline" title="No messages yet" message={emptyMessage} />}
-          </QueryState>
+          // It scrolls because the keyboard leaves little room, and a tap on it closes the keyboard.
+          <ScrollView
+            contentContainerStyle={styles.emptyContent}
+            showsVerticalScrollIndicator={false}
+            keyboardShouldPersistTaps="handled"
+          >
+            <QueryState query={query} skeleton={<ChatSkeleton />}>
+              {() => (
+                <EmptyState
+                  icon="chatbubbles-outline"
+                  title={isReadOnly ? 'No messages' : 'No messages yet'}
+                  message={emptyMessage}
+                />
+              )}
+            </QueryState>
+          </ScrollView>
         )}
       </Stack>
       {notice}
@@ -95,3 +108,5 @@ export function ChatSkeleton() {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ emptyContent: { flexGrow: 1 } });

@@ -2,7 +2,7 @@ import { formatTime, joinDetails } from '@longbed/shared';
 import { View } from 'react-native';
 
 import { getCodeMessage } from '@/api/errors';
-import { Button, FieldMessage, Row, Stack, Text } from '@/components';
+import { Button, Row, Stack, Text } from '@/components';
 import { useIsQueueStalled, useOfflineQueue } from '@/features/offline-queue/hooks/use-offline-queue';
 import { PhotoGrid } from '@/features/photos/components/photo-grid';
 import { createStyles, radius, spacing } from '@/theme';
@@ -58,7 +58,13 @@ function FailureActions({ row }: { row: ChatRow }) {
   const canRetry = !FINAL_ERROR_CODES.includes(row.errorCode ?? '');
   return (
     <Stack align="flex-end">
-      <FieldMessage error={`Not sent. ${getCodeMessage(row.errorCode)}`} />
+      <Text
+        variant="caption"
+        color="danger"
+        align="right"
+        role="alert"
+        aria-live="polite"
+      >{`Not sent. ${getCodeMessage(row.errorCode)}`}</Text>
       <Row>
         <Button label="Remove" variant="text" onPress={() => queue.discard(({ id }) => id === row.id)} />
         {canRetry && <Button label="Retry" variant="text" onPress={() => queue.retry(row.id)} />}

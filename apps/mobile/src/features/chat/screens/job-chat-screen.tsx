@@ -27,7 +27,7 @@ export function JobChatScreen({ navigation, route }: ScreenProps<'JobChat'>) {
       <Chat
         conversation={{ channel: 'job', channelId: jobId }}
         recipientId={counterpartId}
-        emptyMessage={isOpen ? emptyMessages[viewerRole] : 'Nobody wrote during this haul.'}
+        emptyMessage={isOpen ? emptyMessages[viewerRole] : undefined}
         quickReplies={viewerRole === 'driver' ? DRIVER_QUICK_REPLIES : []}
         isReadOnly={!isOpen}
         notice={
