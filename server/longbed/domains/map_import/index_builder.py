@@ -12,7 +12,7 @@ from longbed.domains.map_import.extract import Extract, Site
 from longbed.domains.map_import.locality_builder import build_localities, parse_postcode
 from longbed.domains.map_import.street_builder import StreetGroup, build_streets
 from longbed.domains.places.address_table import AddressRow, IntersectionRow
-from longbed.domains.places.house_numbers import parse_house_number_tag
+from longbed.domains.places.house_numbers import convert_to_block_number, parse_house_number_tag
 from longbed.domains.places.nearest_index import NearestIndex
 from longbed.domains.places.records import GazetteerRecords, Store, Street
 
@@ -66,7 +66,8 @@ def _build_address_rows(street: Street, sites: list[Site]) -> list[AddressRow]:
     rows_by_text: defaultdict[str, list[AddressRow]] = defaultdict(list)
     # Buildings follow nodes in an extract, so in reverse a building wins over the shops inside it.
     for site in reversed(sites):
-        for house_number in parse_house_number_tag(site.house_number):
+        house_numbers = parse_house_number_tag(site.house_number)
+        for house_number in map(convert_to_block_number, house_numbers) if street.has_block_numbers else house_numbers:
             rows = rows_by_text[house_number.text]
             if not any(_is_duplicate(row, site) for row in rows):
                 postcode = parse_postcode(site.postcode)

@@ -9,6 +9,7 @@ import shapely
 
 from longbed.domains.map_import.extract import Road, Site
 from longbed.domains.map_import.locality_builder import parse_postcode
+from longbed.domains.places.house_numbers import is_block_number
 from longbed.domains.places.locality_index import build_name_key
 from longbed.domains.places.records import Street
 from longbed.domains.places.street_names import StreetName, format_street_name, parse_street_name
@@ -125,4 +126,5 @@ def _build_street(street_id: int, name: StreetName, group: StreetGroup) -> Stree
         roads=lines,
         cities=frozenset(build_name_key(split_words(city)) for city in {site.city for site in group.sites} if city),
         postcodes=frozenset(filter(None, (parse_postcode(site.postcode) for site in group.sites))),
+        has_block_numbers=2 * sum(is_block_number(site.house_number) for site in group.sites) > len(group.sites),
     )

@@ -1,12 +1,13 @@
 """Finds "1342 Kenyon St NW": the street in memory first, then the number in PostgreSQL."""
 
 import math
+from dataclasses import replace
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from longbed.domains.places.address_table import AddressRow, find_addresses, find_neighboring_addresses
 from longbed.domains.places.candidates import AreaSearch, Candidate
-from longbed.domains.places.house_numbers import HouseNumber
+from longbed.domains.places.house_numbers import HouseNumber, convert_to_block_number
 from longbed.domains.places.interpolation import Estimate, estimate_position
 from longbed.domains.places.query import HouseNumberReading
 from longbed.domains.places.schemas import PlaceKind
@@ -27,6 +28,18 @@ async def search_addresses(
     session: AsyncSession, search: AreaSearch, *, words: list[str], reading: HouseNumberReading
 ) -> list[Candidate]:
     matches = search.match_streets(words[reading.street_start_index :])
+    block_reading = replace(reading, house_number=convert_to_block_number(reading.house_number))
+    if block_reading == reading:
+        return await _search_on_streets(session, search, matches, reading)
+    block_matches = [match for match in matches if match.street.has_block_numbers]
+    other_matches = [match for match in matches if not match.street.has_block_numbers]
+    candidates = await _search_on_streets(session, search, block_matches, block_reading)
+    return candidates + await _search_on_streets(session, search, other_matches, reading)
+
+
+async def _search_on_streets(
+    session: AsyncSession, search: AreaSearch, matches: list[StreetMatch], reading: HouseNumberReading
+) -> list[Candidate]:
     matches_by_id = {match.street.id: match for match in sorted(matches, key=lambda match: -match.cost)}
     if not matches_by_id:
         return []
@@ -38,7 +51,7 @@ async def search_addresses(
     candidates = [item for row in rows for item in _rank_address(search, matches_by_id[row.street_id], row, typed)]
     if reading.requires_exact_match:
         return candidates
-    exact_matches = [matches_by_id[row.street_id] for row in rows if row.house_number == typed.text]
+    exact_matches = [matches_by_id[row.street_id] for row in rows if _is_exact(row, typed)]
     best_exact_cost = min((match.cost for match in exact_matches), default=math.inf)
     resolved_names = {match.street.name for match in exact_matches if match.cost == best_exact_cost}
     unresolved_matches = [
@@ -52,10 +65,15 @@ async def search_addresses(
     return candidates
 
 
+def _is_exact(row: AddressRow, typed: HouseNumber) -> bool:
+    """People leave the hyphen out of a block number: "3712" for "37-12"."""
+    return typed.text in (row.house_number, row.house_number.replace("-", ""))
+
+
 def _rank_address(search: AreaSearch, match: StreetMatch, row: AddressRow, typed: HouseNumber) -> list[Candidate]:
     candidate = Candidate(PlaceKind.ADDRESS, f"{row.house_number} {match.street.label}", row.lat, row.lng)
     candidate.postcode = row.postcode
-    candidate.cost = 0 if row.house_number == typed.text else NUMBER_VARIANT_COST
+    candidate.cost = 0 if _is_exact(row, typed) else NUMBER_VARIANT_COST
     return search.rank_candidate(candidate, match)
 
 

@@ -64,7 +64,7 @@ class AreaSearch:
         return [match for match in matches if self.match_locality(match.remaining_words).verdict != Verdict.UNKNOWN]
 
     def match_streets(self, words: list[str]) -> list[StreetMatch]:
-        """Of several streets with one name, those known to lie outside the typed city or ZIP code cost more."""
+        """Of several streets with one name, those that lie outside the typed city or ZIP code cost more."""
         matches = self.filter_matches(self.gazetteer.street_index.match_streets(words))
         verdicts = [self._is_in_typed_locality(match) for match in matches]
         confirmed_names = {match.street.name for match, verdict in zip(matches, verdicts, strict=True) if verdict}
@@ -95,12 +95,16 @@ class AreaSearch:
         return cost
 
     def _is_in_typed_locality(self, match: StreetMatch) -> bool | None:
-        """Return None when no city or ZIP code was typed, or the street's addresses carry none."""
+        """Return None when no city or ZIP code was typed, or the data cannot tell."""
         locality = self.match_locality(match.remaining_words).center
         if locality is None or locality.kind == "neighborhood":
             return None
         keys = match.street.postcodes if locality.kind == "postcode" else match.street.cities
-        return locality.key in keys if keys else None
+        if keys:
+            return locality.key in keys
+        if locality.kind == "city":
+            return self.gazetteer.locality_index.find_nearest_city(match.street) == locality
+        return None
 
     def _is_in_area(self, lat: float, lng: float) -> bool:
         return bool(list_active_areas_at(self.areas, lat, lng))

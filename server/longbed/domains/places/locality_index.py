@@ -1,6 +1,5 @@
 """Decides whether the words after a street name a place in the service area."""
 
-import re
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from enum import Enum, auto
@@ -8,17 +7,15 @@ from enum import Enum, auto
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
+from longbed.core.geo import Located, compute_distance_m
 from longbed.domains.places.records import Locality
-from longbed.domains.places.vocabulary import STATE_CODES
+from longbed.domains.places.trailing_words import parse_trailing_words
+from longbed.domains.places.vocabulary import CARDINAL_DIRECTIONS, STATE_CODES
 from longbed.domains.places.words import normalize_name
 
 MIN_LENGTH_FOR_TYPO = 7
+MIN_SHORTENED_CITY_LENGTH = 4
 POSTCODE_REGION_LENGTH = 3
-
-_COUNTRY = re.compile(r"(?:^| )(?:usa?|united(?: s\w*)?(?: of america)?)$")
-_DELIVERY_NOTE = re.compile(r"(?:^| )(?:(?:back|front|side) (?:door|entrance)|buzz|call|gate code|knock|ring)\b.*")
-_POSTCODE = re.compile(r"(?:^| )(\d{5})(?:[- ]?\d{1,4})?$|(?<=[a-z]) \d{1,4}$")
-_UNIT = re.compile(r"(\d{1,4}[a-z]?|[a-z]\d{1,4}|rear|basement|upstairs|downstairs)(?: |$)")
 
 
 class Verdict(Enum):
@@ -37,6 +34,8 @@ class LocalityMatch:
 
 
 def build_name_key(words: Sequence[str]) -> str:
+    if len(words) > 1:
+        words = [CARDINAL_DIRECTIONS.get(words[0], words[0]), *words[1:]]
     return " ".join(normalize_name(words))
 
 
@@ -58,14 +57,8 @@ class LocalityIndex:
 
     def match_locality(self, words: Sequence[str], is_in_area: Callable[[float, float], bool]) -> LocalityMatch:
         """is_in_area(lat, lng) tests the current boundary, which may have grown since the import."""
-        text = _COUNTRY.sub("", _DELIVERY_NOTE.sub("", " ".join(words)))
-        unit = None
-        if unit_match := _UNIT.match(text):
-            unit, text = unit_match[1].title(), text[unit_match.end() :]
-        postcode = None
-        if postcode_match := _POSTCODE.search(text):
-            postcode, text = postcode_match[1], text[: postcode_match.start()]
-        name_words, state = self._split_state(text.split())
+        unit, locality_words, postcode = parse_trailing_words(words)
+        name_words, state = self._split_state(locality_words)
 
         def is_local(locality: Locality | None) -> bool:
             return locality is not None and (locality.is_local or is_in_area(locality.lat, locality.lng))
@@ -74,9 +67,9 @@ class LocalityIndex:
         postcode_locality = self._postcodes.get(postcode or "")
         is_foreign_state = bool(state and self._local_states) and not is_local(self._states.get(state or ""))
         is_foreign_postcode = not is_local(postcode_locality) and self._is_foreign_postcode(postcode)
-        # A local city outweighs a mistyped ZIP code. A neighborhood does not: its name may continue across the border.
+        # A local city with its state outweighs a mistyped ZIP code. A name alone does not: other places share it.
         is_local_city = named_locality is not None and named_locality.kind == "city" and is_local(named_locality)
-        if is_foreign_state or (is_foreign_postcode and not is_local_city):
+        if is_foreign_state or (is_foreign_postcode and not (is_local_city and state)):
             verdict = Verdict.FOREIGN
         elif named_locality:
             verdict = Verdict.LOCAL if is_local(named_locality) else Verdict.FOREIGN
@@ -85,6 +78,10 @@ class LocalityIndex:
         else:
             verdict = Verdict.FOREIGN if state or postcode else Verdict.UNKNOWN
         return LocalityMatch(verdict, postcode_locality or named_locality, unit)
+
+    def find_nearest_city(self, location: Located) -> Locality | None:
+        cities = (self._names[key] for key in self._local_cities)
+        return min(cities, key=lambda city: compute_distance_m(location, city), default=None)
 
     def _split_state(self, words: list[str]) -> tuple[list[str], str | None]:
         """Return the words of the city and the state's code. A known city wins over a state of the same name."""
@@ -112,6 +109,10 @@ class LocalityIndex:
                 return self._names[build_name_key(words[:index])]
         if allows_prefix and (completions := [name for name in self._local_names if name.startswith(key)]):
             return self._names[completions[-1]]
+        # A one-word city cut short: "Phila, PA".
+        shortened_cities = [city for city in self._local_cities if city.startswith(key) and " " not in city]
+        if shortened_cities and len(key) >= MIN_SHORTENED_CITY_LENGTH:
+            return self._names[shortened_cities[-1]]
         if len(key) < MIN_LENGTH_FOR_TYPO:
             return None
         correction = process.extractOne(key, self._local_names, scorer=OSA.distance, score_cutoff=1)

@@ -6,13 +6,15 @@ from longbed.domains.places.address_table import find_intersections
 from longbed.domains.places.candidates import AreaSearch, Candidate
 from longbed.domains.places.schemas import PlaceKind
 
-CONJUNCTIONS = ("and", "at")
+CONJUNCTIONS = ("and", "at", "near")
 STORE_COST = 0.1
 
 
 def search_streets(search: AreaSearch, *, words: list[str]) -> list[Candidate]:
     candidates = []
     for match in search.match_streets(words):
+        if not set(CONJUNCTIONS).isdisjoint(match.remaining_words[:1]):
+            continue
         street = match.street
         candidate = Candidate(PlaceKind.STREET, street.label, street.lat, street.lng, is_approximate=True)
         candidates += search.rank_candidate(candidate, match)

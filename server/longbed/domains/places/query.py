@@ -3,11 +3,11 @@
 import re
 from dataclasses import dataclass
 
-from longbed.domains.places.house_numbers import HouseNumber, parse_house_number
+from longbed.domains.places.house_numbers import GRID_NUMBER, HouseNumber, parse_house_number
 from longbed.domains.places.vocabulary import DIRECTIONS, SUFFIXES
-from longbed.domains.places.words import split_words
+from longbed.domains.places.words import SEPARATOR, split_words
 
-_UNIT_ID = r"(?:[a-z]{0,2}-?\d[a-z\d-]*|[a-z]{1,2})\b"
+_UNIT_ID = r"(?:[a-z]{0,2}-?\d[a-z\d-]*(?:\ [a-d](?=\s*(?:,|$)))?|[a-z]{1,2})\b"
 _UNIT = re.compile(
     rf"""
     (?:\b(?:apartment|apt|unit|suite|ste)(?![a-z])[\s.:#]*|\#\s*)(?P<id>{_UNIT_ID})
@@ -17,9 +17,23 @@ _UNIT = re.compile(
     re.IGNORECASE | re.VERBOSE | re.ASCII,
 )
 _UNFINISHED_UNIT = re.compile(r"(?<=[\s,])(?:apartment|apt?|unit|suite|ste)[\s.:#]*$", re.IGNORECASE)
-_PARENTHESES = re.compile(r"\([^)]*\)?")
+# Applied in order, before units are read.
+_CLEANUPS = [
+    (re.compile(pattern, re.IGNORECASE), replacement)
+    for pattern, replacement in (
+        ("[\u2010-\u2015]", "-"),
+        (r"https?://\S*", " "),
+        (r"(?<![\d-])(?:\+?1[ .-]?)?\(?\d{3}\)?[ .-]?\d{3}[ .-]\d{4}\b", " "),  # A phone number.
+        (r"\([^)]*\)?", " "),
+        (r"\bnear me\b|^\s*\d+ (?:block|blk)(?: of)?\b", " "),
+        (r"^\s*#(?=\d+ [a-z])", ""),  # "#1342 Kenyon St" has a house number, not a unit.
+        (r"^\s*([nsew]\d{1,3})[ -]([nsew]\d)", r"\1\2"),  # "N88 W16783"
+        (r"^\s*(\d+) ?([nsew]) ?(\d+0)([nsew])\b", r"\1 \2 \3 \4"),  # "150E 400S"
+    )
+]
+_HYPHEN_BEFORE_LETTER = re.compile(r"(?<=\d)-(?=[a-z]\b)", re.IGNORECASE)
 _SEGMENT_SEPARATOR = re.compile(r"[,;\n\r]")
-_HOUSE_NUMBER_WORD = re.compile(r"\d{1,6}(?:[a-z]|-\d+)?")
+_HOUSE_NUMBER_WORD = re.compile(rf"\d{{1,6}}(?:[a-z]|-\d+)?|{GRID_NUMBER.pattern}")
 _FRACTION = re.compile(r"\d/\d")
 
 
@@ -39,10 +53,13 @@ class HouseNumberReading:
 
 
 def parse_query(text: str) -> Query:
+    for pattern, replacement in _CLEANUPS:
+        text = pattern.sub(replacement, text)
     units = [match["id"].upper() if match["id"] else match[0] for match in _UNIT.finditer(text)]
-    text = _UNFINISHED_UNIT.sub("", _UNIT.sub(" ", _PARENTHESES.sub(" ", text)))
+    text = _UNFINISHED_UNIT.sub("", _HYPHEN_BEFORE_LETTER.sub("", _UNIT.sub(" ", text)))
     segments = _drop_addressee([words for words in map(split_words, _SEGMENT_SEPARATOR.split(text)) if words])
-    words = [word for segment in segments for word in segment]
+    segments = _join_street_segments(segments)
+    words = [word for segment in segments for word in (SEPARATOR, *segment)][1:]
     if words[:2] == ["corner", "of"]:
         words = words[2:]
     locality_words = words[_find_street_end(words, segments) :]
@@ -69,6 +86,31 @@ def _drop_addressee(segments: list[list[str]]) -> list[list[str]]:
     for index, segment in enumerate(segments):
         if list_house_number_readings(segment) and segment[1] not in ("us", "usa", "united"):
             return segments[index:]
+    return segments
+
+
+def drop_leading_words(words: list[str]) -> list[str]:
+    """Return the address in "pickup at 1342 kenyon st", or [] when no number and street follow other words."""
+    if list_house_number_readings(words):
+        return []
+    for index, word in enumerate(words):
+        if word.isdecimal():
+            has_street = any(later_word in SUFFIXES for later_word in words[index + 2 :])
+            is_in_street_name = index == 0 or words[index - 1] in SUFFIXES or words[index - 1] in DIRECTIONS
+            return words[index:] if has_street and not is_in_street_name else []
+    return []
+
+
+def _join_street_segments(segments: list[list[str]]) -> list[list[str]]:
+    """A comma inside the street address separates nothing: "1342, Kenyon St, NW"."""
+    while len(segments) > 1:
+        first, second, *rest = segments
+        is_number = len(first) == 1 and _HOUSE_NUMBER_WORD.fullmatch(first[0])
+        is_street_part = len(second) == 1 and (second[0] in DIRECTIONS or second[0] in SUFFIXES)
+        is_quadrant = len(DIRECTIONS.get(second[0], "")) == 2
+        if not (is_number or is_street_part or is_quadrant or second[0] in ("jr", "and")):
+            break
+        segments = [first + second, *rest]
     return segments
 
 

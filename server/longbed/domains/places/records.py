@@ -31,6 +31,8 @@ class Street:
     roads: Geometry
     cities: frozenset[str]
     postcodes: frozenset[str]
+    has_block_numbers: bool = False
+    """Most house numbers are a block and a house, such as "37-12"."""
 
 
 @dataclass(frozen=True, slots=True)

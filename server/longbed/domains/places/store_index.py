@@ -7,11 +7,14 @@ from longbed.domains.places.records import Store
 from longbed.domains.places.street_names import parse_street_name
 from longbed.domains.places.vocabulary import OPTIONAL_NAME_WORDS
 from longbed.domains.places.word_index import KeyCosts, WordIndex
-from longbed.domains.places.words import normalize_name, split_words
+from longbed.domains.places.words import SEPARATOR, normalize_name, split_words
 
 UNTYPED_WORD_COST = 0.2
 STREET_WORD_COST = 0.35
-FILLER_WORDS = OPTIONAL_NAME_WORDS | {"at", "in", "near", "on"}
+DESCRIPTIVE_WORD_COST = 0.5
+FILLER_WORDS = OPTIONAL_NAME_WORDS | {"at", "in", "near", "on", SEPARATOR}
+# Other maps and storefronts add these to a name: "Costco Wholesale".
+DESCRIPTIVE_WORDS = frozenset({"home", "improvement", "market", "shop", "store", "supercenter", "wholesale"})
 
 
 @dataclass(frozen=True, slots=True)
@@ -61,15 +64,18 @@ def _index_store(store: Store) -> _IndexedStore:
 
 
 def _match_store(entry: _IndexedStore, words: list[str], key_costs: list[KeyCosts]) -> StoreMatch:
-    cost, name_word_count, street_word_count = 0.0, 0, 0
-    for costs in key_costs:
+    cost, name_word_count, other_word_count = 0.0, 0, 0
+    for word, costs in zip(words, key_costs, strict=True):
         if name_costs := [costs[key] for key in entry.name_keys if key in costs]:
             cost += min(name_costs)
             name_word_count += 1
         elif street_costs := [costs[key] for key in entry.street_keys if key in costs]:
             cost += min(street_costs) + STREET_WORD_COST
-            street_word_count += 1
+            other_word_count += 1
+        elif word in DESCRIPTIVE_WORDS:
+            cost += DESCRIPTIVE_WORD_COST
+            other_word_count += 1
         else:
             break
     cost += UNTYPED_WORD_COST * max(entry.name_word_count - name_word_count, 0)
-    return StoreMatch(entry.store, cost, tuple(words[name_word_count + street_word_count :]))
+    return StoreMatch(entry.store, cost, tuple(words[name_word_count + other_word_count :]))

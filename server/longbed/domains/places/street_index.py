@@ -1,20 +1,23 @@
 """Matches typed words to streets. A match's cost is 0 for the full name and grows with each difference."""
 
 from collections import defaultdict
+from collections.abc import Sequence
 from dataclasses import dataclass
 
 from longbed.domains.places.records import Street
-from longbed.domains.places.street_names import StreetName
 from longbed.domains.places.vocabulary import DIRECTIONS, OPTIONAL_NAME_WORDS, SUFFIXES
 from longbed.domains.places.word_index import KeyCosts, WordIndex
+from longbed.domains.places.words import SEPARATOR
 
 OMITTED_PART_COST = 0.05
 OMITTED_PREDIRECTION_COST = 0.15
-MOVED_DIRECTION_COST = 0.3
-UNKNOWN_PART_COST = 0.7
-SKIPPED_WORD_COST = 0.8
+# These three exceed the cost of an estimate, so the typed street ranks above a similar one that has the number.
+MOVED_DIRECTION_COST = 0.85
+UNKNOWN_PART_COST = 0.85
+SKIPPED_WORD_COST = 0.85
 WRONG_SUFFIX_COST = 1.2
 MAX_MATCH_COST = 1.9
+MIN_JOINED_WORD_LENGTH = 3
 
 
 @dataclass(frozen=True, slots=True)
@@ -31,10 +34,28 @@ class StreetIndex:
             for key in set(street.name.words):
                 streets_by_key[key].append(street)
         self._streets_by_key = dict(streets_by_key)
+        self._words_by_joined_name = {
+            "".join(street.name.words): street.name.words for street in streets if _can_join(street.name.words)
+        }
         self._word_index = WordIndex(streets_by_key)
 
     def match_streets(self, words: list[str], *, is_complete: bool = False) -> list[StreetMatch]:
         """Return every street that the first words name. Unless is_complete, the last word may be a prefix."""
+        spacings = self._list_spacings(words)
+        return [match for spacing in spacings for match in self._match_words(spacing, is_complete=is_complete)]
+
+    def _list_spacings(self, words: list[str]) -> list[list[str]]:
+        """Return words, and its variants where the map has "Lakeshore" for "lake shore" or the reverse."""
+        spacings = [words]
+        for index in (0, 1) if words and words[0] in DIRECTIONS else (0,):
+            pair = words[index : index + 2]
+            if _can_join(pair) and "".join(pair) in self._streets_by_key:
+                spacings.append([*words[:index], "".join(pair), *words[index + 2 :]])
+            if pair and pair[0] in self._words_by_joined_name:
+                spacings.append([*words[:index], *self._words_by_joined_name[pair[0]], *words[index + 1 :]])
+        return spacings
+
+    def _match_words(self, words: list[str], *, is_complete: bool) -> list[StreetMatch]:
         key_costs = self._word_index.match_words(words, is_complete=is_complete)
         name_start_indexes = (0, 1) if len(words) > 1 and words[0] in DIRECTIONS else (0,) if words else ()
         matches = []
@@ -42,17 +63,27 @@ class StreetIndex:
             keys = key_costs[name_start_index]
             streets = {street.id: street for key in keys for street in self._streets_by_key.get(key, ())}
             for street in streets.values():
-                alignment = _Alignment(street.name, words, key_costs)
+                alignment = _Alignment(street, words, key_costs)
                 if alignment.align(has_leading_direction=name_start_index == 1):
                     matches.append(StreetMatch(street, alignment.cost, tuple(words[alignment.index :])))
         return matches
 
 
+def _can_join(words: Sequence[str]) -> bool:
+    return len(words) == 2 and all(len(word) >= MIN_JOINED_WORD_LENGTH and word.isalpha() for word in words)
+
+
+def _is_identifier(word: str) -> bool:
+    """Whether word is a number or a letter, as in "County Road 12" and "Avenue K"."""
+    return word[:1].isdecimal() or (len(word) == 1 and word.isalpha())
+
+
 class _Alignment:
     """Consumes typed words from the left, one part of a street's name at a time."""
 
-    def __init__(self, name: StreetName, words: list[str], key_costs: list[KeyCosts]) -> None:
-        self.name = name
+    def __init__(self, street: Street, words: list[str], key_costs: list[KeyCosts]) -> None:
+        self.name = street.name
+        self.label = street.label
         self.words = words
         self.key_costs = key_costs
         self.index = 0
@@ -63,8 +94,11 @@ class _Alignment:
             if not self._consume_direction(self.name.predirection, self.name.postdirection):
                 return False
         elif self.name.predirection:
-            self.cost += OMITTED_PREDIRECTION_COST
-        self._consume_name()
+            # A label spells its direction out when it is part of the name, as in "West Virginia Ave".
+            is_abbreviated = self.label.startswith(f"{self.name.predirection} ")
+            self.cost += OMITTED_PREDIRECTION_COST if is_abbreviated else SKIPPED_WORD_COST
+        if not self._consume_name():
+            return False
         self._consume_suffix()
         if not self._consume_direction(self.name.postdirection, self.name.predirection):
             # A typed direction is never replaced by another.
@@ -86,15 +120,19 @@ class _Alignment:
         self.cost += cost
         self.index += 1
 
-    def _consume_name(self) -> None:
+    def _consume_name(self) -> bool:
+        """Return False when another number or letter is typed in the position of the name's own."""
         for key in self.name.words:
             if self._consume_key(key):
                 continue
+            if _is_identifier(key) and _is_identifier(self._get_next_word()):
+                return False
             is_initial = len(key) == 1 and key.isalpha() and len(self.name.words) > 1
             is_optional = self.index == len(self.words) or key in OPTIONAL_NAME_WORDS or is_initial
             self.cost += OMITTED_PART_COST if is_optional else SKIPPED_WORD_COST
         if self._get_next_word() in ("jr", "junior"):
             self._consume_word(OMITTED_PART_COST)
+        return True
 
     def _consume_suffix(self) -> None:
         if self._consume_key(self.name.suffix):
@@ -117,5 +155,6 @@ class _Alignment:
     def _is_at_direction(self) -> bool:
         """Whether the next word is a direction, and not the start of a city such as "East Orange"."""
         word = self._get_next_word()
-        starts_city = word in ("north", "south", "east", "west") and 0 < self.index < len(self.words) - 1
+        is_followed = self.words[self.index + 1 : self.index + 2] not in ([], [SEPARATOR])
+        starts_city = word in ("north", "south", "east", "west") and self.index > 0 and is_followed
         return word in DIRECTIONS and not starts_city

@@ -11,7 +11,7 @@ from longbed.domains.places.candidates import AreaSearch, Candidate, build_place
 from longbed.domains.places.gazetteer import gazetteer_cache
 from longbed.domains.places.locality_index import Verdict
 from longbed.domains.places.name_search import search_intersections, search_stores, search_streets
-from longbed.domains.places.query import Query, list_house_number_readings, parse_query
+from longbed.domains.places.query import Query, drop_leading_words, list_house_number_readings, parse_query
 from longbed.domains.places.schemas import Place, PlaceSuggestions
 from longbed.domains.service_areas.snapshots import list_area_snapshots
 
@@ -45,8 +45,9 @@ async def list_suggestions(
 async def _search_area(session: AsyncSession, search: AreaSearch, query: Query) -> list[Candidate]:
     candidates = search_streets(search, words=query.words) + search_stores(search, words=query.words)
     candidates += await search_intersections(session, search, words=query.words)
-    for reading in list_house_number_readings(query.words):
-        candidates += await search_addresses(session, search, words=query.words, reading=reading)
+    address_words = query.words if candidates else drop_leading_words(query.words) or query.words
+    for reading in list_house_number_readings(address_words):
+        candidates += await search_addresses(session, search, words=address_words, reading=reading)
     return candidates
 
 
@@ -58,6 +59,7 @@ def _build_places(cheapest_first: list[tuple[Candidate, AreaSearch]]) -> list[Pl
             break
         place = build_place(candidate, gazetteer=search.gazetteer, areas=search.areas, position=search.position)
         cost = candidate.cost + (0 if place.in_service_area else OUT_OF_AREA_COST)
-        key = (place.label, place.neighborhood or place.postcode, place.service_area_id)
+        vicinity = place.neighborhood or place.postcode or (round(place.lat, 2), round(place.lng, 2))
+        key = (place.label, vicinity, place.service_area_id)
         ranked_places.setdefault(key, (cost, place))
     return [place for _, place in sorted(ranked_places.values(), key=itemgetter(0))]

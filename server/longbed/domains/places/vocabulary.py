@@ -12,6 +12,8 @@ DIRECTIONS = _index_by_spelling({
     "NE": "northeast", "NW": "northwest", "SE": "southeast", "SW": "southwest",
 })  # fmt: skip
 
+CARDINAL_DIRECTIONS = {"n": "north", "s": "south", "e": "east", "w": "west"}
+
 SUFFIXES = _index_by_spelling({
     "Aly": "alley", "Ave": "avenue av aven avenues aves", "Blvd": "boulevard boul blv", "Bnd": "bend",
     "Byp": "bypass", "Cir": "circle circ", "Cres": "crescent", "Cswy": "causeway", "Ct": "court crt", "Cv": "cove",
@@ -23,6 +25,7 @@ SUFFIXES = _index_by_spelling({
 })  # fmt: skip
 
 NAME_ABBREVIATIONS = _index_by_spelling({
+    "ave": "avenida avda", "i": "eye",
     "ctr": "center centre", "dr": "doctor", "ft": "fort", "hts": "heights", "jr": "junior", "mt": "mount",
     "pt": "point", "rte": "route rt", "sr": "senior", "st": "saint", "univ": "university",
 })  # fmt: skip

@@ -15,6 +15,8 @@ PREFIX_COST = 0.3
 TYPO_COST = 0.6
 # For a name cut short before its suffix: "Mass Ave".
 SHORTENED_COST = 0.9
+# For a typo that is itself a word of another name: "Capital" for "Capitol".
+KNOWN_WORD_TYPO_COST = 0.9
 MIN_SHORTENED_LENGTH = 3
 MIN_LENGTH_FOR_ONE_TYPO = 4
 MIN_LENGTH_FOR_TWO_TYPOS = 8
@@ -47,7 +49,10 @@ class WordIndex:
         if next_word in SUFFIXES and len(word) >= MIN_SHORTENED_LENGTH and word.isalpha() and word not in DIRECTIONS:
             costs |= self._assign_cost(self._find_completions(word), SHORTENED_COST)
         if word not in self._keys_by_spelling:
-            costs |= self._assign_cost(self._find_corrections(word), TYPO_COST)
+            max_distance = 2 if len(word) >= MIN_LENGTH_FOR_TWO_TYPOS else 1
+            costs |= self._assign_cost(self._find_corrections(word, max_distance=max_distance), TYPO_COST)
+        elif word not in SUFFIXES and word not in DIRECTIONS and word not in ORDINALS:
+            costs |= self._assign_cost(self._find_corrections(word, max_distance=1), KNOWN_WORD_TYPO_COST)
         if allows_prefix:
             costs |= self._assign_cost(self._find_completions(word), PREFIX_COST)
         return costs | dict.fromkeys((*self._keys_by_spelling.get(word, ()), normalize_name_word(word)), 0.0)
@@ -58,10 +63,10 @@ class WordIndex:
     def _find_completions(self, prefix: str) -> list[str]:
         return self._spellings[bisect_left(self._spellings, prefix) : bisect_left(self._spellings, prefix + "~")]
 
-    def _find_corrections(self, word: str) -> list[str]:
-        """Return the closest spellings. A number is never corrected: 14th and 19th are different streets."""
+    def _find_corrections(self, word: str, *, max_distance: int) -> list[str]:
+        """Return the closest other spellings. A number is never corrected: 14th and 19th are different streets."""
         if len(word) < MIN_LENGTH_FOR_ONE_TYPO or not word.isalpha():
             return []
-        max_distance = 2 if len(word) >= MIN_LENGTH_FOR_TWO_TYPOS else 1
         matches = process.extract(word, self._spellings, scorer=OSA.distance, score_cutoff=max_distance, limit=None)
+        matches = [match for match in matches if match[0] != word]
         return [spelling for spelling, distance, _ in matches if distance == matches[0][1]]

@@ -55,6 +55,8 @@ def test_street_name_is_split_into_parts(text, expected_name, expected_label):
         ("3676 a", ["3676A"]),
         ("924 rear", ["924 Rear"]),
         ("1110 suite 500", ["1110"]),
+        ("n88 w16783", ["N88W16783"]),
+        ("27W130", ["27W130"]),
         ("yes", []),
     ],
 )
@@ -101,7 +103,7 @@ def test_any_match_consumes_words_from_the_start(gazetteer, text):
 
 @given(SEARCH_TEXTS)
 def test_text_ending_in_another_state_and_its_zip_is_never_local(gazetteer, text):
-    words = [word for word in parse_query(text).words if word not in ("buzz", "call", "knock", "ring")]
+    words = parse_query(text).words
 
     match = gazetteer.locality_index.match_locality([*words, "arlington", "va", "22209"], lambda _lat, _lng: False)
 

@@ -14,6 +14,10 @@ async def test_suggest_lists_same_address_in_each_town(suggest):
     ]
 
 
+async def test_suggest_lists_distant_addresses_that_have_no_neighborhood_or_postcode(suggest_labels):
+    assert await suggest_labels("7 Ridge Rd") == ["7 Ridge Rd", "7 Ridge Rd"]
+
+
 @pytest.mark.parametrize("locality", ["Birchwood, TX", "78660"])
 async def test_suggest_prefers_typed_town_to_user_position(suggest, locality):
     items = (await suggest(f"100 N Main St, {locality}", TWIN_TOWNS.get_coordinate(-4000, 0)))["items"]
@@ -25,6 +29,12 @@ async def test_suggest_estimates_in_typed_town_when_only_another_has_the_number(
     item = (await suggest("300 N Main St, Birchwood"))["items"][0]
 
     assert (item["label"], item["neighborhood"], item["isApproximate"]) == ("300 N Main St", "Birchwood", True)
+
+
+async def test_suggest_estimates_in_typed_town_when_addresses_have_no_city_tag(suggest):
+    item = (await suggest("50 Elm St, Birchwood"))["items"][0]
+
+    assert (item["label"], item["neighborhood"], item["isApproximate"]) == ("50 Elm St", "Birchwood", True)
 
 
 async def test_suggest_keeps_typed_leading_direction(suggest_labels):

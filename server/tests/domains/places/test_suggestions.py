@@ -48,10 +48,22 @@ async def test_suggest_returns_building_center_with_neighborhood_and_distance(su
         "1342 Kenyon St NW, Fairmnot",
         "1342 Kenyon St NW, Fairm",
         "1342 Kenyon St NW, Fairmont, CO 80",
-        "1342 Kenyon St NW, Fairmont 99999",
+        "1342 Kenyon St NW, Fairmont, CO 99999",
         "1342 Kenyon St NW 80299",
         "Pat Lee, 1342 Kenyon St NW (blue door)",
         "1342 Kenyon St NW, ring the bell",
+        "1342 Kenyon St NW, use the alley",
+        "1342 Kenyon St NW, blue house",
+        "1342 Kenyon St NW near 14th St NW",
+        "1342 Kenyon St NW at 14th, Fairmont",
+        "1342 Kenyon St NW, Fairmont, CO 80202, EE. UU.",
+        "1342 Kenyon St NW, Fairmont (303) 555-0134",
+        "1342 Kenyon St NW\nhttps://maps.example/abc123",
+        "1342 Kenyon St NW, Fair., CO",
+        "1342, Kenyon St, NW, Fairmont",
+        "Address: 1342 Kenyon St NW",
+        "Pat Lee 1342 Kenyon St NW Fairmont",
+        "#1342 Kenyon St NW",
     ],
 )
 async def test_suggest_reads_address_as_people_type_it(suggest, text):
@@ -80,6 +92,7 @@ async def test_suggest_reads_address_as_people_type_it(suggest, text):
         ("263 9th St SE", "263 9th St SE"),
         ("607b 9th St SE", "607B 9th St SE"),
         ("607 B 9th St SE", "607B 9th St SE"),
+        ("2700 Dr. M.L.K. Jr Ave", "2700 Martin Luther King Jr Ave"),
     ],
 )
 async def test_suggest_matches_other_spellings_of_street_and_number(suggest, text, expected_label):
@@ -88,11 +101,46 @@ async def test_suggest_matches_other_spellings_of_street_and_number(suggest, tex
     assert (item["label"], item["isApproximate"]) == (expected_label, False)
 
 
-@pytest.mark.parametrize("unit_text", ["Apt 3C", "#3c", ", Unit 3C", "Apt. #3C, Fairmont", "3C"])
+@pytest.mark.parametrize("unit_text", ["Apt 3C", "#3c", ", Unit 3C", "Apt. #3C, Fairmont", "3C", "3-C", "No. 3C"])
 async def test_suggest_returns_unit_separately(suggest, unit_text):
     suggestions = await suggest(f"1342 Kenyon St NW {unit_text}")
 
     assert (suggestions["items"][0]["label"], suggestions["unit"]) == ("1342 Kenyon St NW", "3C")
+
+
+@pytest.mark.parametrize(
+    ("unit_text", "expected_unit"),
+    [
+        ("b, Fairmont, CO", "B"),
+        ("Apt 3 C", "3 C"),
+        ("Lower Level", "Lower Level"),
+        ("Unit Basement", "Basement"),
+        ("PH2", "PH2"),
+    ],
+)
+async def test_suggest_does_not_read_unit_as_city(suggest, unit_text, expected_unit):
+    suggestions = await suggest(f"1342 Kenyon St NW {unit_text}")
+
+    assert (suggestions["items"][0]["label"], suggestions["unit"]) == ("1342 Kenyon St NW", expected_unit)
+
+
+@pytest.mark.parametrize(
+    "text", ["1342 Kenyon St NW suite 200, Fairmont, CO 80202-1234, United States", "1342 Kenyon Street apartment 4"]
+)
+async def test_suggest_keeps_address_first_at_each_keystroke(suggest_labels, text):
+    prefixes = [text[:length] for length in range(len("1342 Ken"), len(text) + 1)]
+
+    assert [prefix for prefix in prefixes if (await suggest_labels(prefix))[:1] != ["1342 Kenyon St NW"]] == []
+
+
+async def test_suggest_reads_hyphenated_letter_as_part_of_number(suggest_labels):
+    assert await suggest_labels("1342-B Kenyon St NW") == ["1342B Kenyon St NW"]
+
+
+async def test_suggest_asks_for_pin_on_street_of_typed_block(suggest):
+    (item,) = (await suggest("1300 block of Kenyon St NW"))["items"]
+
+    assert (item["label"], item["isApproximate"]) == ("Kenyon St NW", True)
 
 
 async def test_suggest_lists_every_quadrant_of_lettered_street(suggest_labels):
@@ -144,6 +192,9 @@ async def test_suggest_does_not_correct_numbered_street(suggest_labels):
         ("home depto on e st, fairmont", "The Home Depot, 901 E St NE"),
         ("lowes", "Lowe's, 301 E St NE"),
         ("costco", "Costco, 601 E St NE"),
+        ("Costco Wholesale", "Costco, 601 E St NE"),
+        ("Lowe's Home Improvement, E St NE", "Lowe's, 301 E St NE"),
+        ("costco near me", "Costco, 601 E St NE"),
         ("corner furn", "Corner Furniture, 2700 Martin Luther King Jr Ave"),
     ],
 )
@@ -151,7 +202,9 @@ async def test_suggest_returns_store_with_street_address(suggest_labels, text, e
     assert (await suggest_labels(text))[0] == expected_label
 
 
-@pytest.mark.parametrize("text", ["14th and U", "14th St & U St NW", "corner of fourteenth at u", "14/U Streets NW"])
+@pytest.mark.parametrize(
+    "text", ["14th and U", "14th St & U St NW", "corner of fourteenth at u", "14/U Streets NW", "14th St near U St"]
+)
 async def test_suggest_returns_intersection(suggest, text):
     item = (await suggest(text))["items"][0]
 
@@ -168,6 +221,10 @@ async def test_suggest_returns_intersection(suggest, text):
         "1342 Kenyon St NW, Fairmont, WV",
         "1342 Kenyon St NW 22209",
         "1342 Kenyon St NW, Mill Heights 22209",
+        "1342 Kenyon St NW, Fairmont 26554",
+        "1342 Kenyon St NW, back door, Springfield",
+        "1342 Kenyon St NW near 14th St, Springfield",
+        "1342 Kenyon St NW ring the bell Springfield VA 22150",
         "100 Border Rd, Eastvale",
         "costco, Arlington VA",
     ],
