@@ -184,3 +184,51 @@ test('saved addresses', async ({ openApp }) => {
   const returningPhone = await openApp(await createReturningCustomer(), { path: '/addresses' });
   await captureWithText(returningPhone.page, 'saved-list', '3rd floor');
 });
+
+test('home and saved addresses without data', async ({ openApp }) => {
+  let heldRoute;
+  const phone = await openApp(await createUser('customer'), {
+    path: '/addresses',
+    async beforeLoad(newPage) {
+      await newPage.route(`${getApiUrl()}/saved-addresses`, (route) => void (heldRoute = route));
+      await newPage.route(`${getApiUrl()}/jobs?*`, (route) => route.abort());
+    },
+  });
+  const { page } = phone;
+  await expect(page.getByLabel('Loading').last()).toBeVisible();
+  await captureScreen(page, 'booking/saved-loading');
+
+  await page.route(`${getApiUrl()}/saved-addresses`, (route) => route.abort());
+  await heldRoute.abort();
+  await captureWithText(page, 'saved-error', 'No connection');
+
+  await getButton(page, 'Back').click();
+  await phone.setDevice({ isConnected: false });
+  await captureWithText(page, 'home-offline', 'Reconnecting');
+});
+
+test('steps whose requests fail', async ({ openApp }) => {
+  const { page } = await openApp(await createUser('customer'));
+  await page.route(`${getApiUrl()}/tier-prices`, (route) => route.abort());
+  await openNewJob(page);
+  await page.route('**/places/reverse*', (route) => route.abort());
+  await chooseAddress(page, 'Pickup', '1399 Kenyon St NW', 'set the exact spot');
+  await captureWithText(page, 'pin-error', 'Retry');
+  await getButton(page, 'Back').click();
+
+  await chooseAddress(page, 'Pickup', PICKUP_ADDRESS);
+  await chooseAddress(page, 'Drop-off', DROPOFF_ADDRESS);
+  await captureWithText(page, 'where-route-error', 'Retry');
+  await getButton(page, 'Continue').click();
+  await expect(getVisibleText(page, 'What’s the item?')).toBeVisible();
+  await captureWithText(page, 'what-prices-error', 'Retry');
+
+  await enterItem(page);
+  await page.getByRole('radio', { name: 'Schedule' }).click();
+  await captureWithText(page, 'when-error', 'No connection');
+
+  await page.route(`${getApiUrl()}/tier-prices`, () => {});
+  await getButton(page, 'Retry').click();
+  await expect(page.getByLabel('Loading').last()).toBeVisible();
+  await captureScreen(page, 'booking/when-loading');
+});

@@ -43,7 +43,11 @@ test('a job from matching to loaded', async ({ openApp }) => {
   await fastForwardJob(job.id, 900);
   await capture('no-driver', /Trucks nearby are busy/);
 
+  await page.route('**/keep-waiting', (route) => route.abort(), { times: 1 });
   await page.getByRole('button', { name: 'Keep Waiting' }).click();
+  await capture('action-failed', /We can’t reach Longbed/);
+
+  await page.getByRole('button', { name: 'Retry' }).click();
   await acceptJob(driver, job);
   await capture('tracking', /Arrives at pickup/);
 
@@ -79,6 +83,10 @@ test('a no-show and a cancellation, with long text', async ({ openApp }) => {
   await capture('no-show', 'Your driver is late');
 
   await expandSheet(page);
+  await page.getByRole('button', { name: 'View photo 2' }).click();
+  await capture('photo-viewer-several', 'Photo 2 of 4');
+  await page.getByRole('button', { name: 'Close photo' }).click();
+
   await page.getByRole('button', { name: /^Cancel/ }).scrollIntoViewIfNeeded();
   await capture('tracking-expanded', 'Timeline');
 

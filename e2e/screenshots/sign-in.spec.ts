@@ -1,4 +1,4 @@
-import { captureScreen, createUser, expect, test } from '../support';
+import { captureScreen, createUser, expect, getApiUrl, test } from '../support';
 import { createEmailAddress, enterSentCode, enterWrongCode, submitIdentifier } from '../support/sign-in';
 
 test('sign-in', async ({ openApp }) => {
@@ -37,4 +37,29 @@ test('drawer', async ({ openApp }) => {
     await captureScreen(page, `drawer/${role}`);
     await page.close();
   }
+});
+
+test('sign-out and an expired session', async ({ openApp }) => {
+  const customer = await createUser('customer');
+  const { page } = await openApp(customer);
+  await page.getByRole('button', { name: 'Open menu' }).click();
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await expect(page.getByText('Sign out?')).toBeVisible();
+  await captureScreen(page, 'drawer/sign-out');
+
+  await customer.http.post('/auth/sign-out', {});
+  await expect(page.getByText('Your session has ended')).toBeVisible();
+  await captureScreen(page, 'sign-in/expired');
+});
+
+test('crash', async ({ openApp, pageErrors }) => {
+  const { page } = await openApp(await createUser('customer'), {
+    beforeLoad: (newPage) =>
+      newPage.route(`${getApiUrl()}/saved-addresses`, (route) => route.fulfill({ json: { items: [null] } })),
+  });
+  await expect(page.getByRole('button', { name: 'Restart Longbed' })).toBeVisible();
+  await captureScreen(page, 'app/crash');
+
+  // React logs the error that the boundary caught.
+  pageErrors.length = 0;
 });
