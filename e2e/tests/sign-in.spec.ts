@@ -66,6 +66,20 @@ test('signing out revokes the token', async ({ openApp }) => {
   await expect(customer.http.get('/me')).rejects.toThrow('401');
 });
 
+test('signing out offline revokes the token when the connection returns', async ({ openApp }) => {
+  const customer = await createUser('customer');
+  const phone = await openApp(customer);
+  await pressSignOut(phone.page);
+  await phone.setDevice({ isConnected: false });
+  await phone.page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(phone.page.getByLabel('Phone or email')).toBeVisible();
+  expect((await customer.http.get('/me')).status).toBe(200);
+
+  await phone.setDevice({ isConnected: true });
+
+  await expect(() => expect(customer.http.get('/me')).rejects.toThrow('401')).toPass();
+});
+
 test('a driver on a job cannot sign out', async ({ openApp }) => {
   const { driver } = await createJobInStatus('en_route_pickup');
   const { page } = await openApp(driver);

@@ -8,7 +8,6 @@ import { buildError, getSentBodies, httpMock } from '@/testing/http';
 import '@/testing/render';
 import { dropSocket } from '@/testing/socket';
 
-jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), useFonts: () => [true, null] }));
 jest.mock('expo-linking', () => ({ createURL: () => 'longbed://' }));
 
 function createSignedInAdapters(user = buildUser()) {
@@ -108,6 +107,33 @@ it('revokes the session and the device token on sign-out', async () => {
   await screen.findByLabelText('Phone or email');
   expect(getSentBodies('/auth/sign-out')).toEqual([{ deviceToken: 'device-token' }]);
   expect(adapters.secureStorage.values.has('session')).toBe(false);
+});
+
+it('revokes the token of an offline sign-out once the connection returns', async () => {
+  const adapters = createSignedInAdapters();
+  httpMock.onPost('/auth/sign-out').networkError();
+  render(<App adapters={adapters} />);
+  await signOut();
+  await screen.findByLabelText('Phone or email');
+  httpMock.reset();
+  httpMock.onPost('/auth/sign-out').reply(204);
+
+  await act(async () => adapters.connectivity.setConnected(true));
+
+  await waitFor(() => expect(adapters.secureStorage.values.size).toBe(0));
+  expect(httpMock.history.post.map(({ headers }) => headers.Authorization)).toEqual(['Bearer stored-token']);
+});
+
+it('revokes an earlier token of the same user without removing the device or ending the session', async () => {
+  const adapters = createSignedInAdapters();
+  adapters.secureStorage.values.set('pending-revocation', JSON.stringify({ token: 'old-token', userId: 'user-1' }));
+  httpMock.onPost('/auth/sign-out').reply(401, buildError('unauthenticated'));
+
+  render(<App adapters={adapters} />);
+
+  await waitFor(() => expect([...adapters.secureStorage.values.keys()]).toEqual(['session']));
+  expect(getSentBodies('/auth/sign-out')).toEqual([{}]);
+  expect(await screen.findByRole('button', { name: 'Open menu' })).toBeOnTheScreen();
 });
 
 it('stays signed in when the server refuses a sign-out during a job', async () => {

@@ -11,6 +11,7 @@ import { EmptyState, Screen } from '@/components';
 import { useDevice, type DeviceAdapters } from '@/device';
 import { RootNavigator } from '@/navigation/root-navigator';
 import { initializeServices } from '@/services';
+import { sendPendingRevocation } from '@/session/revocation';
 import { useSessionStore } from '@/session/session-store';
 import { fontAssets } from '@/theme';
 
@@ -34,8 +35,8 @@ function AppContent() {
   const adapters = useDevice();
   const { showBoundary } = useErrorBoundary();
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
-  const isSessionRestored = useSessionStore((state) => state.status !== 'restoring');
-  const isReady = isSessionRestored && (areFontsLoaded || fontError !== null);
+  const sessionStatus = useSessionStore((state) => state.status);
+  const isReady = sessionStatus !== 'restoring' && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
     function startServices() {
@@ -47,6 +48,13 @@ function AppContent() {
     startServices();
     return adapters.appState.subscribe(startServices);
   }, [adapters, showBoundary]);
+
+  useEffect(() => {
+    if (sessionStatus === 'restoring') return;
+    const retryRevocation = () => void sendPendingRevocation(adapters).catch(adapters.crashReporter.recordError);
+    retryRevocation();
+    return adapters.connectivity.subscribe((isConnected) => isConnected && retryRevocation());
+  }, [adapters, sessionStatus]);
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();
@@ -70,7 +78,7 @@ function CrashScreen({ resetErrorBoundary }: FallbackProps) {
     <Screen>
       <EmptyState
         title="Something went wrong"
-        message="Sorry about that. Your hauls and payments are safe."
+        message="Your hauls and payments are safe."
         action={{ label: 'Restart Longbed', onPress: restartApp }}
       />
     </Screen>

@@ -36,7 +36,7 @@ export function configureApiClient(apiUrl: string): void {
   const { request, response } = client.instance.interceptors;
   request.clear();
   request.use((config) => {
-    config.headers.Authorization = getAuthorization();
+    config.headers.Authorization ??= getAuthorization();
     return config;
   });
   response.clear();

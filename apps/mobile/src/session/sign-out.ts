@@ -1,11 +1,10 @@
-import { signOut as revokeSession } from '@longbed/api-client';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { getErrorStatus, isRetryableError } from '@/api/errors';
 import { confirm, showErrorToast, showToast } from '@/components';
 import { useDevice, type DeviceAdapters } from '@/device';
 
+import { revokeSession } from './revocation';
 import { endSession } from './session-store';
 
 type SignOutHandler = {
@@ -34,16 +33,6 @@ export async function signOutAfter(request: () => Promise<unknown>): Promise<voi
   endSession();
 }
 
-async function revokeToken({ notifications }: DeviceAdapters): Promise<void> {
-  try {
-    const deviceToken = await notifications.getDeviceToken();
-    await revokeSession({ body: { deviceToken: deviceToken?.token } });
-  } catch (error) {
-    // Only a refusal keeps the session. An unreachable server must not lock the user into the account.
-    if (!isRetryableError(error) && getErrorStatus(error) !== 401) throw error;
-  }
-}
-
 async function signOut(adapters: DeviceAdapters): Promise<void> {
   const blockReason = [...handlers].map(({ getBlockReason }) => getBlockReason?.()).find(Boolean);
   if (blockReason) return showToast(blockReason, 'warning');
@@ -54,7 +43,7 @@ async function signOut(adapters: DeviceAdapters): Promise<void> {
     confirmLabel: 'Sign out',
     cancelLabel: 'Stay signed in',
   });
-  if (isConfirmed) await signOutAfter(() => revokeToken(adapters));
+  if (isConfirmed) await signOutAfter(() => revokeSession(adapters));
 }
 
 /** A mutation that asks for confirmation and signs out. */
