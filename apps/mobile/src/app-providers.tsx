@@ -10,21 +10,26 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { queryClient } from '@/api/query-client';
 import { OverlayHost, ToastHost } from '@/components';
 import { DeviceProvider, type DeviceAdapters } from '@/device';
+import { ColorSchemeContext, useSystemColorScheme } from '@/theme';
 
 export function AppProviders({ adapters, children }: { adapters: DeviceAdapters; children: ReactNode }) {
+  const colorScheme = useSystemColorScheme();
+
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <DeviceProvider adapters={adapters}>
             <QueryClientProvider client={queryClient}>
-              <OverlayProvider>
-                <ToastProvider>
-                  {children}
-                  <OverlayHost />
-                  <ToastHost />
-                </ToastProvider>
-              </OverlayProvider>
+              <ColorSchemeContext value={colorScheme}>
+                <OverlayProvider>
+                  <ToastProvider>
+                    {children}
+                    <OverlayHost />
+                    <ToastHost />
+                  </ToastProvider>
+                </OverlayProvider>
+              </ColorSchemeContext>
             </QueryClientProvider>
           </DeviceProvider>
         </KeyboardProvider>

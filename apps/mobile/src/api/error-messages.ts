@@ -1,5 +1,6 @@
 export const NETWORK_ERROR_MESSAGE = 'We can’t reach Longbed. Check your connection and try again.';
 export const UNKNOWN_ERROR_MESSAGE = 'Something went wrong on our side. Please try again.';
+const NO_ROUTE_MESSAGE = 'We can’t find a road between these stops. Move a pin to a nearby street.';
 
 /** The user's words for each `code` of the server's error responses. */
 export const errorMessages: Record<string, string> = {
@@ -22,14 +23,17 @@ export const errorMessages: Record<string, string> = {
 
   // Booking
   no_road_nearby: 'A truck can’t get to one of the stops. Move the pin closer to a street.',
+  no_route: NO_ROUTE_MESSAGE,
   out_of_service_area: 'Not in our area yet',
-  route_not_found: 'We can’t find a road between these stops. Move a pin to a nearby street.',
+  quote_expired: 'That price has expired. Check the new one and confirm again.',
+  route_not_found: NO_ROUTE_MESSAGE,
   saved_address_limit_reached: 'You’ve saved as many addresses as we can keep. Remove one first.',
   saved_address_name_taken: 'You already have an address with that name.',
   slot_unavailable: 'We need more notice for a scheduled haul. Pick a later time, or book it for now.',
 
   // Photos
   invalid_photo: 'We can’t read that photo. Try another one.',
+  photo_id_in_use: 'We couldn’t save that photo. Remove it and add it again.',
   photo_not_found: 'One of your photos has expired. Remove it and add it again.',
   photo_too_large: 'That photo is too large. Try another one.',
 
@@ -71,6 +75,7 @@ export const errorMessages: Record<string, string> = {
   driver_state_changed: 'Your driver record changed a moment ago. Go back to see it.',
   identifier_in_use: 'That already belongs to another Longbed account.',
   insurance_expired: 'This card has expired. Use one that’s still valid.',
+  message_id_in_use: 'We couldn’t send that message. Write it again.',
   no_service_area: 'We aren’t taking applications right now.',
   renewal_pending: 'We’re still reviewing the card you sent. You can send another once we’ve answered.',
   service_area_required: 'Choose where you’ll drive.',

@@ -1,4 +1,7 @@
-import { View } from 'react-native';
+import { useState } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+
+import { useTheme } from '@/theme';
 
 import { Button } from './button';
 import { IconTile, type IconName } from './icon';
@@ -21,41 +24,44 @@ export type SheetAction = {
 
 type ActionSheetOptions = { title?: string; message?: string; actions: SheetAction[] };
 
-async function runAction(action: SheetAction, close: () => void): Promise<void> {
-  if (!action.presentsSystemScreen) {
-    close();
+function ActionSheet({ title, message, actions, onClose }: ActionSheetOptions & { onClose: () => void }) {
+  const { colors } = useTheme();
+  const [pendingAction, setPendingAction] = useState<SheetAction>();
+
+  async function runAction(action: SheetAction) {
+    if (pendingAction) return;
+    if (action.presentsSystemScreen) setPendingAction(action);
+    else onClose();
+    try {
+      await action.onPress();
+    } finally {
+      onClose();
+    }
   }
-  try {
-    await action.onPress();
-  } finally {
-    close();
-  }
+
+  return (
+    <ModalPanel variant="sheet" title={title} message={message} onClose={onClose}>
+      <View>
+        {actions.map((action, index) => (
+          <ListRow
+            key={action.label}
+            title={action.label}
+            subtitle={action.description}
+            titleColor={action.isDestructive ? 'danger' : 'text'}
+            accessibilityLabel={action.label}
+            leading={action.icon && <IconTile name={action.icon} tone={action.isDestructive ? 'danger' : undefined} />}
+            trailing={action === pendingAction && <ActivityIndicator color={colors.textSecondary} />}
+            hasDivider={index < actions.length - 1}
+            onPress={() => runAction(action)}
+          />
+        ))}
+      </View>
+      <Button label="Close" variant="outline" onPress={onClose} />
+    </ModalPanel>
+  );
 }
 
 /** Offers `actions` in a bottom sheet. Resolves when the sheet closes. */
-export function showActionSheet({ title, message, actions }: ActionSheetOptions): Promise<void> {
-  return presentOverlay<void>(
-    (close) => (
-      <ModalPanel variant="sheet" title={title} message={message} onClose={() => close()}>
-        <View>
-          {actions.map((action, index) => (
-            <ListRow
-              key={action.label}
-              title={action.label}
-              subtitle={action.description}
-              titleColor={action.isDestructive ? 'danger' : 'text'}
-              accessibilityLabel={action.label}
-              leading={
-                action.icon && <IconTile name={action.icon} tone={action.isDestructive ? 'danger' : undefined} />
-              }
-              hasDivider={index < actions.length - 1}
-              onPress={() => runAction(action, close)}
-            />
-          ))}
-        </View>
-        <Button label="Close" variant="outline" onPress={() => close()} />
-      </ModalPanel>
-    ),
-    undefined,
-  );
+export function showActionSheet(options: ActionSheetOptions): Promise<void> {
+  return presentOverlay<void>((close) => <ActionSheet {...options} onClose={() => close()} />, undefined);
 }

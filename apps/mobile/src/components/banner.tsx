@@ -1,4 +1,4 @@
-import { getToneTint, toneColorNames, type Tone } from '@longbed/shared';
+import { getToneTint, toneColorNames, type ColorName, type Tone } from '@longbed/shared';
 
 import { createStyles, MIN_TARGET_SIZE, radius, spacing, useTheme } from '@/theme';
 
@@ -7,6 +7,7 @@ import { FadeIn } from './fade-in';
 import { Icon, type IconName } from './icon';
 import { Stack } from './layout';
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
 
 export const toneIcons: Record<Tone, IconName> = {
   neutral: 'information-circle-outline',
@@ -16,6 +17,10 @@ export const toneIcons: Record<Tone, IconName> = {
   warning: 'warning-outline',
   danger: 'alert-circle-outline',
 };
+
+function getLabelColor(tone: Tone): ColorName {
+  return tone === 'neutral' ? 'text' : toneColorNames[tone];
+}
 
 type BannerProps = {
   tone?: Tone;
@@ -28,13 +33,14 @@ type BannerProps = {
 export function Banner({ tone = 'info', icon = toneIcons[tone], title, message, action }: BannerProps) {
   const styles = useStyles();
   const { colors } = useTheme();
+  useAnnouncement([title, message].filter(Boolean).join('. '));
 
   return (
     <FadeIn role="alert" aria-live="polite" style={[styles.banner, { backgroundColor: getToneTint(colors, tone) }]}>
       <Icon name={icon} color={toneColorNames[tone]} />
       <Stack isFlexible style={styles.bannerText}>
         {Boolean(title) && (
-          <Text variant="captionStrong" color={toneColorNames[tone]}>
+          <Text variant="captionStrong" color={getLabelColor(tone)}>
             {title}
           </Text>
         )}
@@ -50,11 +56,12 @@ type MapNoticeProps = { label: string; icon?: IconName; tone?: Tone };
 /** A status pill that floats over a map. */
 export function MapNotice({ label, tone = 'warning', icon = toneIcons[tone] }: MapNoticeProps) {
   const styles = useStyles();
+  useAnnouncement(label);
 
   return (
     <FadeIn role="status" aria-live="polite" style={styles.notice}>
       <Icon name={icon} size={18} color={toneColorNames[tone]} />
-      <Text variant="captionStrong" color={toneColorNames[tone]} style={styles.noticeText}>
+      <Text variant="captionStrong" color={getLabelColor(tone)} style={styles.noticeText}>
         {label}
       </Text>
     </FadeIn>

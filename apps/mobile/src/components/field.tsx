@@ -7,6 +7,7 @@ import { CONTROL_HEIGHT, createStyles, fonts, MAX_FONT_SCALE, radius, spacing, u
 import { Icon, type IconName } from './icon';
 import { IconButton } from './icon-button';
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
 
 export type FieldProps = Omit<TextInputProps, 'style'> & {
   label: string;
@@ -91,6 +92,8 @@ export function FieldBox({ isFocused, isInvalid, style, ...viewProps }: FieldBox
 
 /** Shows `error` below a control, or else `hint`. */
 export function FieldMessage({ error, hint }: Pick<FieldProps, 'error' | 'hint'>) {
+  useAnnouncement(error);
+
   if (error) {
     return (
       <Text variant="caption" color="danger" role="alert" aria-live="polite">

@@ -31,6 +31,8 @@ export * from './text';
 export * from './toast';
 export * from './toggle-row';
 export * from './truck-illustration';
+export * from './use-announcement';
 export * from './use-bottom-padding';
+export * from './use-is-narrow';
 export * from './use-loop-progress';
 export * from './use-measured-height';

@@ -1,6 +1,6 @@
 import type { ColorName } from '@longbed/shared';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { createStyles, spacing } from '@/theme';
 
@@ -10,9 +10,7 @@ import { Stack } from './layout';
 import { Pressable } from './pressable';
 import { Text } from './text';
 import { TruckIllustration, type TruckLoad } from './truck-illustration';
-
-/** Below this width, at the default text size, an item card has no room for a third column. */
-const MIN_THREE_COLUMN_WIDTH = 360;
+import { useIsNarrow } from './use-is-narrow';
 
 type RowTextProps = { title: string; subtitle?: string | null; titleColor?: ColorName };
 
@@ -82,8 +80,7 @@ type ItemCardProps = RowTextProps & {
 /** A haul at a glance: the loaded truck, two lines, and a price or status. */
 export function ItemCard({ sizeTier, trailing, onPress, ...text }: ItemCardProps) {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width < MIN_THREE_COLUMN_WIDTH * fontScale;
+  const isNarrow = useIsNarrow();
 
   return (
     <Card onPress={onPress} style={styles.itemCard}>

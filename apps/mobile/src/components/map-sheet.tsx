@@ -44,6 +44,9 @@ export function MapSheet({ children, expandedContent, footer, maxHeight, onColla
   const snapPoints = useMemo(() => [...new Set([collapsedHeight, expandedHeight])], [collapsedHeight, expandedHeight]);
   const isExpandable = snapPoints.length > 1;
   const isExpanded = snapIndex > 0;
+  const isContentClipped = isExpanded
+    ? frameHeight + contentHeight > expandedHeight
+    : frameHeight + summaryHeight > collapsedHeight;
 
   useEffect(() => {
     onCollapsedHeightChange(collapsedHeight);
@@ -93,7 +96,11 @@ export function MapSheet({ children, expandedContent, footer, maxHeight, onColla
       </BottomSheet>
       <View
         onLayout={measureFooter}
-        style={[styles.footer, { paddingTop: footer ? 14 : 0, paddingBottom: bottomPadding }]}
+        style={[
+          styles.footer,
+          { paddingTop: footer ? 14 : 0, paddingBottom: bottomPadding },
+          Boolean(footer) && isContentClipped && styles.footerEdge,
+        ]}
       >
         {footer}
       </View>
@@ -130,4 +137,5 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     paddingHorizontal: spacing.lg,
     backgroundColor: colors.sheet,
   },
+  footerEdge: { boxShadow: `0 -1px 0 ${colors.borderStrong}` },
 }));

@@ -48,24 +48,13 @@ export function ModalPanel({ variant, title, message, onClose, children }: Modal
   );
 }
 
-type VisibilityProps = PanelProps & { isVisible: boolean };
-
-function PanelModal({ isVisible, ...panelProps }: VisibilityProps & ModalPanelProps) {
+/** A bottom sheet with custom content. For a list of actions, call `showActionSheet`. */
+export function ModalSheet({ isVisible, ...panelProps }: PanelProps & { isVisible: boolean }) {
   return isVisible ? (
     <FullScreenModal onRequestClose={panelProps.onClose}>
-      <ModalPanel {...panelProps} />
+      <ModalPanel variant="sheet" {...panelProps} />
     </FullScreenModal>
   ) : null;
-}
-
-/** A dialog with custom content. For a yes-or-no question, call `confirm`. */
-export function Dialog(props: VisibilityProps) {
-  return <PanelModal variant="dialog" {...props} />;
-}
-
-/** A bottom sheet with custom content. For a list of actions, call `showActionSheet`. */
-export function ModalSheet(props: VisibilityProps) {
-  return <PanelModal variant="sheet" {...props} />;
 }
 
 const useStyles = createStyles(({ colors }) => ({

@@ -1,5 +1,5 @@
 import { createContext, use, useEffect, type ReactNode } from 'react';
-import { Modal, StyleSheet, View, type ModalProps } from 'react-native';
+import { Keyboard, Modal, StyleSheet, View, type ModalProps } from 'react-native';
 import { create } from 'zustand';
 
 type Overlay = { id: number; content: ReactNode; dismiss: () => void };
@@ -19,6 +19,9 @@ export function presentOverlay<Result>(
   renderContent: (close: (result: Result) => void) => ReactNode,
   dismissedResult: Result,
 ): Promise<Result> {
+  // A field under the modal would keep the keyboard open over it.
+  Keyboard.dismiss();
+
   return new Promise((resolve) => {
     const id = nextOverlayId++;
 

@@ -7,7 +7,6 @@ import { Row, Stack } from './layout';
 import { Text } from './text';
 import { useLoopProgress } from './use-loop-progress';
 
-const STEP_GAP = 6;
 const SWEEP_DURATION_MS = 1800;
 const SWEEP_WIDTH_PERCENT = 34;
 
@@ -30,7 +29,8 @@ export function StepProgress({ steps, currentIndex }: StepProgressProps) {
           <Text
             variant={index === currentIndex ? 'smallStrong' : 'small'}
             color={index === currentIndex ? 'text' : 'textSecondary'}
-            style={styles.stepLabel}
+            numberOfLines={1}
+            adjustsFontSizeToFit
           >
             {step}
           </Text>
@@ -72,9 +72,7 @@ export function ProgressBar({ progress, label = 'Progress' }: ProgressBarProps) 
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  steps: { gap: STEP_GAP },
-  // A label may extend into the gap after its bar.
-  stepLabel: { marginRight: -STEP_GAP },
+  steps: { gap: 6 },
   track: {
     height: 4,
     overflow: 'hidden',

@@ -2,15 +2,16 @@ import { getConfigOptions } from '@longbed/api-client';
 import { useQuery } from '@tanstack/react-query';
 import { StyleSheet } from 'react-native';
 
-import { GlowCard, Text, TruckIllustration } from '@/components';
+import { GlowCard, Text, TruckIllustration, useIsNarrow } from '@/components';
 import { spacing } from '@/theme';
 
 export function ApplyCard({ onPress }: { onPress: () => void }) {
   const { data: config } = useQuery(getConfigOptions());
+  const isNarrow = useIsNarrow();
 
   return (
     <GlowCard onPress={onPress} style={styles.card}>
-      <TruckIllustration width={110} />
+      {!isNarrow && <TruckIllustration width={110} />}
       <Text variant="heading" style={styles.title}>
         Apply to Drive
       </Text>

@@ -6,6 +6,12 @@ jest.mock('react-native-reanimated', () => ({
   makeMutable: (value: unknown) => ({ value, get: () => value, set: () => {} }),
   useReducedMotion: () => true,
 }));
+// The app loads its fonts before its first screen.
+jest.mock('expo-font', () => ({
+  ...jest.requireActual('expo-font'),
+  isLoaded: () => true,
+  useFonts: () => [true, null],
+}));
 jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
 jest.mock(
   'react-native-safe-area-context',

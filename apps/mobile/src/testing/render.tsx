@@ -4,9 +4,10 @@ import './socket';
 import type { UserResponse } from '@longbed/api-client';
 import { NavigationContainer, useRoute } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { notifyManager } from '@tanstack/react-query';
 import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
 import type { ComponentType, ReactElement } from 'react';
-import { Text } from 'react-native';
+import { NativeModules, Text } from 'react-native';
 
 import { configureApiClient } from '@/api/client';
 import { queryClient } from '@/api/query-client';
@@ -37,6 +38,14 @@ queryClient.setDefaultOptions({
   queries: { ...defaultOptions.queries, retry: false, gcTime: Infinity },
   mutations: { ...defaultOptions.mutations, gcTime: Infinity },
 });
+
+// React Query notifies components from a timer, which is outside the act scope of the test's own steps.
+notifyManager.setNotifyFunction((notify) => act(notify));
+
+// The preset ends a native animation, such as a toast's, from a timer too.
+NativeModules.NativeAnimatedModule.startAnimatingNode.mockImplementation((_id, _nodeTag, _config, onEnd) =>
+  onEnd({ finished: true }),
+);
 
 function StubScreen() {
   return <Text>{useRoute().name} screen</Text>;

@@ -27,13 +27,15 @@ const themes: Record<ColorScheme, Theme> = {
   },
 };
 
-/** Overrides the system setting for its children, as the camera and the photo viewer do. */
-export const FixedColorScheme = createContext<ColorScheme | null>(null);
+/** Sets the scheme of its children. The app's root passes the system setting; the camera and the viewer pass dark. */
+export const ColorSchemeContext = createContext<ColorScheme>('light');
 
-/** Returns the theme that matches the system setting. */
+export function useSystemColorScheme(): ColorScheme {
+  return useColorScheme() === 'dark' ? 'dark' : 'light';
+}
+
 export function useTheme(): Theme {
-  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  return themes[use(FixedColorScheme) ?? systemScheme];
+  return themes[use(ColorSchemeContext)];
 }
 
 /** Builds one style sheet per theme and returns a hook that selects the current one. */

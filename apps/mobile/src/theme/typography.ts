@@ -3,6 +3,7 @@ import { PlusJakartaSans_500Medium } from '@expo-google-fonts/plus-jakarta-sans/
 import { PlusJakartaSans_600SemiBold } from '@expo-google-fonts/plus-jakarta-sans/600SemiBold';
 import { PlusJakartaSans_700Bold } from '@expo-google-fonts/plus-jakarta-sans/700Bold';
 import { Sora_700Bold } from '@expo-google-fonts/sora/700Bold';
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { typeScale } from '@longbed/shared';
 import { StyleSheet } from 'react-native';
 
@@ -12,6 +13,7 @@ export const fontAssets = {
   PlusJakartaSans_600SemiBold,
   PlusJakartaSans_700Bold,
   Sora_700Bold,
+  ...Ionicons.font,
 };
 
 export const fonts = {

@@ -6,7 +6,7 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { useState } from 'react';
 
-import { fontAssets, useTheme } from '@/theme';
+import { fontAssets, useSystemColorScheme } from '@/theme';
 
 import { API_URL, PHONE_NUMBER } from '../config';
 import { Section, Segmented } from './controls';
@@ -23,7 +23,7 @@ function createQueryClient(): QueryClient {
 /** The phone in its frame, with the controls of the simulated device around it. */
 export function Workbench() {
   const [queryClient] = useState(createQueryClient);
-  const [colorScheme, setColorScheme] = useState<ColorScheme>(useTheme().scheme);
+  const [colorScheme, setColorScheme] = useState<ColorScheme>(useSystemColorScheme());
   const [size, setSize] = useState<PhoneSize>('390');
   const [launchCount, setLaunchCount] = useState(0);
   useFonts(fontAssets);

@@ -2,7 +2,7 @@ import type { Place } from '@longbed/api-client';
 import { joinDetails, type Coordinate, type MapPadding } from '@longbed/shared';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { getCodeMessage } from '@/api/errors';
 import {
@@ -18,6 +18,7 @@ import {
   Stack,
   StatusPill,
   Text,
+  useIsNarrow,
 } from '@/components';
 import { useDevice } from '@/device';
 import { spacing } from '@/theme';
@@ -30,7 +31,6 @@ import { CenterPin } from './center-pin';
 
 const DOOR_ZOOM = 17;
 const AREA_ZOOM = 12;
-const MIN_WIDTH_WITH_ICON = 360;
 
 function getDoorCamera(door: Coordinate) {
   return { center: toCoordinate(door), zoom: DOOR_ZOOM };
@@ -133,7 +133,7 @@ export function PinPicker({ title, kind, origin, onConfirm }: PinPickerProps) {
 type PinAddressCardProps = { place?: Place; label?: string; onShowArea: () => void };
 
 function PinAddressCard({ place, label, onShowArea }: PinAddressCardProps) {
-  const hasRoomForIcon = useWindowDimensions().width >= MIN_WIDTH_WITH_ICON;
+  const hasRoomForIcon = !useIsNarrow();
 
   if (!place || !label) {
     return (

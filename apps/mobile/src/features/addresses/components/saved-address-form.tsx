@@ -4,7 +4,18 @@ import { useState } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
-import { Button, Chip, confirm, ErrorBanner, FormField, IconButton, Row, Screen, showToast, Stack } from '@/components';
+import {
+  Button,
+  Chip,
+  ChipRow,
+  confirm,
+  ErrorBanner,
+  FormField,
+  IconButton,
+  Screen,
+  showToast,
+  Stack,
+} from '@/components';
 import { useDiscardGuard } from '@/navigation/use-discard-guard';
 
 import type { DraftStop } from '../draft-stop';
@@ -83,7 +94,7 @@ export function SavedAddressForm({ initialStop, address }: SavedAddressFormProps
       <Stack gap="xs">
         <FormField control={form.control} name="name" label="Name" placeholder="Mom’s house" autoCapitalize="words" />
         {!address && (
-          <Row gap="sm">
+          <ChipRow>
             {unusedNames.map((name) => (
               <Chip
                 key={name}
@@ -93,7 +104,7 @@ export function SavedAddressForm({ initialStop, address }: SavedAddressFormProps
                 onPress={() => form.setValue('name', name, { shouldDirty: true, shouldValidate: true })}
               />
             ))}
-          </Row>
+          </ChipRow>
         )}
       </Stack>
       <FormProvider {...form}>

@@ -1,12 +1,14 @@
-import { Button, Card, IconTile, Row, RowText } from '@/components';
+import { Button, Card, IconTile, Row, RowText, useIsNarrow } from '@/components';
 
 import type { DraftStop } from '../draft-stop';
 
 export function StopCard({ stop, onChange }: { stop: DraftStop; onChange?: () => void }) {
+  const hasRoomForIcon = !useIsNarrow() || !onChange;
+
   return (
     <Card>
       <Row gap="md">
-        <IconTile name="location-outline" />
+        {hasRoomForIcon && <IconTile name="location-outline" />}
         <RowText title={stop.label} subtitle={stop.neighborhood} />
         {onChange && <Button label="Change" variant="text" onPress={onChange} />}
       </Row>

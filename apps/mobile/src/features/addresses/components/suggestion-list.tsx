@@ -3,11 +3,11 @@ import { formatMiles, joinDetails } from '@longbed/shared';
 import { StyleSheet, View } from 'react-native';
 
 import { getCodeMessage } from '@/api/errors';
-import { Banner, ErrorBanner, FadeIn, ListRow, Row, Skeleton, Stack, Text, type IconName } from '@/components';
+import { Banner, ErrorBanner, FadeIn, ListRow, Text, type IconName } from '@/components';
+import { motion } from '@/theme';
 
 import type { AddressSearch } from '../hooks/use-address-search';
-
-const SKELETON_ROW_WIDTHS = ['62%', '48%', '55%'] as const;
+import { AddressSkeleton } from './address-skeleton';
 
 const placeIcons: Record<Place['kind'], IconName> = {
   address: 'location-outline',
@@ -36,16 +36,8 @@ function describePlace({ name, streetAddress, neighborhood, postcode, inServiceA
 
 function SuggestionSkeleton() {
   return (
-    <FadeIn accessible role="progressbar" aria-label="Searching" delayMs={300}>
-      {SKELETON_ROW_WIDTHS.map((width) => (
-        <Row key={width} gap="md" style={styles.skeletonRow}>
-          <Skeleton width={36} height={36} />
-          <Stack gap="sm" isFlexible>
-            <Skeleton width={width} height={14} />
-            <Skeleton width="36%" height={10} />
-          </Stack>
-        </Row>
-      ))}
+    <FadeIn accessible role="progressbar" aria-label="Searching" delayMs={motion.skeletonDelayMs}>
+      <AddressSkeleton />
     </FadeIn>
   );
 }
@@ -101,7 +93,6 @@ export function AddressAttribution() {
 }
 
 const styles = StyleSheet.create({
-  skeletonRow: { height: 60 },
   pending: { opacity: 0.6, pointerEvents: 'none' },
   attribution: { marginTop: 'auto' },
 });

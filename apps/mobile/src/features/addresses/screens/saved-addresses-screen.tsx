@@ -3,9 +3,10 @@ import { formatStopDetails, joinDetails } from '@longbed/shared';
 import { useQuery } from '@tanstack/react-query';
 import { View } from 'react-native';
 
-import { Button, EmptyState, ListRow, QueryState, Screen, SkeletonList } from '@/components';
+import { Button, EmptyState, ListRow, QueryState, Screen } from '@/components';
 import type { ScreenProps } from '@/navigation/routes';
 
+import { AddressSkeleton } from '../components/address-skeleton';
 import { getSavedAddressIcon } from '../hooks/use-address-book';
 
 export function SavedAddressesScreen({ navigation }: ScreenProps<'SavedAddresses'>) {
@@ -19,7 +20,7 @@ export function SavedAddressesScreen({ navigation }: ScreenProps<'SavedAddresses
         query.data && <Button label="Add an address" icon="add" onPress={() => navigation.navigate('SavedAddress')} />
       }
     >
-      <QueryState query={query} skeleton={<SkeletonList rowHeight={56} />}>
+      <QueryState query={query} skeleton={<AddressSkeleton />}>
         {({ items }) =>
           items.length === 0 ? (
             <EmptyState

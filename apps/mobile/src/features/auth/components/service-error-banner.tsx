@@ -1,6 +1,5 @@
+import { isServiceError } from '@/api/errors';
 import { Banner } from '@/components';
-
-import { isServiceError } from '../sign-in-errors';
 
 export function ServiceErrorBanner({ error, onRetry }: { error: unknown; onRetry: () => void }) {
   return isServiceError(error) ? (

@@ -46,6 +46,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
             name="identifier"
             label={isEmailOnly ? 'Email' : 'Phone or email'}
             icon="person-outline"
+            placeholder={isEmailOnly ? 'you@example.com' : 'Mobile number or email'}
             inputMode="email"
             autoComplete="username"
             autoCapitalize="none"

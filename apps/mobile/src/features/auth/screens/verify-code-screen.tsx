@@ -2,6 +2,7 @@ import { verifyCodeMutation } from '@longbed/api-client';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { isServiceError } from '@/api/errors';
 import { Button, Screen, Text } from '@/components';
 import { useDevice } from '@/device';
 import type { ScreenProps } from '@/navigation/routes';
@@ -12,7 +13,7 @@ import { ResendButton } from '../components/resend-button';
 import { ServiceErrorBanner } from '../components/service-error-banner';
 import { StepIntro } from '../components/step-intro';
 import { formatIdentifier } from '../identifier';
-import { getInputErrorMessage, isServiceError } from '../sign-in-errors';
+import { getInputErrorMessage } from '../sign-in-errors';
 
 export function VerifyCodeScreen({ route }: ScreenProps<'VerifyCode'>) {
   const { identifier, resendDelayS } = route.params;

@@ -1,4 +1,3 @@
-import type { QuoteResponse } from '@longbed/api-client';
 import { formatCount, formatDayTime, joinDetails, sizeTierLabels } from '@longbed/shared';
 
 import { ItemCard } from '@/components';
@@ -6,19 +5,20 @@ import { JobStops } from '@/features/job/components/job-details';
 
 import { useDraft } from '../hooks/use-draft';
 
-/** The stops and the item, for a last look before Confirm. */
-export function BookingReview({ quote }: { quote: QuoteResponse }) {
-  const { itemDescription, photos, hasLiftingHelp } = useDraft();
+/** The draft's stops and item, for a last look before Confirm. */
+export function BookingReview() {
+  const { pickup, dropoff, sizeTier, itemDescription, photos, hasLiftingHelp, isScheduled, scheduledFor } = useDraft();
+  if (!pickup || !dropoff || !sizeTier) return null;
 
   return (
     <>
-      <JobStops job={quote} />
+      <JobStops job={{ pickup, dropoff }} />
       <ItemCard
-        sizeTier={quote.sizeTier}
+        sizeTier={sizeTier}
         title={itemDescription}
         subtitle={joinDetails(
-          sizeTierLabels[quote.sizeTier],
-          quote.scheduledFor ? formatDayTime(quote.scheduledFor) : 'now',
+          sizeTierLabels[sizeTier],
+          isScheduled && scheduledFor ? formatDayTime(scheduledFor) : 'now',
           photos.length > 0 && formatCount(photos.length, 'photo'),
           hasLiftingHelp && 'help to lift',
         )}

@@ -1,11 +1,9 @@
 import { formatPrice } from '@longbed/shared';
 import { useNavigation } from '@react-navigation/native';
 
-import { getErrorCode, getErrorMessage, isRetryableError } from '@/api/errors';
+import { getErrorCode, getErrorMessage, isRetryableError, isServiceError } from '@/api/errors';
 import { invalidateOperations } from '@/api/query-client';
 import { Banner, EmptyState, ErrorBanner, ErrorState } from '@/components';
-
-import { isOutcomeUnknown } from '../hooks/use-confirm-booking';
 
 /** Takes the place of the price when the server gives none, and leads to the step that can fix it. */
 export function QuoteErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }) {
@@ -51,7 +49,7 @@ export function RequoteBanner({ previousCents, priceCents }: { previousCents: nu
 }
 
 export function ConfirmErrorBanner({ error }: { error: unknown }) {
-  if (isOutcomeUnknown(error)) {
+  if (isServiceError(error)) {
     return (
       <Banner
         tone="warning"

@@ -73,15 +73,6 @@ export function RouteSummary({ pickup, dropoff }: Record<StopKind, DraftStop>) {
         <ErrorBanner error={error} onRetry={isRetryableError(error) ? refetch : undefined} />
       ) : (
         <Card style={styles.routeCard}>
-          <View aria-hidden onLayout={measureMap} style={styles.map}>
-            <RouteMap
-              pickup={pickup}
-              dropoff={dropoff}
-              polyline={prices?.polyline}
-              cameraKey={mapHeight}
-              isInteractive={false}
-            />
-          </View>
           <Row gap="md" justify="space-between" style={styles.caption}>
             {prices && lowestPriceCents ? (
               <>
@@ -94,6 +85,15 @@ export function RouteSummary({ pickup, dropoff }: Record<StopKind, DraftStop>) {
               <Skeleton width="55%" />
             )}
           </Row>
+          <View aria-hidden onLayout={measureMap} style={styles.map}>
+            <RouteMap
+              pickup={pickup}
+              dropoff={dropoff}
+              polyline={prices?.polyline}
+              cameraKey={mapHeight}
+              isInteractive={false}
+            />
+          </View>
         </Card>
       )}
     </FadeIn>

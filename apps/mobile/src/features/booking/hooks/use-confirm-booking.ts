@@ -1,7 +1,7 @@
 import { createJob, getQuoteJob, type QuoteResponse } from '@longbed/api-client';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
-import { getErrorCode, getErrorStatus, isNetworkError } from '@/api/errors';
+import { getErrorCode, isServiceError } from '@/api/errors';
 import { storeJob } from '@/api/job-cache';
 import { invalidateOperations } from '@/api/query-client';
 import { useDevice } from '@/device';
@@ -14,11 +14,6 @@ import { useFinishBooking } from './use-finish-booking';
 export const CONFIRM_MUTATION_KEY = ['confirmBooking'];
 
 type Confirmation = { quote: QuoteResponse; paymentMethodId: string };
-
-/** True when a failed Confirm may have created the job, or still may. */
-export function isOutcomeUnknown(error: unknown): boolean {
-  return isNetworkError(error) || (getErrorStatus(error) ?? 0) >= 500;
-}
 
 /** Returns the id of the draft's job. The server makes one job per quote, so repeating a Confirm is safe. */
 async function sendConfirmation(store: DraftStore, { quote, paymentMethodId }: Confirmation): Promise<string> {
@@ -36,7 +31,7 @@ async function sendConfirmation(store: DraftStore, { quote, paymentMethodId }: C
     return job.id;
   } catch (error) {
     // A refusal answers this request only. An earlier, unanswered one is still pending.
-    if (!isOutcomeUnknown(error)) store.setState({ pendingConfirmation: earlierConfirmation });
+    if (!isServiceError(error)) store.setState({ pendingConfirmation: earlierConfirmation });
     throw error;
   }
 }

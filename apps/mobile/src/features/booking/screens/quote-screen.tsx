@@ -84,7 +84,7 @@ function QuoteView({ request }: { request: CreateQuoteRequest }) {
           padding={padding}
         />
       )}
-      expandedContent={quote && !quoteError && <BookingReview quote={quote} />}
+      expandedContent={quote && !quoteError && <BookingReview />}
       footer={!quoteError && footer}
     >
       {quoteError && <QuoteErrorState error={quoteError} onRetry={requote} />}

@@ -58,6 +58,7 @@ export function WhatScreen({ navigation }: ScreenProps<'NewJobWhat'>) {
         placeholder="A couch, a washer, ten boxes…"
         returnKeyType="done"
       />
+      {!prices.data && !prices.isFetching && <ErrorBanner error={prices.error} onRetry={prices.refetch} />}
       <Controller
         control={control}
         name="sizeTier"
@@ -76,7 +77,6 @@ export function WhatScreen({ navigation }: ScreenProps<'NewJobWhat'>) {
           </Stack>
         )}
       />
-      {!prices.data && !prices.isFetching && <ErrorBanner error={prices.error} onRetry={prices.refetch} />}
       <PhotoStrip
         label="Photos"
         photos={uploads.photos}

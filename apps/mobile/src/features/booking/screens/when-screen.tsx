@@ -9,6 +9,7 @@ import {
   QueryState,
   Row,
   RowText,
+  Section,
   SelectableCard,
   SkeletonList,
   Stack,
@@ -16,6 +17,7 @@ import {
 } from '@/components';
 import type { ScreenProps } from '@/navigation/routes';
 
+import { BookingReview } from '../components/booking-review';
 import { SlotPicker } from '../components/slot-picker';
 import { StepScreen } from '../components/step-screen';
 import { useDraft, useDraftStore } from '../hooks/use-draft';
@@ -58,11 +60,13 @@ export function WhenScreen({ navigation }: ScreenProps<'NewJobWhen'>) {
       step="When"
       title="When should we come?"
       footer={
-        <Button
-          label={needsSlot ? 'Pick a time' : joinDetails('See price', slot && formatSlot(slot))}
-          disabled={needsSlot}
-          onPress={() => navigation.navigate('Quote')}
-        />
+        (!isScheduled || calendar) && (
+          <Button
+            label={needsSlot ? 'Pick a time' : joinDetails('See price', slot && formatSlot(slot))}
+            disabled={needsSlot}
+            onPress={() => navigation.navigate('Quote')}
+          />
+        )
       }
     >
       <Stack role="radiogroup" aria-label="When" gap="md">
@@ -85,6 +89,13 @@ export function WhenScreen({ navigation }: ScreenProps<'NewJobWhen'>) {
           onPress={() => store.setState({ isScheduled: true })}
         />
       </Stack>
+      {!isScheduled && (
+        <Section title="Your haul">
+          <Stack gap="md">
+            <BookingReview />
+          </Stack>
+        </Section>
+      )}
       {isScheduled && (
         <QueryState
           query={prices.data ? calendarQuery : { ...prices, data: undefined }}

@@ -1,8 +1,9 @@
 import type { CancellationCause, JobResponse } from '@longbed/api-client';
-import { formatDayTime, formatMoney, formatPrice } from '@longbed/shared';
+import { formatDate, formatDayTime, formatMoney, formatPrice, joinDetails, sizeTierLabels } from '@longbed/shared';
 import { StackActions, useNavigation } from '@react-navigation/native';
 
 import { AmountLines, Button, Card, IconTile, ItemCard, Row, Screen, Stack } from '@/components';
+import { useBookAgain } from '@/features/booking/hooks/use-book-again';
 import { PaymentPrompt } from '@/features/payments/components/payment-prompt';
 
 import { HelpButton } from './help-button';
@@ -18,6 +19,7 @@ const causeMessages: Record<CancellationCause, string> = {
 
 export function CancelledView({ job }: { job: JobResponse }) {
   const navigation = useNavigation();
+  const bookAgain = useBookAgain();
   const chargeCents = job.chargeCents ?? 0;
   const chargeLabel = job.cancellationCause === 'ops' ? 'Charge' : 'Cancellation fee';
 
@@ -28,12 +30,14 @@ export function CancelledView({ job }: { job: JobResponse }) {
       headerRight={<HelpButton jobId={job.id} variant="filled" />}
       footer={
         <>
-          {chargeCents > 0 && (
+          {chargeCents > 0 ? (
             <Button
               label="View receipt"
               variant="outline"
               onPress={() => navigation.navigate('Receipt', { jobId: job.id })}
             />
+          ) : (
+            <Button label="Book again" variant="outline" onPress={() => bookAgain(job)} />
           )}
           <Button label="Back to Home" onPress={() => navigation.dispatch(StackActions.popToTop())} />
         </>
@@ -57,7 +61,7 @@ export function CancelledView({ job }: { job: JobResponse }) {
       <ItemCard
         sizeTier={job.sizeTier}
         title={job.itemDescription}
-        subtitle={`Booked ${formatDayTime(job.createdAt)}`}
+        subtitle={joinDetails(sizeTierLabels[job.sizeTier], `booked ${formatDate(job.createdAt)}`)}
       />
       <JobStops job={job} />
       <Card>

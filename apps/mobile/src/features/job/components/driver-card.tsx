@@ -2,7 +2,7 @@ import type { JobDriver } from '@longbed/api-client';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
-import { Avatar, Card, Icon, IconButton, Row, Stack, StatusPill, Text } from '@/components';
+import { Avatar, Card, Icon, IconButton, Row, Stack, StatusPill, Text, useIsNarrow } from '@/components';
 import { useUnreadJobMessageCount } from '@/features/chat/hooks/use-unread-counts';
 import { spacing } from '@/theme';
 
@@ -11,11 +11,12 @@ import { ShareButton } from './share-button';
 export function DriverCard({ jobId, driver }: { jobId: string; driver: JobDriver }) {
   const navigation = useNavigation();
   const unreadCount = useUnreadJobMessageCount(jobId);
+  const isNarrow = useIsNarrow();
   const rating = driver.ratingAverage?.toFixed(1);
 
   return (
     <Card style={styles.card}>
-      <Avatar name={driver.firstName} />
+      {!isNarrow && <Avatar name={driver.firstName} />}
       <Stack isFlexible>
         <Row gap="xs" style={styles.nameRow}>
           <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>

@@ -1,13 +1,16 @@
-import type { JobResponse, Stop } from '@longbed/api-client';
+import type { JobResponse } from '@longbed/api-client';
 import { formatPrice, formatStopDetails, joinDetails, sizeTierLabels } from '@longbed/shared';
 
-import { Card, ItemCard, Section, Stack, StopList, Text } from '@/components';
+import { Card, ItemCard, Section, Stack, StopList, Text, useAnnouncement } from '@/components';
+import type { DraftStop, StopKind } from '@/features/addresses/draft-stop';
 import { PhotoStrip } from '@/features/photos/components/photo-strip';
 import { toDisplayPhotos } from '@/features/photos/local-photo';
 
 type JobProps = { job: JobResponse };
 
 export function SheetHeading({ title, subtitle }: { title: string; subtitle: string }) {
+  useAnnouncement(title);
+
   return (
     <Stack>
       <Text variant="title" role="heading" aria-live="polite">
@@ -18,11 +21,11 @@ export function SheetHeading({ title, subtitle }: { title: string; subtitle: str
   );
 }
 
-function describeStop(name: string, stop: Stop) {
+function describeStop(name: string, stop: DraftStop) {
   return { title: stop.label, subtitle: joinDetails(name, formatStopDetails(stop), stop.contactName) };
 }
 
-export function JobStops({ job }: { job: Pick<JobResponse, 'pickup' | 'dropoff'> }) {
+export function JobStops({ job }: { job: Record<StopKind, DraftStop> }) {
   return (
     <Card>
       <StopList pickup={describeStop('Pickup', job.pickup)} dropoff={describeStop('Drop-off', job.dropoff)} />

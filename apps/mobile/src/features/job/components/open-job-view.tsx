@@ -38,9 +38,9 @@ export function OpenJobView({ job, phase, fetchedAtMs }: OpenJobViewProps) {
       topRight={<HelpButton jobId={job.id} variant="floating" />}
       sheetKey={phase}
       footer={
-        (footer ?? actions.error) && (
+        (footer ?? actions.failure) && (
           <>
-            <ErrorBanner error={actions.error} onRetry={actions.retry} />
+            {actions.failure && <ErrorBanner {...actions.failure} />}
             {footer}
           </>
         )

@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 
 import { getErrorCode, isRetryableError } from '@/api/errors';
 import { refetchJob, storeJob } from '@/api/job-cache';
-import { confirm } from '@/components';
+import { confirm, showErrorToast } from '@/components';
 
 import { getCancellationPrompt, getFeeChangePrompt, getReplacementPrompt, type Prompt } from '../prompts';
 
@@ -36,26 +36,31 @@ const actions = {
 } satisfies Record<string, (job: JobResponse) => Promise<void>>;
 
 type ActionName = keyof typeof actions;
+type Attempt = { name: ActionName; job: JobResponse };
 
 export type JobActions = ReturnType<typeof useJobActions>;
 
 /** Runs the customer's actions on a job, one at a time. None is queued offline, since acting late would surprise. */
 export function useJobActions(job: JobResponse) {
   const mutation = useMutation({
-    mutationFn: (name: ActionName) => actions[name](job),
-    // The job has changed if the server refused, and may have if the response was lost.
-    onError: () => void refetchJob(job.id),
+    mutationFn: (attempt: Attempt) => actions[attempt.name](attempt.job),
+    onError(error) {
+      if (!isRetryableError(error)) showErrorToast(error);
+      // The job has changed if the server refused, and may have if the response was lost.
+      void refetchJob(job.id);
+    },
   });
-  const { variables: lastAction, error, isPending } = mutation;
+  const { variables: lastAttempt, error, isPending } = mutation;
+  // Once the status has changed, the action has either taken effect or no longer applies.
+  const canRetry = lastAttempt?.job.status === job.status && isRetryableError(error);
 
   function run(name: ActionName) {
-    if (!isPending) mutation.mutate(name);
+    if (!isPending) mutation.mutate({ name, job });
   }
 
   return {
     run,
-    pendingAction: isPending ? lastAction : undefined,
-    error,
-    retry: lastAction && isRetryableError(error) ? () => run(lastAction) : undefined,
+    pendingAction: isPending ? lastAttempt?.name : undefined,
+    failure: canRetry ? { error, onRetry: () => run(lastAttempt.name) } : undefined,
   };
 }

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { Banner } from '@/components';
 import { buildJob, buildJobDriver } from '@/testing/builders';
 import { buildError, getSentBodies, httpMock } from '@/testing/http';
 import { pressButton, renderScreen } from '@/testing/render';
@@ -21,7 +22,7 @@ function serveJob(job) {
 
 function renderJob(job) {
   if (job) serveJob(job);
-  return renderScreen(JobScreen, { params: { jobId: 'job-1' }, routes: ['ActiveJob'] });
+  return renderScreen(JobScreen, { params: { jobId: 'job-1' }, routes: ['ActiveJob', 'NewJobWhere'] });
 }
 
 function buildCancelledJob(chargeCents) {
@@ -126,6 +127,14 @@ it('offers Retry when a cancellation does not reach the server', async () => {
   expect(await screen.findByText('Haul cancelled')).toBeOnTheScreen();
 });
 
+it('starts a new booking from a job that was cancelled without a charge', async () => {
+  renderJob(buildCancelledJob(0));
+
+  await pressButton('Book again');
+
+  expect(await screen.findByText('NewJobWhere screen')).toBeOnTheScreen();
+});
+
 it('offers no cancellation once the item is loaded', async () => {
   renderJob({ ...assignedJob, status: 'loaded' });
 
@@ -149,4 +158,29 @@ it('sends the job’s driver to Active Job', async () => {
   renderJob({ ...assignedJob, viewerRole: 'driver' });
 
   expect(await screen.findByText('ActiveJob screen')).toBeOnTheScreen();
+});
+
+it('drops the error of an action whose lost response turns out to have succeeded', async () => {
+  httpMock.onPost('/jobs/job-1/keep-waiting').networkError();
+  renderJob(buildJob({ status: 'unmatched' }));
+  await screen.findByText('No driver yet');
+  serveJob(buildJob({ version: 2 }));
+
+  await pressButton('Keep Waiting');
+
+  await screen.findByText('Finding your driver');
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+});
+
+it('explains a refused cancellation in a toast, and leaves no banner on the job', async () => {
+  httpMock.onPost(CANCEL_PATH).reply(409, buildError('job_state_changed'));
+  renderJob(assignedJob);
+  await pressButton('Cancel · $10 fee');
+  serveJob({ ...assignedJob, version: 3, status: 'loaded' });
+
+  await pressButton('Cancel and pay $10');
+
+  await screen.findByText('Dana has your item');
+  expect(screen.getByText(/This haul just moved on/)).toBeOnTheScreen();
+  expect(screen.UNSAFE_queryByType(Banner)).toBeNull();
 });

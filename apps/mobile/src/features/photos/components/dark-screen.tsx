@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton, Row, Text, useBottomPadding } from '@/components';
-import { FixedColorScheme, MIN_TARGET_SIZE, spacing } from '@/theme';
+import { ColorSchemeContext, MIN_TARGET_SIZE, spacing } from '@/theme';
 
 type DarkScreenProps = {
   title: string;
@@ -21,7 +21,7 @@ export function DarkScreen({ title, closeLabel, onClose, headerRight, children }
   const bottomPadding = useBottomPadding();
 
   return (
-    <FixedColorScheme value="dark">
+    <ColorSchemeContext value="dark">
       <StatusBar style="light" />
       <View style={[styles.screen, { paddingTop: insets.top + spacing.sm, paddingBottom: bottomPadding }]}>
         <Row gap="sm" style={styles.header}>
@@ -33,7 +33,7 @@ export function DarkScreen({ title, closeLabel, onClose, headerRight, children }
         </Row>
         {children}
       </View>
-    </FixedColorScheme>
+    </ColorSchemeContext>
   );
 }
 

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import type { ViewStyle } from 'react-native';
 
 import { Icon, Pressable, Row, Section } from '@/components';
@@ -6,7 +5,7 @@ import { createStyles, radius } from '@/theme';
 
 import { MAX_PHOTO_COUNT, type DisplayPhoto } from '../local-photo';
 import { PhotoTile } from './photo-tile';
-import { PhotoViewer } from './photo-viewer';
+import { showPhotoViewer } from './photo-viewer';
 
 const TILE_SIZE = 72;
 
@@ -33,7 +32,6 @@ export function PhotoStrip({
   onRetry,
 }: PhotoStripProps) {
   const styles = useStyles();
-  const [viewedIndex, setViewedIndex] = useState<number>();
 
   const tiles = (
     <Row gap="sm">
@@ -42,7 +40,7 @@ export function PhotoStrip({
           key={photo.id}
           photo={photo}
           name={`photo ${index + 1}`}
-          onOpen={() => setViewedIndex(index)}
+          onOpen={() => showPhotoViewer(photos, index)}
           onRetry={onRetry && (() => onRetry(photo.id))}
           onRemove={onRemove && (() => onRemove(photo.id))}
           style={tileStyle ?? styles.tile}
@@ -52,9 +50,6 @@ export function PhotoStrip({
         <Pressable aria-label="Add a photo" onPress={() => onAdd()} style={[styles.tile, styles.addTile]}>
           <Icon name="camera-outline" size={24} color="textSecondary" />
         </Pressable>
-      )}
-      {viewedIndex !== undefined && (
-        <PhotoViewer photos={photos} initialIndex={viewedIndex} onClose={() => setViewedIndex(undefined)} />
       )}
     </Row>
   );

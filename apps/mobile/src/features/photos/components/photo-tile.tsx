@@ -1,7 +1,7 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon, Pressable, ProgressBar, Text } from '@/components';
-import { createStyles, FixedColorScheme, radius, spacing } from '@/theme';
+import { createStyles, ColorSchemeContext, radius, spacing } from '@/theme';
 
 import type { DisplayPhoto } from '../local-photo';
 import { PhotoImage } from './photo-image';
@@ -31,7 +31,7 @@ export function PhotoTile({ photo, name, onOpen, onRetry, onRemove, style }: Pho
         style={styles.tile}
       >
         <PhotoImage photo={photo} />
-        <FixedColorScheme value="dark">
+        <ColorSchemeContext value="dark">
           {photo.hasFailed && (
             <View style={[styles.cover, styles.failure]}>
               <Icon name={canRetry ? 'refresh' : 'alert-circle-outline'} color="danger" />
@@ -43,7 +43,7 @@ export function PhotoTile({ photo, name, onOpen, onRetry, onRemove, style }: Pho
               <ProgressBar label={`Uploading ${name}`} progress={photo.progress} />
             </View>
           )}
-        </FixedColorScheme>
+        </ColorSchemeContext>
       </Pressable>
       {onRemove && (
         <Pressable aria-label={`Remove ${name}`} hitSlop={REMOVE_HIT_SLOP} onPress={onRemove} style={styles.remove}>

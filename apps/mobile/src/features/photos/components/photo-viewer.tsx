@@ -1,8 +1,10 @@
 import { useRef, useState } from 'react';
-import { FlatList, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 
-import { FullScreenModal, Pressable, Row, useMeasuredHeight } from '@/components';
-import { createStyles, radius } from '@/theme';
+import { presentOverlay, Pressable, Row, useMeasuredHeight } from '@/components';
+import { createStyles, radius, spacing } from '@/theme';
 
 import type { DisplayPhoto } from '../local-photo';
 import { DarkScreen } from './dark-screen';
@@ -10,53 +12,59 @@ import { PhotoImage } from './photo-image';
 
 const MAX_ZOOM_SCALE = 4;
 
-type PhotoViewerProps = { photos: DisplayPhoto[]; initialIndex?: number; onClose: () => void };
+type PhotoViewerProps = { photos: DisplayPhoto[]; initialIndex: number; onClose: () => void };
 
-/** A full-screen pager that is open while it is mounted. */
-export function PhotoViewer({ photos, initialIndex = 0, onClose }: PhotoViewerProps) {
+/** Opens a full-screen pager, which zooms by pinch and double tap. Resolves when it closes. */
+export function showPhotoViewer(photos: DisplayPhoto[], initialIndex: number): Promise<void> {
+  return presentOverlay<void>(
+    (close) => <PhotoViewer photos={photos} initialIndex={initialIndex} onClose={() => close()} />,
+    undefined,
+  );
+}
+
+function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps) {
   const styles = useStyles();
   const { width } = useWindowDimensions();
   const [height, measurePager] = useMeasuredHeight();
-  const pagerRef = useRef<FlatList<DisplayPhoto>>(null);
+  const galleryRef = useRef<GalleryRefType>(null);
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
 
   return (
-    <FullScreenModal animationType="fade" onRequestClose={onClose}>
-      <DarkScreen title={`Photo ${currentIndex + 1} of ${photos.length}`} closeLabel="Close photo" onClose={onClose}>
-        <View onLayout={measurePager} style={styles.pager}>
-          <FlatList
-            ref={pagerRef}
-            horizontal
-            pagingEnabled
-            showsHorizontalScrollIndicator={false}
+    <DarkScreen title={`Photo ${currentIndex + 1} of ${photos.length}`} closeLabel="Close photo" onClose={onClose}>
+      <View onLayout={measurePager} style={styles.pager}>
+        {/* An Android modal is a separate window, which the app's gesture root does not cover. */}
+        <GestureHandlerRootView>
+          <Gallery
+            ref={galleryRef}
             data={photos}
-            initialScrollIndex={initialIndex}
-            getItemLayout={(_, index) => ({ index, length: width, offset: width * index })}
-            onScroll={({ nativeEvent }) => setCurrentIndex(Math.round(nativeEvent.contentOffset.x / width))}
-            renderItem={({ item }) => (
-              <ScrollView maximumZoomScale={MAX_ZOOM_SCALE} contentContainerStyle={{ width, height }}>
-                <PhotoImage photo={item} contentFit="contain" />
-              </ScrollView>
+            initialIndex={initialIndex}
+            maxScale={MAX_ZOOM_SCALE}
+            gap={spacing.lg}
+            keyExtractor={({ id }) => id}
+            onIndexChange={setCurrentIndex}
+            renderItem={(photo) => (
+              <View style={{ width, height }}>
+                <PhotoImage photo={photo} contentFit="contain" />
+              </View>
             )}
-            style={StyleSheet.absoluteFill}
           />
-        </View>
-        {photos.length > 1 && (
-          <Row gap="sm" justify="center" style={styles.thumbnails}>
-            {photos.map((photo, index) => (
-              <Pressable
-                key={photo.id}
-                aria-label={`Show photo ${index + 1}`}
-                onPress={() => pagerRef.current?.scrollToIndex({ index })}
-                style={[styles.thumbnail, index === currentIndex && styles.currentThumbnail]}
-              >
-                <PhotoImage photo={photo} />
-              </Pressable>
-            ))}
-          </Row>
-        )}
-      </DarkScreen>
-    </FullScreenModal>
+        </GestureHandlerRootView>
+      </View>
+      {photos.length > 1 && (
+        <Row gap="sm" justify="center" style={styles.thumbnails}>
+          {photos.map((photo, index) => (
+            <Pressable
+              key={photo.id}
+              aria-label={`Show photo ${index + 1}`}
+              onPress={() => galleryRef.current?.setIndex(index)}
+              style={[styles.thumbnail, index === currentIndex && styles.currentThumbnail]}
+            >
+              <PhotoImage photo={photo} />
+            </Pressable>
+          ))}
+        </Row>
+      )}
+    </DarkScreen>
   );
 }
 
