@@ -44,7 +44,7 @@ notifyManager.setNotifyFunction((notify) => act(notify));
 
 // The preset ends a native animation, such as a toast's, from a timer too.
 NativeModules.NativeAnimatedModule.startAnimatingNode.mockImplementation((_id, _nodeTag, _config, onEnd) =>
-  onEnd({ finished: true }),
+  act(() => onEnd({ finished: true })),
 );
 
 function StubScreen() {
