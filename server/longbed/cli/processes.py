@@ -4,6 +4,7 @@ import uvicorn
 
 from longbed.api.middleware.request_limits import MAX_SOCKET_MESSAGE_BYTES
 from longbed.cli.production import create_production_app, create_production_worker, load_gateways, load_settings
+from longbed.core.broker import TaskQueue
 from longbed.core.logs import configure_logging
 
 GRACEFUL_SHUTDOWN_TIMEOUT_S = 20
@@ -33,10 +34,10 @@ def run_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> None
     )
 
 
-def run_worker(concurrency: int = 4) -> None:
-    """Run background tasks."""
+def run_worker(queue: TaskQueue, concurrency: int = 4) -> None:
+    """Run the background tasks of QUEUE. Each queue needs at least one worker."""
     options = ["--concurrency", str(concurrency), "--without-gossip", "--without-mingle", "--without-heartbeat"]
-    create_production_worker().start(["--quiet", "worker", *options])
+    create_production_worker().start(["--quiet", "worker", "--queues", queue.value, *options])
 
 
 def run_beat() -> None:

@@ -2,20 +2,29 @@
 
 import asyncio
 import logging
+from enum import StrEnum
 
 from celery import Celery
+from kombu import Queue
 from kombu.exceptions import OperationalError
 from redis.asyncio import Redis
 from redis.asyncio.retry import Retry
 from redis.backoff import NoBackoff
 from redis.exceptions import RedisError
 
+from longbed.core.database import list_enum_values
 from longbed.core.outbox import Outbox, PendingEvent, PendingTask
 from longbed.core.settings import Settings
 
 REDIS_TIMEOUT_S = 2
 
 logger = logging.getLogger(__name__)
+
+
+class TaskQueue(StrEnum):
+    GENERAL = "general"
+    # Offers and deadlines. Its own worker keeps them on time while a gateway or SMTP outage blocks the other tasks.
+    MATCHING = "matching"
 
 
 def create_redis_client(settings: Settings) -> Redis:
@@ -32,6 +41,9 @@ def create_celery_client(settings: Settings) -> Celery:
     celery = Celery("longbed", broker=settings.redis_url, set_as_current=False)
     celery.conf.update(
         task_ignore_result=True,
+        task_queues=[Queue(name, routing_key=name) for name in list_enum_values(TaskQueue)],
+        task_default_queue=TaskQueue.GENERAL.value,
+        task_routes={"advance_*": {"queue": TaskQueue.MATCHING.value}},
         broker_connection_retry_on_startup=True,
         broker_connection_max_retries=None,
         broker_transport_options={

@@ -40,6 +40,7 @@ class Settings(BaseSettings):
 
     requests_per_user_per_minute: int = 1200
     requests_per_address_per_minute: int = 6000
+    uploads_per_user_per_day: int = 200
     ping_retention_days: int = 90
     unbooked_quote_retention_days: int = 7
 

@@ -65,6 +65,13 @@ async def test_upload_cannot_replace_photo_of_other_user(client, context, custom
     assert response.json()["code"] == "photo_id_in_use"
 
 
+@pytest.mark.parametrize("setting_overrides", [{"uploads_per_user_per_day": 1}])
+async def test_upload_past_daily_limit_is_refused(client, customer):
+    responses = [await upload_photo(client, customer) for _ in range(2)]
+
+    assert [response.status_code for response in responses] == [200, 429]
+
+
 async def test_photo_url_expires_within_hour(client, customer, clock):
     url = (await upload_photo(client, customer)).json()["url"]
     clock.shift(3600)

@@ -97,6 +97,12 @@ async def test_driver_loses_doors_and_note_when_job_ends(client, context):
     assert (job["dropoff"]["unit"], job["note"]) == (None, None)
 
 
+async def test_driver_does_not_see_payment_status_of_customer(client, context):
+    haul = await create_delivered_job(client, context)
+
+    assert (await fetch_job(client, haul, viewer=haul.driver))["paymentStatus"] is None
+
+
 async def test_customer_loses_driver_position_when_job_ends(client, context):
     haul = await create_delivered_job(client, context)
 

@@ -6,10 +6,13 @@ from fastapi.responses import FileResponse
 
 from longbed.api.dependencies import Context, CurrentUser, Session
 from longbed.core.clock import get_current_time
+from longbed.core.rate_limits import enforce_rate_limit
 from longbed.domains.photos.models import Photo, PhotoPurpose
 from longbed.domains.photos.schemas import PhotoResponse, PhotoUpload
 from longbed.domains.photos.service import build_photo_response, read_uploaded_photo, store_photo
 from longbed.domains.photos.storage import URL_PERIOD_S, resolve_photo_url
+
+UPLOAD_WINDOW_S = 24 * 3600
 
 router = APIRouter(tags=["photos"])
 
@@ -22,6 +25,8 @@ async def upload_photo(
     user: CurrentUser,
 ) -> PhotoResponse:
     """Store a photo that a later request attaches by its id. Repeating an id returns the first upload."""
+    limit = context.settings.uploads_per_user_per_day
+    await enforce_rate_limit(context, name="uploads", subject=str(user.id), limit=limit, window_s=UPLOAD_WINDOW_S)
     content = await read_uploaded_photo(upload.file)
     photo = Photo(id=upload.id, owner_id=user.id, purpose=PhotoPurpose(upload.purpose), taken_at=get_current_time())
     stored_photo = await store_photo(session, context.settings, photo=photo, content=content)

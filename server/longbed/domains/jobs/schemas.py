@@ -74,7 +74,8 @@ class JobSummary(ApiModel):
     id: UUID
     version: int
     status: JobStatus
-    payment_status: JobPaymentStatus
+    # None in the driver's view, where refunded_cents and written_off_cents are 0: all three are the customer's.
+    payment_status: JobPaymentStatus | None
     item_description: str
     size_tier: SizeTier
     pickup: Stop

@@ -111,9 +111,7 @@ async def build_job_response(session: AsyncSession, settings: Settings, job: Job
         driver_replaceable_at=compute_replaceable_time(settings, job, presence) if is_live else None,
         cannot_pick_up_available_at=compute_cannot_pick_up_time(settings, job, progress) if is_live else None,
     )
-    if response.viewer_role == "driver" and job.status not in ACTIVE_STATUSES:
-        return response.model_copy(update=build_concealed_fields(job))
-    return response
+    return response if viewer_id == job.customer_id else response.model_copy(update=build_concealed_fields(job))
 
 
 async def build_own_job_response(
@@ -134,8 +132,12 @@ def build_job_driver(driver: User, profile: DriverProfile) -> JobDriver:
 
 
 def build_concealed_fields(job: Job) -> dict[str, Any]:
+    """Return the values that replace what the job's driver may not see."""
+    payment_fields: dict[str, Any] = {"payment_status": None, "refunded_cents": 0, "written_off_cents": 0}
+    if job.status in ACTIVE_STATUSES:
+        return payment_fields
     quote = job.quote
-    return {
+    return payment_fields | {
         "pickup": conceal_stop(quote.pickup),
         "dropoff": conceal_stop(quote.dropoff),
         "polyline": conceal_polyline(quote.polyline, pickup=quote.pickup, dropoff=quote.dropoff),

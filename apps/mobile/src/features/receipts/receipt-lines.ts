@@ -31,8 +31,9 @@ export function buildReceiptLines(job: JobResponse, receipt: ReceiptResponse): A
 
 /** The lines of Complete & Pay, with the tip that is about to be sent. */
 export function buildChargeLines(job: JobResponse, receipt: ReceiptResponse, newTipCents: number): AmountLine[] {
+  const chargeState = job.paymentStatus ? chargeStates[job.paymentStatus] : undefined;
   const amountLines = receipt.lines.map(({ kind, label, amountCents }) => ({
-    label: joinDetails(label, (kind === 'fare' || kind === 'fee') && chargeStates[job.paymentStatus]),
+    label: joinDetails(label, (kind === 'fare' || kind === 'fee') && chargeState),
     value: formatMoney(amountCents),
   }));
   return [
