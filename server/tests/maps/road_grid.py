@@ -29,12 +29,3 @@ def draw_grid(builder):
 
 
 ROAD_GRID = MapFixture("Gridley, CA", "America/Los_Angeles", (39.36, -121.69), draw_grid)
-
-
-def draw_bypass(builder):
-    """The street is 2 km. The bypass is 3.8 km and about 30 s quicker."""
-    add_road(builder, "Direct Street", (-1100, 0), (-1000, 0), (1000, 0), (1100, 0))
-    add_road(builder, "Bypass", (-1000, 0), (-1000, 900), (1000, 900), (1000, 0), highway="motorway")
-
-
-BYPASS_TOWN = MapFixture("Byron, CA", "America/Los_Angeles", (37.87, -121.64), draw_bypass)

@@ -8,8 +8,6 @@ local CITY_SPEEDS = {
   living_street = 10, service = 12,
 }
 local TRAFFIC_SIGNAL_DELAY_S = 8
--- The price follows the distance, so a longer route is taken only when each extra kilometer saves this much time.
-local DETOUR_COST_S_PER_KM = 30
 
 local FREEWAYS = Set { 'motorway', 'motorway_link', 'trunk_link' }
 local BACK_ROADS = Set { 'alley', 'driveway', 'drive-through', 'parking_aisle' }
@@ -61,10 +59,6 @@ local function process_way(profile, way, result, relations)
     if city_speed and speed > city_speed then
       result[direction .. '_speed'] = city_speed
       result[direction .. '_rate'] = result[direction .. '_rate'] * city_speed / speed
-    end
-    local rate_m_per_s = result[direction .. '_rate']
-    if rate_m_per_s > 0 then
-      result[direction .. '_rate'] = 1 / (1 / rate_m_per_s + DETOUR_COST_S_PER_KM / 1000)
     end
   end
 end
