@@ -89,6 +89,8 @@ async def settle_cancelled_job(session: AsyncSession, *, job_id: UUID, agent: Us
     """Charge for, and pay the driver for, a haul whose queued Start Job arrived after the cancellation."""
     job = await lock_job_for_agent(session, job_id=job_id, agent=agent)
     if await is_adjustment_stored(session, job=job, request=request, amount_cents=request.driver_pay_cents):
+        if request.charge_cents != job.charge_cents:
+            raise RequestIdReusedError(f"id={request.id} belongs to a settlement with another charge_cents")
         return job
     if not await can_settle_job(session, job):
         raise JobStateError(f"job_id={job.id} is not a cancelled job with a late Start Job")
@@ -126,12 +128,14 @@ async def change_charge(session: AsyncSession, *, job: Job, charge_cents: int) -
 
 
 async def is_adjustment_stored(
-    session: AsyncSession, *, job: Job, request: MoneyActionRequest, amount_cents: int
+    session: AsyncSession, *, job: Job, request: AdjustmentRequest | SettlementRequest, amount_cents: int
 ) -> bool:
     entry = await session.get(LedgerEntry, request.id)
-    if entry is not None and (entry.job_id, entry.amount_cents) != (job.id, amount_cents):
+    if entry is None:
+        return False
+    if (entry.job_id, entry.driver_id, entry.amount_cents) != (job.id, request.driver_id, amount_cents):
         raise RequestIdReusedError(f"id={request.id} belongs to another adjustment")
-    return entry is not None
+    return True
 
 
 async def append_adjustment(

@@ -20,6 +20,12 @@ class RefundDeclinedError(PaymentDeclinedError):
     code = "refund_declined"
 
 
+class RefundPartlyDeclinedError(PaymentDeclinedError):
+    """One payment's part of the request was refunded, so sending the whole amount again would refund too much."""
+
+    code = "refund_partly_declined"
+
+
 async def refund_job(
     session: AsyncSession, gateway: PaymentGateway, *, job_id: UUID, agent: User, request: RefundRequest
 ) -> Job:
@@ -51,7 +57,8 @@ async def refund_job(
 
     statuses = [await execute_refund(session, gateway, refund_id=refund.id) for refund in refunds]
     if RefundStatus.FAILED in statuses:
-        raise RefundDeclinedError(DeclineReason.DECLINED)
+        error_class = RefundPartlyDeclinedError if RefundStatus.SUCCEEDED in statuses else RefundDeclinedError
+        raise error_class(DeclineReason.DECLINED)
     return job
 
 

@@ -5,7 +5,7 @@ from sqlalchemy import select
 
 from longbed.domains.audit.models import AuditEntry
 from tests.factories.jobs import cancel_job, create_assigned_job, create_delivered_job, finish_step
-from tests.factories.money import create_charged_job, fetch_earnings, send_ops_action
+from tests.factories.money import create_charged_job, fetch_earnings, fetch_receipt, send_ops_action
 from tests.factories.users import create_agent, create_driver
 
 
@@ -68,6 +68,33 @@ async def test_settlement_charges_the_rest_once_and_pays_the_driver(client, cont
 
     assert gateways.payment.compute_totals().captured_cents == 5600
     assert await fetch_earned_cents(client, late_haul) == 4760
+
+
+async def test_settlement_id_with_another_charge_is_refused(client, agent, late_haul):
+    request_id = str(uuid4())
+    await settle(client, agent, late_haul, id=request_id)
+
+    response = await settle(client, agent, late_haul, id=request_id, chargeCents=4000)
+
+    assert response.json().get("code") == "request_id_reused"
+
+
+async def test_adjustment_id_with_another_driver_is_refused(client, context, agent, haul):
+    fields = {"id": str(uuid4()), "amountCents": 500}
+    other_driver = await create_driver(context, position=None)
+    await send_ops_action(client, agent, haul, "adjustments", driverId=str(haul.driver.id), **fields)
+
+    response = await send_ops_action(client, agent, haul, "adjustments", driverId=str(other_driver.id), **fields)
+
+    assert response.json().get("code") == "request_id_reused"
+
+
+async def test_receipt_does_not_label_a_settled_charge_as_the_cancellation_fee(client, agent, late_haul):
+    await settle(client, agent, late_haul)
+
+    [line] = (await fetch_receipt(client, late_haul))["lines"]
+
+    assert (line["label"], line["amountCents"]) == ("Charge set by support", 5600)
 
 
 @pytest.mark.parametrize("charge_cents", [999, 5601])

@@ -4,7 +4,8 @@ from uuid import uuid4
 import pytest
 
 from tests.factories.jobs import fetch_job
-from tests.factories.money import create_charged_job, fetch_earnings, send_ops_action
+from tests.factories.money import create_charged_job, fetch_earnings, send_ops_action, send_tip
+from tests.factories.payments import create_card
 from tests.factories.users import create_agent
 from tests.fakes.payment_tokens import CAPTURE_FAILING_CARD, REFUND_FAILING_CARD
 from tests.fakes.unreliable_payments import Fault, inject_faults
@@ -81,3 +82,11 @@ async def test_declined_refund_is_reported_and_not_recorded(client, context, ref
 
     assert (await refund(haul, 1000)).json()["code"] == "refund_declined"
     assert (await fetch_job(client, haul))["refundedCents"] == 0
+
+
+async def test_refund_that_one_of_two_cards_declines_is_reported_as_partial(client, context, haul, refund):
+    tip_card_id = await create_card(context, customer=haul.customer, number=REFUND_FAILING_CARD)
+    await send_tip(client, haul, 1000, paymentMethodId=str(tip_card_id))
+
+    assert (await refund(haul, 6000)).json()["code"] == "refund_partly_declined"
+    assert (await fetch_job(client, haul))["refundedCents"] == 5600

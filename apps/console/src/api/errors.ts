@@ -25,6 +25,7 @@ const ERROR_MESSAGES: Record<string, string> = {
   phone_sign_in_unavailable: 'We can’t text codes. Use your email address.',
   rate_limited: 'Too many tries. Wait a few minutes and try again.',
   refund_declined: 'The payment provider declined the refund.',
+  refund_partly_declined: 'Only part of the refund went through. Check the job before you send the rest.',
   refund_exceeds_capture: 'That’s more than is left to refund. Another agent may have just refunded this job.',
   request_id_reused: 'Your earlier attempt went through. Check the job before you send another.',
   unavailable: 'The server is briefly unavailable. Try again in a moment.',

@@ -6,15 +6,23 @@ from longbed.domains.jobs.models import Job
 from longbed.domains.payments.schemas import ReceiptResponse
 
 FOOTER = "Photos are in the Longbed app, under History. If something isn't right, tap Get help there."
-HTML_ROW = '<tr><td style="padding:6px 0;color:#566070">{label}</td><td align="right">{value}</td></tr>'
+TOTAL_LABEL = "Total"
+HTML_ROW = """\
+<tr valign="top"><td style="padding:6px 16px 6px 0;color:#566070;white-space:nowrap">{label}</td>
+<td align="right" style="padding:6px 0">{value}</td></tr>"""
+HTML_TOTAL_ROW = '<tr><th align="left" style="padding:6px 0">{label}</th><th align="right">{value}</th></tr>'
+# Some mail clients do not let a table inherit its font or color.
+HTML_TABLE = """\
+<table width="100%" cellspacing="0" cellpadding="0"
+style="border-top:1px solid #E2E5EA;padding:8px 0;font-size:15px;line-height:22px;color:#10151D">{rows}</table>"""
 HTML_PAGE = """\
 <div style="background:#F5F6F8;padding:24px;font:15px/22px Helvetica,Arial,sans-serif;color:#10151D">
-<div style="max-width:480px;margin:auto;background:#FFFFFF;border-radius:18px;padding:24px">
+<div style="max-width:480px;margin:auto;background:#FFFFFF;border-radius:18px;padding:24px;overflow-wrap:anywhere">
 <p style="margin:0;font-weight:bold">Longbed receipt</p>
 <p style="margin:12px 0 4px;font-size:34px;line-height:40px;font-weight:bold;color:#B84A00">{total}</p>
 <p style="margin:0 0 16px;color:#566070">{item}</p>
-<table width="100%" style="border-top:1px solid #E2E5EA;padding:8px 0">{haul_rows}</table>
-<table width="100%" style="border-top:1px solid #E2E5EA;padding:8px 0">{amount_rows}</table>
+{haul_table}
+{amount_table}
 <p style="margin:8px 0 0;font-size:13px;color:#566070">{footer}</p>
 </div>
 </div>"""
@@ -28,7 +36,7 @@ def build_receipt_email(job: Job, receipt: ReceiptResponse, *, recipient: str) -
     total = format_cents(receipt.total_cents)
     haul_rows = [("Date", date_text), ("Pickup", job.quote.pickup.label), ("Drop-off", job.quote.dropoff.label)]
     amount_rows = [(line.label, format_cents(line.amount_cents)) for line in receipt.lines]
-    amount_rows.append(("Total", total))
+    amount_rows.append((TOTAL_LABEL, total))
     if receipt.due_cents:
         amount_rows.append(("Not yet paid", format_cents(receipt.due_cents)))
     amount_rows += [("Paid with", f"{card.brand} ending in {card.last_four}") for card in receipt.cards]
@@ -39,8 +47,8 @@ def build_receipt_email(job: Job, receipt: ReceiptResponse, *, recipient: str) -
         html=HTML_PAGE.format(
             total=total,
             item=escape(job.item_description),
-            haul_rows=format_html_rows(haul_rows),
-            amount_rows=format_html_rows(amount_rows),
+            haul_table=format_html_table(haul_rows),
+            amount_table=format_html_table(amount_rows),
             footer=FOOTER,
         ),
     )
@@ -50,5 +58,9 @@ def format_text_rows(rows: Rows) -> str:
     return "\n".join(f"{label}: {value}" for label, value in rows)
 
 
-def format_html_rows(rows: Rows) -> str:
-    return "".join(HTML_ROW.format(label=escape(label), value=escape(value)) for label, value in rows)
+def format_html_table(rows: Rows) -> str:
+    html_rows = (
+        (HTML_TOTAL_ROW if label == TOTAL_LABEL else HTML_ROW).format(label=escape(label), value=escape(value))
+        for label, value in rows
+    )
+    return HTML_TABLE.format(rows="".join(html_rows))

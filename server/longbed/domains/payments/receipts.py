@@ -3,10 +3,11 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from longbed.core.clock import get_current_time
+from longbed.core.errors import InvalidRequestError
+from longbed.core.money import CANCELLATION_FEE_CENTS
 from longbed.domains.jobs.models import Job
 from longbed.domains.jobs.states import JobStatus
-from longbed.domains.messaging.support import DAMAGE_REPORT_WINDOW
+from longbed.domains.messaging.support import check_damage_report
 from longbed.domains.payments.models import PaymentStatus, Refund, RefundStatus
 from longbed.domains.payments.refunds import list_job_refunds
 from longbed.domains.payments.schemas import CardSummary, ReceiptLine, ReceiptResponse
@@ -39,7 +40,8 @@ async def build_receipt(session: AsyncSession, job: Job) -> ReceiptResponse:
 def build_charge_line(job: Job) -> ReceiptLine:
     charge_cents = job.charge_cents or 0
     if job.status == JobStatus.CANCELLED:
-        return ReceiptLine(kind="fee", label="Cancellation fee", amount_cents=charge_cents)
+        label = "Cancellation fee" if charge_cents == CANCELLATION_FEE_CENTS else "Charge set by support"
+        return ReceiptLine(kind="fee", label=label, amount_cents=charge_cents)
     if charge_cents != job.fare_cents:
         return ReceiptLine(kind="fee", label="Fare, adjusted by support", amount_cents=charge_cents)
     return ReceiptLine(kind="fare", label="Fare", amount_cents=charge_cents)
@@ -57,5 +59,8 @@ def build_refund_lines(job: Job, refunds: Sequence[Refund]) -> list[ReceiptLine]
 
 
 def can_report_damage(job: Job) -> bool:
-    ended_at = job.delivered_at or job.cancelled_at
-    return job.loaded_at is not None and (ended_at is None or get_current_time() <= ended_at + DAMAGE_REPORT_WINDOW)
+    try:
+        check_damage_report(job)
+    except InvalidRequestError:
+        return False
+    return True
