@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 
 import { bookJob, captureScreen, createJobInStatus, createUser, expect, fastForwardJob, test } from '../support';
+import { captureLoadStates } from '../support/account-screenshots';
 import {
   addCard,
   APPROVED_CARD,
@@ -58,7 +59,8 @@ test('Complete & Pay and the receipt', async ({ openApp }) => {
   await page.getByRole('radio', { name: /Other/ }).click();
   await page.getByLabel('Tip amount').fill('250');
   await pressButton(page, 'Send tip');
-  await captureWhenShown(page, 'The most you can tip is $200.', 'complete-tip-error');
+  await getVisibleText(page, 'The most you can tip is $200.').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'money/complete-tip-error');
   await page.getByRole('radio', { name: '5 stars' }).click();
   await page.getByRole('radio', { name: /15%/ }).click();
   await page.getByLabel('Comment').fill('Careful with the couch, and right on time.');
@@ -140,4 +142,50 @@ test('Earnings and payouts', async ({ openApp }) => {
   await setBankAccount(driver, '000123456789');
   await pressButton(page, 'Back');
   await captureWhenShown(page, 'Sent', 'payout');
+});
+
+test('Earnings over several days', async ({ openApp }) => {
+  const { driver } = await createJobInStatus('paid');
+  const week = (await driver.http.get('/driver/earnings/week')).data;
+  // The server dates an entry by its own clock, so the other days' earnings are added to its response.
+  for (const [index, day] of week.days.entries()) {
+    const tripCount = day.date === week.today ? 0 : (index * 3) % 5;
+    const fareShareCents = tripCount * 4760;
+    day.totalCents += fareShareCents;
+    week.totals.tripCount += tripCount;
+    week.totals.fareShareCents += fareShareCents;
+    week.totals.totalCents += fareShareCents;
+  }
+  const { page } = await openApp(driver, {
+    path: '/earnings',
+    beforeLoad: (page) =>
+      page.route('**/driver/earnings/week*', async (route) =>
+        route.fulfill({ response: await route.fetch(), json: week }),
+      ),
+  });
+  await captureWhenShown(page, 'Fare share', 'earnings-week');
+});
+
+for (const [name, role, path, urlPattern] of [
+  ['cards', 'customer', '/payment-methods', '**/payment-methods'],
+  ['earnings', 'driver', '/earnings', '**/driver/earnings'],
+] as const) {
+  test(`${name} while loading`, async ({ openApp }) => {
+    // The first load must fail too, or the app would show its stored cache.
+    const { page } = await openApp(await createUser(role), {
+      beforeLoad: (page) => page.route(urlPattern, (route) => route.abort()),
+    });
+    await captureLoadStates(page, `money/${name}`, urlPattern, () => page.goto(path));
+  });
+}
+
+test('the receipt while loading and offline', async ({ openApp }) => {
+  const { customer } = await createJobInStatus('paid', { itemDescription: 'Gas grill' });
+  const phone = await openApp(customer, { path: '/history' });
+  const { page } = phone;
+  await captureLoadStates(page, 'money/receipt', '**/receipt', () => pressButton(page, /Gas grill/));
+  await pressButton(page, 'Retry');
+  await expect(getVisibleText(page, 'Paid with')).toBeVisible();
+  await phone.setDevice({ isConnected: false });
+  await captureWhenShown(page, /You’re offline/, 'receipt-offline');
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildJob } from '@/testing/builders';
 import { buildError, getSentBodies, httpMock } from '@/testing/http';
@@ -40,4 +40,15 @@ it('names the slot by which a declined renewal needs another card', async () => 
   renderWithProviders(<PaymentPrompt job={job} />);
 
   expect(await screen.findByText(/Choose another before Sat, Jan 16 · 10:30.AM/)).toBeOnTheScreen();
+});
+
+it('does not confirm a haul that was cancelled while the sheet was open', async () => {
+  httpMock.onPost('/jobs/job-1/payment').reply(200, buildJob({ status: 'cancelled', paymentStatus: 'not_charged' }));
+  renderWithProviders(<PaymentPrompt job={buildJob({ paymentStatus: 'authorization_failed' })} />);
+
+  await pressButton('Update');
+  await pressButton(/^Hold/);
+
+  await waitFor(() => expect(screen.queryByText('Choose a card')).not.toBeOnTheScreen());
+  expect(screen.queryByText('Your haul is confirmed.')).not.toBeOnTheScreen();
 });

@@ -74,8 +74,8 @@ function CardPrompt({ job, title, message, actionLabel, confirmLabel, successMes
     onSuccess(paidJob) {
       setIsOpen(false);
       storeJob(paidJob);
-      // Support may have waived the charge while the sheet was open.
-      if (paidJob.paymentStatus !== 'written_off') showToast(successMessage, 'success');
+      // The charge may have been waived, or the job cancelled, while the sheet was open.
+      if (['captured', 'authorized'].includes(paidJob.paymentStatus)) showToast(successMessage, 'success');
     },
   });
 

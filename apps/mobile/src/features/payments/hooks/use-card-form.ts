@@ -4,6 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { isRetryableError } from '@/api/errors';
 import { queryClient } from '@/api/query-client';
 
 import { cardSchema, EMPTY_CARD, type CardOutput } from '../card-schema';
@@ -24,6 +25,8 @@ export function useCardForm() {
   const mutation = useMutation({
     // Drops the card number from the mutation cache when the form closes.
     gcTime: 0,
+    // The second call of a double tap waits for the first, and so reuses its token.
+    scope: { id: 'add-card' },
     async mutationFn(details: CardOutput) {
       const detailsJson = JSON.stringify(details);
       if (lastToken.current?.detailsJson !== detailsJson) {
@@ -32,6 +35,10 @@ export function useCardForm() {
       const { data: card } = await addPaymentMethod({ body: { token: lastToken.current.token } });
       cacheCard(card);
       return card;
+    },
+    onError(error) {
+      // The gateway answers a refused token the same way every time.
+      if (!isRetryableError(error)) lastToken.current = undefined;
     },
   });
 

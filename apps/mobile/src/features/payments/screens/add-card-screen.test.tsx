@@ -1,6 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { getSentBodies, httpMock } from '@/testing/http';
+import { buildError, getSentBodies, httpMock } from '@/testing/http';
 import { buildCard, fillCard, fillFields, mockTokenization, vendorMock } from '@/testing/payments';
 import { getCurrentRoute, pressButton, renderScreen } from '@/testing/render';
 
@@ -45,6 +45,29 @@ it('reuses the token after a lost response, so that the card is stored once', as
 
   await saveCard();
 
+  expect(vendorMock.history.post).toHaveLength(1);
+});
+
+it('requests a new token after the API refuses one', async () => {
+  httpMock.onPost('/payment-methods').replyOnce(422, buildError('payment_token_refused'));
+  await pressButton('Save card');
+  await screen.findByText(/Those details weren’t accepted/);
+
+  await saveCard();
+
+  expect(vendorMock.history.post).toHaveLength(2);
+});
+
+it('requests one token for a double tap, so that the card is stored once', async () => {
+  httpMock.onPost('/payment-methods').reply(200, buildCard());
+  const button = screen.getByRole('button', { name: 'Save card' });
+
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+
+  await waitFor(() => expect(getCurrentRoute().name).toBe('Main'));
   expect(vendorMock.history.post).toHaveLength(1);
 });
 
