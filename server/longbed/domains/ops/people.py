@@ -2,7 +2,7 @@ import re
 from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, CompoundSelect, SQLColumnExpression, func, or_, select, union
+from sqlalchemy import ColumnElement, CompoundSelect, SQLColumnExpression, false, func, or_, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from longbed.domains.drivers.models import DriverProfile
@@ -12,11 +12,21 @@ from longbed.domains.users.models import User
 PHONE_FRAGMENT_PATTERN = re.compile(r"[\d\s().+-]+")
 MIN_PHONE_DIGIT_COUNT = 4
 PLATE_SEPARATOR_PATTERN = "[ -]"
+# pg_trgm takes a trigram from three letters or digits, or from the start of a word.
+TRIGRAM_PATTERN = re.compile(r"[^\W_]{3}|[\W_][^\W_]")
 
 
 def match_substring(column: SQLColumnExpression[str | None], text: str) -> ColumnElement[bool]:
-    """Match `text` literally and in any case, with ILIKE, which trigram indexes serve."""
-    return column.icontains(text, autoescape=True)
+    """Match `text` literally and in any case, with an ILIKE pattern that the trigram index of `column` serves.
+
+    Text without a trigram would scan the table: one or two letters match only the start of a word, and
+    punctuation alone matches nothing.
+    """
+    if TRIGRAM_PATTERN.search(text):
+        return column.icontains(text, autoescape=True)
+    if not text[0].isalnum():
+        return false()
+    return column.istartswith(text, autoescape=True) | column.icontains(f" {text}", autoescape=True)
 
 
 def select_matching_user_ids(text: str) -> CompoundSelect[UUID]:
@@ -29,7 +39,7 @@ def select_matching_user_ids(text: str) -> CompoundSelect[UUID]:
     bare_text = re.sub(PLATE_SEPARATOR_PATTERN, "", text) or text
     return union(
         select(User.id).where(or_(*conditions)),
-        select(DriverProfile.user_id).where(match_substring(bare_plate, bare_text)),
+        select(DriverProfile.user_id).where(bare_plate.icontains(bare_text, autoescape=True)),
     )
 
 

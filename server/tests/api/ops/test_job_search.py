@@ -32,10 +32,25 @@ async def couch_haul(client, context):
 
 @pytest.mark.parametrize(
     "text",
-    ["COUCH", " wool   couch ", "%", "kenyon", "o'neil", "_o@", "(202) 555-0142", "dana", "gh4821", "GH-4821"],
+    ["COUCH", " wool   couch ", "100%", "kenyon", "o'neil", "_o@", "(202) 555-0142", "dana", "gh4821", "GH-4821"],
 )
 async def test_text_finds_only_matching_job(list_job_ids, couch_haul, text):
     assert await list_job_ids(q=text) == [couch_haul.job_id]
+
+
+@pytest.mark.parametrize("text", ["wo", "10", "Ke"])
+async def test_short_text_matches_word_start(list_job_ids, couch_haul, text):
+    assert await list_job_ids(q=text) == [couch_haul.job_id]
+
+
+@pytest.mark.parametrize("text", ["uc", "ny", "%", "'"])
+async def test_text_without_trigram_does_not_match_inside_word(list_job_ids, couch_haul, text):
+    assert await list_job_ids(q=text) == []
+
+
+@pytest.mark.parametrize("text", ["wool%couch", "w_ol", "w%", "wool\\", "wool/"])
+async def test_like_wildcards_are_literal(list_job_ids, couch_haul, text):
+    assert await list_job_ids(q=text) == []
 
 
 async def test_reference_finds_job(list_job_ids, couch_haul):
