@@ -51,6 +51,23 @@ function createGate() {
   return { promise, resolve };
 }
 
+test('a refund whose response is lost is sent once from a reopened dialog', async ({ openConsole }) => {
+  const { customer, job } = await createJobInStatus('paid');
+  const page = await openConsole(await createAgent(), `/jobs/${job.id}`);
+  await page.route('**/refunds', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await page.getByRole('button', { name: 'Refund…' }).click();
+  await page.getByLabel('Amount').fill('5');
+  await page.getByLabel('Reason').fill('Late');
+  await page.getByRole('button', { name: 'Refund $5.00' }).click();
+  await expect(page.getByRole('dialog')).toContainText('We can’t reach the server');
+  await page.getByRole('button', { name: 'Go back' }).click();
+
+  await submitDialog(page, 'Refund…', { Amount: '5', Reason: 'Late' }, 'Refund $5.00');
+
+  await expect(page.getByText('Refund sent')).toBeVisible();
+  expect((await getGatewayTotals(customer)).refundedCents).toBe(500);
+});
+
 test('a refund above the capture is refused beside its field', async ({ openConsole }) => {
   const { job } = await createJobInStatus('paid');
   const page = await openConsole(await createAgent(), `/jobs/${job.id}`);

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { isRetryableError } from '@longbed/api-client';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { FormProvider, useController, useForm, useWatch } from 'react-hook-form';
 import { toast } from 'sonner';
@@ -20,27 +20,23 @@ type ActionFormProps<Values extends object> = {
   defaultValues: FormText;
   /** A function receives the fields' current text, so that the button can name an amount. */
   confirmLabel: string | ((text: Partial<FormText>) => string);
-  successMessage: string;
-  /** `requestId` is an idempotency key. It stays the same until the server gives a definite answer. */
-  onConfirm: (values: Values, requestId: string) => Promise<unknown>;
   children?: ReactNode;
 };
 
 type DialogText = { trigger: ReactElement; title: string; description: string };
 
-function ActionForm<Values extends object>(props: ActionFormProps<Values> & { onDone: () => void }) {
-  const { schema, defaultValues, confirmLabel, successMessage, onConfirm, onDone, children } = props;
-  const [requestId, setRequestId] = useState(() => crypto.randomUUID());
+type ActionRequest<Values> = {
+  successMessage: string;
+  /** `requestId` is an idempotency key. It stays the same until the server gives a definite answer. */
+  onConfirm: (values: Values, requestId: string) => Promise<unknown>;
+};
+
+type ActionState<Values> = { action: UseMutationResult<unknown, Error, Values> };
+
+function ActionForm<Values extends object>(props: ActionFormProps<Values> & ActionState<Values>) {
+  const { schema, defaultValues, confirmLabel, action, children } = props;
   const form = useForm<FormText, unknown, Values>({ resolver: zodResolver(schema), defaultValues });
   const text = useWatch({ control: form.control });
-  const action = useMutation({
-    mutationFn: (values: Values) => onConfirm(values, requestId),
-    onSuccess: () => {
-      toast.success(successMessage);
-      onDone();
-    },
-    onError: (error) => !isRetryableError(error) && setRequestId(crypto.randomUUID()),
-  });
 
   return (
     <FormProvider {...form}>
@@ -50,7 +46,9 @@ function ActionForm<Values extends object>(props: ActionFormProps<Values> & { on
           <ErrorBanner error={action.error} />
           <DialogFooter>
             <DialogClose asChild>
-              <Button variant="text">Go back</Button>
+              <Button variant="text" disabled={action.isPending}>
+                Go back
+              </Button>
             </DialogClose>
             <Button type="submit" variant="primary" isLoading={action.isPending}>
               {typeof confirmLabel === 'string' ? confirmLabel : confirmLabel(text)}
@@ -63,13 +61,34 @@ function ActionForm<Values extends object>(props: ActionFormProps<Values> & { on
 }
 
 /** Confirms an ops action with a form. A refusal is shown in the dialog, which keeps what was typed. */
-export function ActionDialog<Values extends object>(props: DialogText & ActionFormProps<Values>) {
-  const { trigger, title, description, ...formProps } = props;
+export function ActionDialog<Values extends object>(
+  props: DialogText & ActionFormProps<Values> & ActionRequest<Values>,
+) {
+  const { trigger, title, description, successMessage, onConfirm, ...formProps } = props;
   const [isOpen, setIsOpen] = useState(false);
+  // The form unmounts on close. The key outlives it, so that reopening after a timeout cannot act twice.
+  const [requestId, setRequestId] = useState(() => crypto.randomUUID());
+  const action = useMutation({
+    mutationFn: (values: Values) => onConfirm(values, requestId),
+    onSuccess: () => {
+      toast.success(successMessage);
+      setIsOpen(false);
+    },
+    onSettled: (_, error) => {
+      if (!error || !isRetryableError(error)) setRequestId(crypto.randomUUID());
+    },
+  });
+
+  function handleOpenChange(shouldOpen: boolean): void {
+    // Closing while the request is pending would hide its refusal.
+    if (action.isPending) return;
+    action.reset();
+    setIsOpen(shouldOpen);
+  }
 
   return (
-    <Dialog trigger={trigger} title={title} description={description} isOpen={isOpen} onOpenChange={setIsOpen}>
-      <ActionForm {...formProps} onDone={() => setIsOpen(false)} />
+    <Dialog trigger={trigger} title={title} description={description} isOpen={isOpen} onOpenChange={handleOpenChange}>
+      <ActionForm {...formProps} action={action} />
     </Dialog>
   );
 }
