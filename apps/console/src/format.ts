@@ -8,9 +8,12 @@ export function formatReference(id: string): string {
   return `${id.slice(0, 4)}-${id.slice(4, 8)}`.toUpperCase();
 }
 
-/** `Jan 16, 2:41 PM` */
-export function formatDateTime(timestamp: string): string {
-  return formatTimestamp(timestamp, 'MMM D, h:mm A');
+const DATE_TIME_OPTIONS = { month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' } as const;
+
+/** `Jan 16, 2:41 PM`. Without `timeZone`, a UTC timestamp is shown in the browser's zone. */
+export function formatDateTime(timestamp: string, timeZone?: string): string {
+  if (timeZone === undefined) return formatTimestamp(timestamp, 'MMM D, h:mm A');
+  return new Date(timestamp).toLocaleString('en-US', { ...DATE_TIME_OPTIONS, timeZone });
 }
 
 /** The time since `timestamp`: `12 min`, `3 h 5 min`, `2 days`. */

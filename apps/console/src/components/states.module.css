@@ -31,6 +31,7 @@
   margin-bottom: 8px;
   color: var(--text-secondary);
   overflow-wrap: anywhere;
+  text-wrap: balance;
 }
 
 @keyframes appear {

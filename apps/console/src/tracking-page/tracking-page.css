@@ -75,7 +75,7 @@ h1 {
 }
 
 #steps {
-  gap: 4px;
+  gap: 8px;
   font-size: 12px;
   white-space: nowrap;
 }

@@ -97,6 +97,7 @@ async def build_ops_job(session: AsyncSession, settings: Settings, job: Job) -> 
     live_presence = presence if job.status in ACTIVE_STATUSES else None
     return OpsJob(
         **dict(build_ops_job_summary(job, people)),
+        timezone=job.quote.timezone,
         note=job.note,
         has_lifting_help=job.has_lifting_help,
         polyline=job.quote.polyline,

@@ -97,6 +97,8 @@ class DrivenTrack(ApiModel):
 
 
 class OpsJob(OpsJobSummary):
+    # The IANA timezone of the job's service area.
+    timezone: str
     note: str | None
     has_lifting_help: bool
     polyline: str

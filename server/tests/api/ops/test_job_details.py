@@ -26,6 +26,12 @@ async def test_timeline_lists_steps_with_their_actors(client, context, publisher
     assert timeline[0]["createdAt"] == "2027-01-13T10:00:00-05:00"
 
 
+async def test_job_includes_area_timezone(client, context, fetch_as_agent):
+    haul = await book_job(client, context)
+
+    assert (await fetch_as_agent(f"/ops/jobs/{haul.job_id}"))["timezone"] == "America/New_York"
+
+
 async def test_offers_are_listed_in_order(client, context, clock, fetch_as_agent):
     near_driver = await create_driver(context)
     far_driver = await create_driver(context, position=move_north(PICKUP, 2000))

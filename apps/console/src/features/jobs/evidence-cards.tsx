@@ -76,7 +76,7 @@ export function OffersCard({ offers }: { offers: OpsOffer[] }) {
   );
 }
 
-export function ChatsCard({ jobId }: { jobId: string }) {
+export function ChatsCard({ jobId, timezone }: { jobId: string; timezone: string }) {
   const query = useQuery({
     ...listJobChatsOptions({ path: { job_id: jobId } }),
     select: (chats) => chats.filter((chat) => chat.messages.length > 0),
@@ -92,7 +92,11 @@ export function ChatsCard({ jobId }: { jobId: string }) {
             chats.map(({ driver, messages }) => (
               <Stack key={driver.id} gap={8}>
                 {chats.length > 1 && <Text variant="strong">With {getPersonName(driver)}</Text>}
-                <MessageList messages={messages} isOutgoing={(message) => message.senderId === driver.id} />
+                <MessageList
+                  messages={messages}
+                  timezone={timezone}
+                  isOutgoing={(message) => message.senderId === driver.id}
+                />
               </Stack>
             ))
           )

@@ -68,7 +68,7 @@ export function JobPage() {
                 <JobMap job={job} />
                 <PhotosCard photos={job.photos} />
                 <PeopleCard job={job} />
-                <ChatsCard jobId={jobId} />
+                <ChatsCard jobId={jobId} timezone={job.timezone} />
                 <OffersCard offers={job.offers} />
                 <JobThreadsCard jobId={jobId} />
               </Stack>
@@ -77,7 +77,7 @@ export function JobPage() {
                 <TimelineCard job={job} />
                 <Card title="Money">
                   <QueryState query={moneyQuery} skeleton={<Skeleton height={20} rowCount={4} />}>
-                    {(jobMoney) => <MoneyDetails jobId={jobId} money={jobMoney} />}
+                    {(jobMoney) => <MoneyDetails jobId={jobId} money={jobMoney} timezone={job.timezone} />}
                   </QueryState>
                 </Card>
                 <DetailsCard job={job} />

@@ -50,7 +50,7 @@ function listTransactions({ payments, refunds, ledgerEntries }: JobMoney): Trans
   return transactions.sort((first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt));
 }
 
-export function MoneyDetails({ jobId, money }: { jobId: string; money: JobMoney }) {
+export function MoneyDetails({ jobId, money, timezone }: { jobId: string; money: JobMoney; timezone: string }) {
   const { chargeCents, fareCents, rating } = money;
 
   return (
@@ -72,7 +72,7 @@ export function MoneyDetails({ jobId, money }: { jobId: string; money: JobMoney 
           <li key={id}>
             <Stack gap={0}>
               <Text>{title}</Text>
-              <Text variant="caption">{joinDetails(formatDateTime(createdAt), detail)}</Text>
+              <Text variant="caption">{joinDetails(formatDateTime(createdAt, timezone), detail)}</Text>
             </Stack>
             <data value={amount}>{amount}</data>
           </li>

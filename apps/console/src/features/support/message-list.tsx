@@ -6,10 +6,14 @@ import { formatDateTime } from '@/format';
 
 import styles from './message-list.module.css';
 
-type MessageListProps = { messages: MessageResponse[]; isOutgoing: (message: MessageResponse) => boolean };
+type MessageListProps = {
+  messages: MessageResponse[];
+  isOutgoing: (message: MessageResponse) => boolean;
+  timezone?: string;
+};
 
 /** `messages` are oldest first. */
-export function MessageList({ messages, isOutgoing }: MessageListProps) {
+export function MessageList({ messages, isOutgoing, timezone }: MessageListProps) {
   return (
     <ol className={styles.messages}>
       {messages.map((message) => (
@@ -21,7 +25,9 @@ export function MessageList({ messages, isOutgoing }: MessageListProps) {
             />
           )}
           {message.body && <p>{message.body}</p>}
-          <Text variant="caption">{joinDetails(message.senderFirstName, formatDateTime(message.sentAt))}</Text>
+          <Text variant="caption">
+            {joinDetails(message.senderFirstName, formatDateTime(message.sentAt, timezone))}
+          </Text>
         </li>
       ))}
     </ol>
