@@ -75,7 +75,8 @@ function CardPrompt({ job, title, message, actionLabel, confirmLabel, successMes
       setIsOpen(false);
       storeJob(paidJob);
       // The charge may have been waived, or the job cancelled, while the sheet was open.
-      if (['captured', 'authorized'].includes(paidJob.paymentStatus)) showToast(successMessage, 'success');
+      const { paymentStatus } = paidJob;
+      if (paymentStatus === 'captured' || paymentStatus === 'authorized') showToast(successMessage, 'success');
     },
   });
 
