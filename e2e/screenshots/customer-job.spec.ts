@@ -94,7 +94,7 @@ test('a no-show and a cancellation, with long text', async ({ openApp }) => {
   await capture('cancel-fee', 'Cancel this haul?');
 
   await page.getByRole('button', { name: 'Cancel and pay $10' }).click();
-  await capture('cancelled-fee', '$10 cancellation fee');
+  await capture('cancelled-fee', '$10 charge');
 });
 
 test('a scheduled job', async ({ openApp }) => {

@@ -88,7 +88,7 @@ test('cancelling after assignment names the $10 fee, charges it and credits the 
   await page.getByRole('button', { name: 'Cancel · $10 fee' }).click();
   await page.getByRole('button', { name: 'Cancel and pay $10' }).click();
 
-  await expect(page.getByText('$10 cancellation fee')).toBeVisible();
+  await expect(page.getByText('$10 charge')).toBeVisible();
   await expect.poll(() => getGatewayTotals(customer)).toMatchObject({ heldCents: 0, capturedCents: 1000 });
   expect((await driver.http.get('/driver/earnings')).data.today.totalCents).toBe(850);
 });

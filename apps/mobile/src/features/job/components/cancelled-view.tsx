@@ -21,7 +21,6 @@ export function CancelledView({ job }: { job: JobResponse }) {
   const navigation = useNavigation();
   const bookAgain = useBookAgain();
   const chargeCents = job.chargeCents ?? 0;
-  const chargeLabel = job.cancellationCause === 'ops' ? 'Charge' : 'Cancellation fee';
 
   return (
     <Screen
@@ -52,7 +51,7 @@ export function CancelledView({ job }: { job: JobResponse }) {
         />
         <Stack isFlexible>
           <SheetHeading
-            title={chargeCents > 0 ? `${formatPrice(chargeCents)} ${chargeLabel.toLowerCase()}` : 'No charge'}
+            title={chargeCents > 0 ? `${formatPrice(chargeCents)} charge` : 'No charge'}
             subtitle={causeMessages[job.cancellationCause ?? 'ops']}
           />
         </Stack>
@@ -68,7 +67,7 @@ export function CancelledView({ job }: { job: JobResponse }) {
         <AmountLines
           lines={[
             { label: `${formatPrice(job.fareCents)} fare`, value: 'Not charged' },
-            { label: chargeCents > 0 ? chargeLabel : 'Total', value: formatMoney(chargeCents), isTotal: true },
+            { label: chargeCents > 0 ? 'Charge' : 'Total', value: formatMoney(chargeCents), isTotal: true },
           ]}
         />
       </Card>

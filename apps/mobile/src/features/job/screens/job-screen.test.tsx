@@ -88,7 +88,7 @@ it('names the fee before cancelling an assigned job', async () => {
   await pressButton('Cancel · $10 fee');
   await pressButton('Cancel and pay $10');
 
-  await screen.findByText('$10 cancellation fee');
+  await screen.findByText('$10 charge');
   expect(getSentBodies(CANCEL_PATH)).toEqual([{ expectedFeeCents: 1000 }]);
 });
 
