@@ -10,6 +10,9 @@ import { MapNotice } from './banner';
 import { MapSheet, type MapSheetContent } from './map-sheet';
 import { useMeasuredHeight } from './use-measured-height';
 
+/** A map cannot fit its camera into less than this, so its padding leaves this height even under a taller sheet. */
+const MIN_MAP_HEIGHT = 100;
+
 type MapScreenProps = MapSheetContent & {
   /** `padding` is the part of the map that the top controls and the collapsed sheet cover. */
   renderMap: (padding: MapPadding) => ReactNode;
@@ -31,9 +34,10 @@ export function MapScreen({ renderMap, topLeft, topCenter, topRight, sheetKey, .
 
   const controlsTop = insets.top + spacing.sm;
   const controlsBottom = controlsTop + MIN_TARGET_SIZE;
+  const bottomPadding = Math.min(sheetHeight, Math.max(0, screenHeight - controlsBottom - MIN_MAP_HEIGHT));
   const padding = useMemo(
-    () => ({ top: controlsBottom, right: 0, bottom: sheetHeight, left: 0 }),
-    [controlsBottom, sheetHeight],
+    () => ({ top: controlsBottom, right: 0, bottom: bottomPadding, left: 0 }),
+    [bottomPadding, controlsBottom],
   );
   const hasSideControl = Boolean(topLeft ?? topRight);
 
@@ -45,7 +49,7 @@ export function MapScreen({ renderMap, topLeft, topCenter, topRight, sheetKey, .
         <View style={styles.center}>
           {topCenter || (isReconnecting && <MapNotice icon="cloud-offline-outline" label="Reconnecting" />)}
         </View>
-        {hasSideControl && <View style={styles.side}>{topRight}</View>}
+        {hasSideControl && <View style={topRight ? styles.side : styles.spacer}>{topRight}</View>}
       </View>
       <MapSheet
         key={sheetKey}
@@ -69,5 +73,7 @@ const useStyles = createStyles(({ colors }) => ({
     pointerEvents: 'box-none',
   },
   side: { minWidth: MIN_TARGET_SIZE },
-  center: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
+  // It centers a short notice, and gives its width to a long one.
+  spacer: { width: MIN_TARGET_SIZE, flexShrink: 1000 },
+  center: { flexGrow: 1, flexShrink: 1, alignItems: 'center', pointerEvents: 'box-none' },
 }));

@@ -19,6 +19,8 @@ export type MapSheetContent = {
   expandedContent?: ReactNode;
   /** Pinned to the bottom at every sheet position. */
   footer?: ReactNode;
+  /** Lets the collapsed sheet cover the whole map rather than hide any of `children`. */
+  isMapOptional?: boolean;
 };
 
 type MapSheetProps = MapSheetContent & {
@@ -26,7 +28,14 @@ type MapSheetProps = MapSheetContent & {
   onCollapsedHeightChange: (height: number) => void;
 };
 
-export function MapSheet({ children, expandedContent, footer, maxHeight, onCollapsedHeightChange }: MapSheetProps) {
+export function MapSheet({
+  children,
+  expandedContent,
+  footer,
+  isMapOptional,
+  maxHeight,
+  onCollapsedHeightChange,
+}: MapSheetProps) {
   const styles = useStyles();
   const bottomPadding = useBottomPadding();
   const sheetRef = useRef<BottomSheet>(null);
@@ -38,7 +47,7 @@ export function MapSheet({ children, expandedContent, footer, maxHeight, onColla
   const frameHeight = HANDLE_HEIGHT + footerHeight;
   const collapsedHeight = Math.max(
     frameHeight,
-    Math.min(frameHeight + summaryHeight, Math.round(maxHeight * MAX_COLLAPSED_SHARE)),
+    Math.min(frameHeight + summaryHeight, isMapOptional ? maxHeight : Math.round(maxHeight * MAX_COLLAPSED_SHARE)),
   );
   const expandedHeight = Math.max(collapsedHeight, Math.min(frameHeight + contentHeight, maxHeight));
   const snapPoints = useMemo(() => [...new Set([collapsedHeight, expandedHeight])], [collapsedHeight, expandedHeight]);

@@ -8,6 +8,7 @@ const useOverlayStore = create<{ overlays: Overlay[] }>(() => ({ overlays: [] })
 
 const OverlayIdContext = createContext<number | null>(null);
 const backHandlers = new Map<number, () => void>();
+const modalCloseHandlers = new Set<() => void>();
 
 let nextOverlayId = 0;
 
@@ -48,12 +49,28 @@ export function useOverlayBackHandler(handler: () => void): void {
   }, [handler, overlayId]);
 }
 
+/** Closes every overlay and every screen's own modal, all of which cover the app's root view. */
 export function dismissOverlays(): void {
+  modalCloseHandlers.forEach((closeModal) => closeModal());
   useOverlayStore.getState().overlays.forEach((overlay) => overlay.dismiss());
 }
 
+type FullScreenModalProps = ModalProps & {
+  onRequestClose: () => void;
+  /** Whether `dismissOverlays` calls `onRequestClose`. */
+  isDismissible?: boolean;
+};
+
 /** A transparent modal that extends under the system bars. */
-export function FullScreenModal(modalProps: ModalProps) {
+export function FullScreenModal({ isDismissible = true, ...modalProps }: FullScreenModalProps) {
+  const { onRequestClose } = modalProps;
+
+  useEffect(() => {
+    if (!isDismissible) return;
+    modalCloseHandlers.add(onRequestClose);
+    return () => void modalCloseHandlers.delete(onRequestClose);
+  }, [isDismissible, onRequestClose]);
+
   return <Modal transparent statusBarTranslucent navigationBarTranslucent {...modalProps} />;
 }
 
@@ -64,7 +81,10 @@ export function OverlayHost() {
   if (!topOverlay) return null;
 
   return (
-    <FullScreenModal onRequestClose={() => (backHandlers.get(topOverlay.id) ?? topOverlay.dismiss)()}>
+    <FullScreenModal
+      isDismissible={false}
+      onRequestClose={() => (backHandlers.get(topOverlay.id) ?? topOverlay.dismiss)()}
+    >
       {overlays.map((overlay) => (
         <View key={overlay.id} aria-hidden={overlay !== topOverlay} style={StyleSheet.absoluteFill}>
           <OverlayIdContext value={overlay.id}>{overlay.content}</OverlayIdContext>

@@ -36,12 +36,15 @@ type ScreenProps = TitleBarProps &
     backdrop?: ReactNode;
     /** False when `children` scroll by themselves, as a list does. */
     isScrollable?: boolean;
+    /** False when `children` report a lost connection in their own words. */
+    hasOfflineBanner?: boolean;
   };
 
 export function Screen({
   backdrop,
   header,
   isScrollable = true,
+  hasOfflineBanner = true,
   children,
   footer,
   onRefresh,
@@ -57,7 +60,7 @@ export function Screen({
       <Stack gap="sm" style={styles.header}>
         {Boolean(titleBarProps.title) && <TitleBar {...titleBarProps} />}
         {header}
-        <OfflineBanner />
+        {hasOfflineBanner && <OfflineBanner />}
       </Stack>
       <Body footer={footer} onRefresh={onRefresh}>
         {children}

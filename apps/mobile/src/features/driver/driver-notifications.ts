@@ -2,7 +2,10 @@ import type { OfferResponse } from '@longbed/api-client';
 import { formatCount, formatMiles, formatMoney, joinDetails } from '@longbed/shared';
 
 import type { DeviceAdapters } from '@/device';
+import { selectJobEntries } from '@/features/active-job/job-progress';
+import { describeRefusal, findRefusedEntry } from '@/features/active-job/refused-entries';
 import { showInBackground, type AppNotification } from '@/features/notifications/local-notification';
+import type { QueueEntry } from '@/features/offline-queue/entry-handlers';
 
 import { isJobLost, selectActiveJob, selectPendingOffer, type LocalDriverState } from './driver-state';
 
@@ -19,6 +22,14 @@ const describeNewOffer: Describe = (state, previousState) => {
   if (!offer || offer.id === previousState.offer?.id) return null;
   const title = `New haul: earn ${formatMoney(offer.payCents)}`;
   return { id: OFFER_NOTIFICATION_ID, title, body: summarizeOffer(offer), path: '' };
+};
+
+/** A job first appears in the background when the response to Accept was lost. */
+const describeNewJob: Describe = (state, previousState) => {
+  const job = selectActiveJob(state);
+  if (!job || job.id === previousState.assignment?.job.id) return null;
+  const body = `${job.customerFirstName} is expecting you. Tap for the address.`;
+  return { id: `job:${job.id}`, title: 'The haul is yours', body, path: `active-job/${job.id}` };
 };
 
 const describeLostJob: Describe = ({ assignment }, previousState) => {
@@ -60,6 +71,7 @@ const describeForcedOffline: Describe = (state, previousState) => {
 
 const describers = [
   describeNewOffer,
+  describeNewJob,
   describeLostJob,
   describeNewMessages,
   describeSupersededStep,
@@ -79,4 +91,17 @@ export function notifyDriverOfChanges(
   if (selectPendingOffer(previousState) && !selectPendingOffer(state)) {
     adapters.notifications.dismiss(OFFER_NOTIFICATION_ID).catch(adapters.crashReporter.recordError);
   }
+}
+
+/** Raises a notification when a job's queued entry is refused, since nothing after it is sent until the driver acts. */
+export function notifyDriverOfRefusal(
+  adapters: DeviceAdapters,
+  entries: QueueEntry[],
+  previousEntries: QueueEntry[],
+): void {
+  const changedEntries = entries.filter((entry) => !previousEntries.includes(entry));
+  const entry = findRefusedEntry(selectJobEntries(changedEntries));
+  if (!entry) return;
+  const { title, message: body } = describeRefusal(entry);
+  showInBackground(adapters, { id: `job:${entry.groupId}`, title, body, path: `active-job/${entry.groupId}` });
 }

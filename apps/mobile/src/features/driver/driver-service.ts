@@ -11,20 +11,25 @@ import { isAxiosError } from 'axios';
 import { getErrorCode } from '@/api/errors';
 import { selectJobEntries } from '@/features/active-job/job-progress';
 import { getOfflineQueue } from '@/features/offline-queue/offline-queue';
-import { createUserScope } from '@/session/user-scope';
+import { createUserScope, isSignedInAs } from '@/session/user-scope';
 
 import { applyServerState } from './apply-server-state';
-import { selectActiveJob } from './driver-state';
+import { notifyDriverOfRefusal } from './driver-notifications';
+import { getPingBufferKey, selectActiveJob } from './driver-state';
 import { getDriverStore } from './driver-store';
 
 /** Keeps three things in agreement: the stored driver state, the server's, and the phone's location updates. */
 export const getDriverService = createUserScope((adapters, userId) => {
-  const { appState, backgroundLocation, crashReporter } = adapters;
+  const { appState, backgroundLocation, crashReporter, storage } = adapters;
   const driver = getDriverStore(adapters, userId);
   const queue = getOfflineQueue(adapters, userId);
   let hasFetchedConfig = false;
   let offlineRequest: Promise<void> | null = null;
   let trackingUpdate = Promise.resolve();
+
+  queue.store.subscribe((state, previousState) => {
+    if (previousState.isLoaded) notifyDriverOfRefusal(adapters, state.entries, previousState.entries);
+  });
 
   /** A failed request is repeated by the next trigger. Any other error is a defect. */
   function reportDefect(error: unknown): void {
@@ -92,14 +97,21 @@ export const getDriverService = createUserScope((adapters, userId) => {
     }
     await fetchConfig();
     let isApplied = false;
-    while (!isApplied) isApplied = await requestState(getDriverState);
+    // After a sign-out, a repeated request would carry the next user's token.
+    while (!isApplied && isSignedInAs(userId)) isApplied = await requestState(getDriverState);
   }
 
   /** Reconciles the tracking, sends a pending Go Offline and fetches the server's state. Never rejects. */
   async function sync(): Promise<void> {
     await driver.hydration;
     await reconcileTracking().catch(crashReporter.recordError);
-    await exchangeState().catch(reportDefect);
+    try {
+      await exchangeState();
+      driver.store.setState({ hasFailedSync: false });
+    } catch (error) {
+      driver.store.setState({ hasFailedSync: true });
+      reportDefect(error);
+    }
   }
 
   /** Rejects, leaving the driver Offline, when the server or the location service refuses. */
@@ -135,6 +147,7 @@ export const getDriverService = createUserScope((adapters, userId) => {
       hasFetchedConfig = false;
       driver.reset();
       await reconcileTracking().catch(crashReporter.recordError);
+      await storage.removeItem(getPingBufferKey(userId)).catch(crashReporter.recordError);
     },
   };
 });

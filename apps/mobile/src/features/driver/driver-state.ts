@@ -26,6 +26,8 @@ export type LocalDriverState = {
   isOnline: boolean;
   /** Go Offline has stopped the tracking, and the server does not know yet. */
   hasPendingOffline: boolean;
+  /** The last request for the server's state failed, so this state may be stale. */
+  hasFailedSync: boolean;
   wasPermissionRevoked: boolean;
   offer: OfferResponse | null;
   offerPhase: OfferPhase;
@@ -40,6 +42,7 @@ export const initialDriverState: LocalDriverState = {
   config: null,
   isOnline: false,
   hasPendingOffline: false,
+  hasFailedSync: false,
   wasPermissionRevoked: false,
   offer: null,
   offerPhase: 'dismissed',
@@ -47,6 +50,10 @@ export const initialDriverState: LocalDriverState = {
   supersededStep: null,
   unreadMessageCount: 0,
 };
+
+export function getPingBufferKey(userId: string): string {
+  return `ping-buffer:${userId}`;
+}
 
 export function isActiveStatus(status: JobResponse['status']): boolean {
   return status === 'assigned' || status === 'en_route_pickup' || status === 'loaded';

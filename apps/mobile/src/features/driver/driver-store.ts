@@ -23,10 +23,13 @@ function selectStoredState(state: LocalDriverState): Partial<LocalDriverState> {
 
 /** Returns a driver's durable state and the changes to it. Nothing may write to it before `hydration` resolves. */
 export const getDriverStore = createUserScope((adapters, userId) => {
+  const { storage, crashReporter } = adapters;
+  // The state in memory stays usable on a full disk.
+  const setItem = (key: string, value: string) => storage.setItem(key, value).catch(crashReporter.recordError);
   const store = createStore(
     persist(() => initialDriverState, {
       name: `driver-state:${userId}`,
-      storage: createJSONStorage(() => adapters.storage),
+      storage: createJSONStorage(() => ({ getItem: storage.getItem, removeItem: storage.removeItem, setItem })),
       partialize: selectStoredState,
       skipHydration: true,
     }),

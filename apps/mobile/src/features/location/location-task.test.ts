@@ -5,11 +5,11 @@ import { initializeServices } from '@/services';
 import { useSessionStore } from '@/session/session-store';
 import { buildFix, createTestAdapters } from '@/testing/adapters';
 import { buildDriverJob, buildOffer, DRIVER, mockDriverServer, restartAdapters } from '@/testing/driver';
-import { getSentBodies, httpMock } from '@/testing/http';
+import { buildError, getSentBodies, httpMock } from '@/testing/http';
 
 import { defineLocationTask } from './location-task';
 
-const START_MS = Date.parse('2027-01-16T15:00:00Z');
+const START_MS = Date.parse('2024-01-16T15:00:00Z');
 
 /** Starts the task as the system does after a kill: in the background, with no component and nothing in memory. */
 function startHeadless(previousAdapters) {
@@ -57,7 +57,7 @@ it('sends a ping over HTTP with the stored token after a headless start', async 
 
   expect(httpMock.history.post[0].headers.Authorization).toBe('Bearer stored-token');
   expect(getSentBodies('/driver/pings')).toEqual([
-    { pings: [{ lat: 38.9022, lng: -76.9996, heading: 0, recordedAt: '2027-01-16T15:00:00.000Z', jobId: 'job-1' }] },
+    { pings: [{ lat: 38.9022, lng: -76.9996, heading: 0, recordedAt: '2024-01-16T15:00:00.000Z', jobId: 'job-1' }] },
   ]);
 });
 
@@ -94,6 +94,15 @@ it('dates pings by the server’s clock', async () => {
   expect(getSentSeconds()).toEqual([[90]]);
 });
 
+it('dates no ping in the future when the satellite time is ahead of the device’s clock', async () => {
+  const { adapters } = await setUpHeadlessDriver();
+
+  await adapters.backgroundLocation.runTask([buildFix({ timestamp: Date.now() + 300_000 })]);
+
+  const [{ pings }] = getSentBodies('/driver/pings');
+  expect(Date.parse(pings[0].recordedAt)).toBeLessThanOrEqual(Date.now());
+});
+
 it('buffers a job’s pings without a signal, across a kill, and sends them once', async () => {
   const { adapters, server } = await setUpHeadlessDriver({ job: buildDriverJob() });
   server.isReachable = false;
@@ -127,12 +136,36 @@ it('sends at most 500 pings, the newest', async () => {
 
 it('drains the offline queue', async () => {
   const { adapters, server } = await setUpHeadlessDriver({ job: buildDriverJob() });
-  const payload = { deviceTime: '2027-01-16T15:00:00Z' };
+  const payload = { deviceTime: '2024-01-16T15:00:00Z' };
   await getOfflineQueue(adapters, DRIVER.id).enqueue({ id: 'start', kind: 'job_start', groupId: 'job-1', payload });
 
   await runTaskAt(startHeadless(adapters), 0);
 
   expect(server.job.status).toBe('loaded');
+});
+
+it('notifies of a queued step that the server refuses', async () => {
+  const { adapters } = await setUpHeadlessDriver({ job: buildDriverJob() });
+  const entry = { id: 'start', kind: 'job_start', groupId: 'job-1', payload: {}, errorCode: null };
+  await adapters.storage.setItem(`offline-queue:${DRIVER.id}`, JSON.stringify([entry]));
+  httpMock.onPost('/jobs/job-1/start').reply(422, buildError('photo_required'));
+
+  await runTaskAt(adapters, 0, 3);
+
+  expect(getNotifications(adapters)).toMatchObject([
+    { title: 'Start Job didn’t go through', data: { path: 'active-job/job-1' } },
+  ]);
+});
+
+it('notifies of a job whose Accept response was lost', async () => {
+  const { adapters, server } = await setUpHeadlessDriver();
+  server.job = buildDriverJob();
+
+  await runTaskAt(adapters, 0, 3);
+
+  expect(getNotifications(adapters)).toMatchObject([
+    { title: 'The haul is yours', data: { path: 'active-job/job-1' } },
+  ]);
 });
 
 it('notifies of an offer once, and withdraws the notification when the offer closes', async () => {
@@ -175,6 +208,17 @@ it('stops the updates and says so when the server has taken the driver Offline',
 
   expect(await adapters.backgroundLocation.hasStartedUpdates()).toBe(false);
   expect(getNotifications(adapters)).toMatchObject([{ title: 'You’re Offline' }]);
+});
+
+it('stops the updates, says so and erases the job when the session expires', async () => {
+  const { adapters } = await setUpHeadlessDriver({ job: buildDriverJob() });
+  httpMock.onPost('/driver/pings').reply(401, buildError('unauthenticated'));
+
+  await runTaskAt(adapters, 0);
+
+  expect(await adapters.backgroundLocation.hasStartedUpdates()).toBe(false);
+  expect(getNotifications(adapters)).toMatchObject([{ title: 'You’re Offline' }]);
+  expect([...adapters.storage.values.values()].join()).not.toContain('924 5th St NE');
 });
 
 it('stops the updates, sending nothing, when nobody is signed in', async () => {

@@ -1,8 +1,9 @@
 import type { DeviceAdapters, LocationFix } from '@/device';
-import { getDriverStore } from '@/features/driver/driver-store';
+import { getDriverService } from '@/features/driver/driver-service';
 import { getOfflineQueue } from '@/features/offline-queue/offline-queue';
 import { initializeServices } from '@/services';
 import { useSessionStore } from '@/session/session-store';
+import { isSignedInAs } from '@/session/user-scope';
 
 import { getPingReporter } from './ping-reporter';
 
@@ -12,12 +13,14 @@ async function runLocationTask(adapters: DeviceAdapters, fixes: LocationFix[]): 
   const { status, user } = useSessionStore.getState();
   if (status !== 'signed_in' || !user) return adapters.backgroundLocation.stopUpdates();
 
-  const driver = getDriverStore(adapters, user.id);
+  const driver = getDriverService(adapters, user.id);
   await driver.hydration;
   if (!driver.store.getState().isOnline) return adapters.backgroundLocation.stopUpdates();
 
   const reportFixes = getPingReporter(adapters, user.id);
   await Promise.all([reportFixes(fixes), getOfflineQueue(adapters, user.id).drainIfDue()]);
+  // One of those requests may have found the session expired.
+  if (!isSignedInAs(user.id)) await driver.shutDown();
 }
 
 /**

@@ -5,7 +5,7 @@ import { isRetryableError } from '@/api/errors';
 import { toServerTime } from '@/api/server-clock';
 import type { LocationFix } from '@/device';
 import { getDriverService } from '@/features/driver/driver-service';
-import { selectActiveJob } from '@/features/driver/driver-state';
+import { getPingBufferKey, selectActiveJob } from '@/features/driver/driver-state';
 import { sendSocketEvent } from '@/realtime/socket';
 import { createUserScope } from '@/session/user-scope';
 
@@ -14,12 +14,10 @@ const MAX_BUFFERED_PING_COUNT = 500;
 /** Fixes arrive with jitter, so one that is this share of the interval after the last ping is already due. */
 const DUE_INTERVAL_SHARE = 0.85;
 
-export function getPingBufferKey(userId: string): string {
-  return `ping-buffer:${userId}`;
-}
-
 function toPing({ lat, lng, heading, timestamp }: LocationFix, jobId: string | null): Ping {
-  return { lat, lng, heading, recordedAt: new Date(toServerTime(timestamp)).toISOString(), jobId };
+  // Android may date a fix by satellite time, which is ahead of a slow clock. The server drops a ping from the future.
+  const recordedAt = new Date(toServerTime(Math.min(timestamp, Date.now()))).toISOString();
+  return { lat, lng, heading, recordedAt, jobId };
 }
 
 /** Keeps the newest ping, and the older ones that form a job's track. */

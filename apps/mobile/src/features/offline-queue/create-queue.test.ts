@@ -204,3 +204,26 @@ it('applies every entry in its group’s order, one at a time, through any fault
     { seed: 20270116, numRuns: 200 },
   );
 });
+
+it('sends each entry once while storage is full', async () => {
+  const { queue, storage, getSentIds } = await setUpFilledQueue(buildEntry('a1'), buildEntry('a2'));
+  storage.setItem.mockRejectedValue(new Error('Disk full'));
+
+  await queue.drain();
+  await queue.drain();
+
+  expect(getSentIds()).toEqual(['a1', 'a2']);
+});
+
+it('ends the backoff when the device’s clock is set back', async () => {
+  jest.useFakeTimers({ now: 3_600_000 });
+  const { queue, send, getSentIds } = await setUpFilledQueue(buildEntry('a1'));
+  send.mockRejectedValueOnce(buildHttpError(503));
+  await queue.drain();
+
+  jest.setSystemTime(0);
+  await queue.drainIfDue();
+  jest.useRealTimers();
+
+  expect(getSentIds()).toEqual(['a1', 'a1']);
+});

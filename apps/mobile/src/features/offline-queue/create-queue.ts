@@ -19,6 +19,8 @@ export type QueueState<Entry> = {
   retryAt: number | null;
 };
 
+type Transform<Entry> = (entries: Entry[]) => Entry[];
+
 type QueueOptions<Entry> = {
   storage: StorageAdapter;
   storageKey: string;
@@ -45,23 +47,33 @@ export function createQueue<Entry extends StoredEntry>(options: QueueOptions<Ent
   let activeDrain: Promise<void> | null = null;
   let isDrainRequested = false;
   let failureCount = 0;
+  let lastFailureAt = 0;
 
-  async function applyUpdate(transform: (entries: Entry[]) => Entry[]): Promise<void> {
+  function storeEntries(entries: Entry[]): Promise<void> {
+    return entries.length > 0 ? storage.setItem(storageKey, JSON.stringify(entries)) : storage.removeItem(storageKey);
+  }
+
+  async function applyUpdate(transform: Transform<Entry>, saveEntries: typeof storeEntries): Promise<void> {
     if (!store.getState().isLoaded) {
       store.setState({ isLoaded: true, entries: JSON.parse((await storage.getItem(storageKey)) ?? '[]') });
     }
     const currentEntries = store.getState().entries;
     const entries = transform(currentEntries);
     if (entries === currentEntries) return;
-    await (entries.length > 0 ? storage.setItem(storageKey, JSON.stringify(entries)) : storage.removeItem(storageKey));
+    await saveEntries(entries);
     store.setState({ entries });
   }
 
   /** Updates run in call order, and reach the store only after storage has accepted them. */
-  function updateEntries(transform: (entries: Entry[]) => Entry[]): Promise<void> {
-    const update = lastUpdate.then(() => applyUpdate(transform));
+  function updateEntries(transform: Transform<Entry>, saveEntries = storeEntries): Promise<void> {
+    const update = lastUpdate.then(() => applyUpdate(transform, saveEntries));
     lastUpdate = update.catch(() => {});
     return update;
+  }
+
+  /** Applies a change even when storage refuses it, so that a full disk never keeps the queue at one entry. */
+  function forceUpdate(transform: Transform<Entry>): Promise<void> {
+    return updateEntries(transform, (entries) => storeEntries(entries).catch(recordError));
   }
 
   function load(): Promise<void> {
@@ -69,12 +81,12 @@ export function createQueue<Entry extends StoredEntry>(options: QueueOptions<Ent
   }
 
   function setErrorCode(id: string, errorCode: string | null): Promise<void> {
-    return updateEntries((entries) => entries.map((entry) => (entry.id === id ? { ...entry, errorCode } : entry)));
+    return forceUpdate((entries) => entries.map((entry) => (entry.id === id ? { ...entry, errorCode } : entry)));
   }
 
   async function removeEntries(isRemoved: (entry: Entry) => boolean): Promise<void> {
     let removedEntries: Entry[] = [];
-    await updateEntries((entries) => {
+    await forceUpdate((entries) => {
       removedEntries = entries.filter(isRemoved);
       return entries.filter((entry) => !isRemoved(entry));
     });
@@ -83,7 +95,8 @@ export function createQueue<Entry extends StoredEntry>(options: QueueOptions<Ent
 
   function scheduleRetry(): void {
     const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount++, MAX_RETRY_DELAY_MS);
-    store.setState({ retryAt: Date.now() + delayMs });
+    lastFailureAt = Date.now();
+    store.setState({ retryAt: lastFailureAt + delayMs });
   }
 
   /** Returns false when the entry must wait, and every later entry with it. */
@@ -136,7 +149,9 @@ export function createQueue<Entry extends StoredEntry>(options: QueueOptions<Ent
 
     /** Drains, unless a drain is running or the backoff has not elapsed. */
     async drainIfDue(): Promise<void> {
-      if (!activeDrain && (store.getState().retryAt ?? 0) <= Date.now()) await drain();
+      const now = Date.now();
+      const wasClockSetBack = now < lastFailureAt;
+      if (!activeDrain && ((store.getState().retryAt ?? 0) <= now || wasClockSetBack)) await drain();
     },
 
     /** Resolves once the entry is stored, and sends it afterwards. Rejects, queuing nothing, when storage fails. */

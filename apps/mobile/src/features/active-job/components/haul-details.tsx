@@ -7,7 +7,7 @@ import type { StopKind } from '@/features/driver/driver-state';
 
 import { stopWordings } from '../stop-wordings';
 
-export function HaulStops({ job }: { job: JobResponse }) {
+function HaulStops({ job }: { job: JobResponse }) {
   function describeStop(stopKind: StopKind) {
     const stop = job[stopKind];
     return { title: stop.label, subtitle: joinDetails(stopWordings[stopKind].name, formatStopDetails(stop)) };

@@ -3,7 +3,7 @@ import { formatMiles, formatMoney, joinDetails, sizeTierLabels } from '@longbed/
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { AmountCard, Button, EmptyState, IconTile, ItemCard, Screen } from '@/components';
+import { AmountCard, Button, EmptyState, IconTile, ItemCard, Screen, Stack } from '@/components';
 import { useDriverService } from '@/features/driver/hooks/use-driver';
 import { useQueuedEntries } from '@/features/offline-queue/hooks/use-offline-queue';
 import { PhotoGrid } from '@/features/photos/components/photo-grid';
@@ -54,19 +54,20 @@ export function JobSummary({ job, isReleased }: { job: JobResponse; isReleased: 
 
   return (
     <Screen
+      hasOfflineBanner={entries.length === 0}
       footer={
-        <>
+        <Stack gap="xs">
           <Button label="Done" size="large" onPress={() => navigation.dispatch(StackActions.popToTop())} />
           <Button
             label="Get help"
             variant="text"
             onPress={() => navigation.navigate('NewSupportThread', { jobId: job.id, topic: 'driving' })}
           />
-        </>
+        </Stack>
       }
     >
       <EmptyState illustration={<IconTile name={icon} tone={tone} size={72} isRound />} {...wording} />
-      <SupersededStepBanner />
+      <SupersededStepBanner jobId={job.id} />
       <RefusedWorkBanner />
       <PendingWorkBanner />
       {payCents > 0 && (

@@ -1,10 +1,10 @@
-import { getCodeMessage } from '@/api/errors';
 import { Banner, MapNotice, showActionSheet } from '@/components';
 import type { QueueEntry } from '@/features/offline-queue/entry-handlers';
 import { useIsQueueStalled, useOfflineQueue, useQueuedEntries } from '@/features/offline-queue/hooks/use-offline-queue';
 import { useConnectionState } from '@/realtime/hooks';
 
-import { describeEntries, JOB_ENTRY_KINDS, type JobEntry } from '../job-progress';
+import { describeEntries, JOB_ENTRY_KINDS } from '../job-progress';
+import { describeRefusal, findRefusedEntry } from '../refused-entries';
 
 /** Describes the job entries on their way to the server, or the lack of a signal. Null when there is nothing to say. */
 function usePendingWork() {
@@ -12,7 +12,7 @@ function usePendingWork() {
   const isStalled = useIsQueueStalled();
   const isReconnecting = useConnectionState() === 'reconnecting';
   // A refusal has its own banner, and blocks the entries after it.
-  if (entries.length === 0 || entries.some(({ errorCode }) => errorCode !== null)) return null;
+  if (entries.length === 0 || findRefusedEntry(entries)) return null;
 
   const work = describeEntries(entries);
   if (!isReconnecting && !isStalled) {
@@ -37,29 +37,22 @@ export function PendingWorkBanner() {
   return pendingWork && <Banner tone={pendingWork.tone} icon={pendingWork.icon} title={pendingWork.label} />;
 }
 
-const refusalTitles: Record<JobEntry['kind'], string> = {
-  job_photo: 'A photo wasn’t accepted',
-  job_photo_removal: 'A photo wasn’t removed',
-  job_start: 'Start Job didn’t go through',
-  job_complete: 'Mark Complete didn’t go through',
-};
-
 /** Shows the oldest refused job entry, with the two ways to unblock its job. */
 export function RefusedWorkBanner() {
   const queue = useOfflineQueue();
   const entries = useQueuedEntries(JOB_ENTRY_KINDS);
-  const refusedEntry = entries.find(({ errorCode }) => errorCode !== null);
-  if (!refusedEntry?.errorCode) return null;
+  const refusedEntry = findRefusedEntry(entries);
+  if (!refusedEntry) return null;
 
-  const { id, kind, groupId, errorCode } = refusedEntry;
-  const wording = { title: refusalTitles[kind], message: getCodeMessage(errorCode) };
+  const { id, kind, groupId } = refusedEntry;
+  const wording = describeRefusal(refusedEntry);
   const isStep = kind === 'job_start' || kind === 'job_complete';
   // What follows a step depends on it, and would be refused without it.
   const discardedEntries: QueueEntry[] = isStep
     ? entries.slice(entries.indexOf(refusedEntry)).filter((entry) => entry.groupId === groupId)
     : [refusedEntry];
 
-  function offerFixes() {
+  function showFixOptions() {
     void showActionSheet({
       ...wording,
       actions: [
@@ -75,5 +68,5 @@ export function RefusedWorkBanner() {
     });
   }
 
-  return <Banner tone="danger" {...wording} action={{ label: 'Fix', onPress: offerFixes }} />;
+  return <Banner tone="danger" {...wording} action={{ label: 'Fix', onPress: showFixOptions }} />;
 }

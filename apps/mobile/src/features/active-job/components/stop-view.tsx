@@ -58,6 +58,7 @@ export function StopView({ progress, config }: { progress: JobInProgress; config
         topLeft={<BackButton />}
         topCenter={<PendingWorkNotice />}
         sheetKey={JOB_STEP_LABELS[stepIndex]}
+        isMapOptional={work.hasArrived}
         expandedContent={<HaulDetails job={job} />}
         footer={
           <Stack gap="xs">
@@ -88,7 +89,7 @@ export function StopView({ progress, config }: { progress: JobInProgress; config
         {locationStatus !== null && locationStatus !== 'granted' && (
           <SettingsBanner
             icon="location-outline"
-            title="Allow location all the time"
+            title="Allow precise location all the time"
             message={`${job.customerFirstName} can’t follow your truck without it.`}
           />
         )}

@@ -9,6 +9,7 @@ import { useDevice } from '@/device';
 import { useDriverService, useDriverState } from '@/features/driver/hooks/use-driver';
 import { useIsWithinRadius, usePositionStore } from '@/features/location/hooks/use-position';
 import { useOfflineQueue } from '@/features/offline-queue/hooks/use-offline-queue';
+import type { LocalPhoto } from '@/features/photos/local-photo';
 import { capturePhotos } from '@/features/photos/photo-capture';
 
 import { confirmPosition } from '../confirm-position';
@@ -26,7 +27,7 @@ export function useStopWork(
   { job, stopKind, entries }: JobInProgress,
   { arrivalRadiusM, maxPhotoCount }: ClientConfig,
 ) {
-  const { haptics, crashReporter } = useDevice();
+  const { files, haptics, crashReporter } = useDevice();
   const { updateAssignment } = useDriverService();
   const { getCurrentPosition } = usePositionStore();
   const queue = useOfflineQueue();
@@ -51,6 +52,15 @@ export function useStopWork(
     showToast('We couldn’t save that on your phone. Free up some space and try again.', 'danger');
   }
 
+  async function enqueuePhoto({ id, uri, takenAt }: LocalPhoto, position: Coordinate | null) {
+    try {
+      await queue.enqueue({ id, kind: 'job_photo', groupId: jobId, payload: { purpose, uri, takenAt, position } });
+    } catch (error) {
+      await files.remove(uri);
+      throw error;
+    }
+  }
+
   const photoAddition = useMutation({
     async mutationFn() {
       const { photoLabel: title, photoHint: hint } = stopWordings[stopKind];
@@ -59,9 +69,7 @@ export function useStopWork(
         capturePhotos({ title, hint, maxCount: maxPhotoCount - photos.length }),
         getCoordinate(),
       ]);
-      for (const { id, uri, takenAt } of newPhotos) {
-        await queue.enqueue({ id, kind: 'job_photo', groupId: jobId, payload: { purpose, uri, takenAt, position } });
-      }
+      await Promise.all(newPhotos.map((photo) => enqueuePhoto(photo, position)));
     },
     onError: reportSaveFailure,
   });

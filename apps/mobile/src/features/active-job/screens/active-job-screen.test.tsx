@@ -76,6 +76,18 @@ it('deletes a photo’s file once it is uploaded', async () => {
   expect(server.job.photos).toMatchObject([{ purpose: 'pickup' }]);
 });
 
+it('says so, and deletes the file, when a photo cannot be queued', async () => {
+  const { adapters } = await renderJob();
+  adapters.storage.setItem.mockRejectedValue(new Error('Disk full'));
+
+  await pressButton('Add a photo');
+  await pressButton('Take photo');
+  await pressButton('Use photo');
+
+  expect(await screen.findByText(/Free up some space/)).toBeOnTheScreen();
+  expect(adapters.files.persistedUris.size).toBe(0);
+});
+
 it('starts without asking at 299 m', async () => {
   const { server } = await renderJob({ photos: [buildPhoto()] }, 299);
 
@@ -130,6 +142,18 @@ it('shows what was earned, and releases the wake lock, before Mark Complete is s
   expect(adapters.keepAwake.deactivate).toHaveBeenCalledTimes(1);
 });
 
+it('shows one no-signal banner on the summary', async () => {
+  const job = { status: 'loaded', dropoff: buildStop(), photos: [buildPhoto({ purpose: 'delivery' })] };
+  const { server } = await renderJob(job);
+  server.isReachable = false;
+  await dropSocket();
+
+  await pressButton('Mark Complete');
+
+  await screen.findByText('$64.60');
+  expect(screen.getAllByText(/No signal|offline/)).toHaveLength(1);
+});
+
 it('shows a refused step, and lets the driver redo it', async () => {
   await renderJob({ photos: [buildPhoto()] });
   httpMock.onPost('/jobs/job-1/start').reply(422, buildError('photo_required'));
@@ -151,6 +175,18 @@ it('links a superseded step to its support thread', async () => {
   await pressButton('Open');
 
   expect(getCurrentRoute()).toEqual({ name: 'SupportThread', params: { threadId: 'thread-1' } });
+});
+
+it('leaves an earlier job’s superseded step off this job’s summary', async () => {
+  mockDriverServer().job = buildDriverJob({ status: 'paid' });
+  const adapters = createTestAdapters();
+  const state = { supersededStep: { jobId: 'job-0', supportThreadId: 'thread-1' } };
+  await adapters.storage.setItem('driver-state:driver-1', JSON.stringify({ state, version: 0 }));
+
+  await renderDriverScreen(ActiveJobScreen, adapters);
+
+  await screen.findByText('Delivered');
+  expect(screen.queryByRole('button', { name: 'Open' })).toBeNull();
 });
 
 it('shows a cancellation with the driver’s share of the fee', async () => {

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Banner, Button, ErrorBanner, Icon, Row, Text, type IconName } from '@/components';
 import { useDevice, usePermission } from '@/device';
 import { useDriverProfile } from '@/features/apply/hooks/use-driver-profile';
+import { useIsPositionLost } from '@/features/location/hooks/use-position';
 import { useConnectionState } from '@/realtime/hooks';
 
 import { useDriverService } from '../hooks/use-driver';
@@ -14,11 +15,11 @@ import { SettingsBanner } from './settings-banner';
 const locationProblems: Record<LocationProblem, { title: string; message: string }> = {
   denied: {
     title: 'Allow location all the time',
-    message: 'We can’t send you nearby hauls without it, so you’re still Offline.',
+    message: 'Turn on Precise Location too. We can’t send you nearby hauls without both.',
   },
   revoked: {
     title: 'Location access was turned off',
-    message: 'We took you Offline. Allow location all the time to go back Online.',
+    message: 'We took you Offline. Allow precise location all the time to go back Online.',
   },
   no_fix: {
     title: 'We can’t find your location',
@@ -37,10 +38,31 @@ function StatusLine({ icon, color, label }: { icon: IconName; color: ColorName; 
   );
 }
 
+/** Says whether offers can reach an Online driver. */
+function MatchingStatus() {
+  const isReconnecting = useConnectionState() === 'reconnecting';
+  const isPositionLost = useIsPositionLost();
+
+  if (isReconnecting) {
+    return (
+      <StatusLine icon="cloud-offline-outline" color="warning" label="No signal. Offers resume when you’re back." />
+    );
+  }
+  return isPositionLost ? (
+    <Banner
+      tone="warning"
+      icon="location-outline"
+      title={locationProblems.no_fix.title}
+      message="Turn on location services, or move outdoors, to keep getting offers."
+    />
+  ) : (
+    <StatusLine icon="radio-outline" color="success" label="Looking for hauls near you" />
+  );
+}
+
 export function OnlineControls() {
   const { notifications, haptics } = useDevice();
   const driver = useDriverService();
-  const isReconnecting = useConnectionState() === 'reconnecting';
   const { status: notificationStatus } = usePermission(notifications.permission);
 
   function goOffline() {
@@ -57,11 +79,7 @@ export function OnlineControls() {
           message="You’ll miss offers while you’re in another app."
         />
       )}
-      {isReconnecting ? (
-        <StatusLine icon="cloud-offline-outline" color="warning" label="No signal. Offers resume when you’re back." />
-      ) : (
-        <StatusLine icon="radio-outline" color="success" label="Looking for hauls near you" />
-      )}
+      <MatchingStatus />
       <Button label="Go Offline" variant="outline" size="large" onPress={goOffline} />
     </>
   );

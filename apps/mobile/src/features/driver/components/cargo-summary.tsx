@@ -3,9 +3,10 @@ import { sizeTierLabels } from '@longbed/shared';
 import { StyleSheet } from 'react-native';
 
 import { Row, Stack, StatusPill, Text, TruckIllustration } from '@/components';
-import { PhotoStrip } from '@/features/photos/components/photo-strip';
 import { toDisplayPhotos } from '@/features/photos/local-photo';
 import { spacing } from '@/theme';
+
+import { ItemThumbnail } from './item-thumbnail';
 
 const THUMBNAIL_SIZE = 72;
 
@@ -16,25 +17,22 @@ export function CargoSummary({ cargo }: CargoSummaryProps) {
   const photos = toDisplayPhotos(cargo.photos.filter(({ purpose }) => purpose === 'item'));
 
   return (
-    <Stack gap="md">
-      <Row gap="md">
-        {photos.length === 1 ? (
-          <PhotoStrip photos={photos} />
-        ) : (
-          <TruckIllustration load={cargo.sizeTier} width={THUMBNAIL_SIZE} />
-        )}
-        <Stack isFlexible gap="xs">
-          <Text variant="bodyStrong">{cargo.itemDescription}</Text>
-          <Row style={styles.facts}>
-            <StatusPill label={sizeTierLabels[cargo.sizeTier]} tone="info" />
-            <Text variant="caption" color="textSecondary">
-              {cargo.hasLiftingHelp ? 'Someone will help lift' : 'No one to help lift'}
-            </Text>
-          </Row>
-        </Stack>
-      </Row>
-      {photos.length > 1 && <PhotoStrip photos={photos} />}
-    </Stack>
+    <Row gap="md">
+      {photos.length > 0 ? (
+        <ItemThumbnail photos={photos} size={THUMBNAIL_SIZE} />
+      ) : (
+        <TruckIllustration load={cargo.sizeTier} width={THUMBNAIL_SIZE} />
+      )}
+      <Stack isFlexible gap="xs">
+        <Text variant="bodyStrong">{cargo.itemDescription}</Text>
+        <Row style={styles.facts}>
+          <StatusPill label={sizeTierLabels[cargo.sizeTier]} tone="info" />
+          <Text variant="caption" color="textSecondary">
+            {cargo.hasLiftingHelp ? 'Someone will help lift' : 'No one to help lift'}
+          </Text>
+        </Row>
+      </Stack>
+    </Row>
   );
 }
 

@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
 
 import { useDevice } from '@/device';
-import { getPingBufferKey } from '@/features/location/ping-reporter';
 import { useResync, useSocketEvent } from '@/realtime/hooks';
 import { useCurrentUser } from '@/session/session-store';
 import { useSignOutHandler } from '@/session/sign-out';
@@ -10,14 +9,14 @@ import { isSignedInAs } from '@/session/user-scope';
 import { selectActiveJob } from '../driver-state';
 import { useDriverService, useDriverState } from './use-driver';
 
-const OFFLINE_RETRY_INTERVAL_MS = 10_000;
+const SYNC_RETRY_INTERVAL_MS = 10_000;
 
 /** Keeps the driver's state current from launch to sign-out. */
 export function useDriverSync(): void {
-  const { appState, storage, crashReporter } = useDevice();
+  const { appState } = useDevice();
   const userId = useCurrentUser().id;
   const driver = useDriverService();
-  const hasPendingOffline = useDriverState((state) => state.hasPendingOffline);
+  const isSyncDue = useDriverState((state) => state.hasPendingOffline || state.hasFailedSync);
 
   useEffect(() => {
     void driver.sync();
@@ -25,18 +24,17 @@ export function useDriverSync(): void {
     const unsubscribe = appState.subscribe((isForeground) => isForeground && driver.sync());
     return () => {
       unsubscribe();
-      if (isSignedInAs(userId)) return;
       // This covers an expired session too, which runs no sign-out handler.
-      void driver.shutDown();
-      storage.removeItem(getPingBufferKey(userId)).catch(crashReporter.recordError);
+      if (!isSignedInAs(userId)) void driver.shutDown();
     };
-  }, [appState, crashReporter, driver, storage, userId]);
+  }, [appState, driver, userId]);
 
+  // The socket can outlive a failed request, and then nothing else would repeat it.
   useEffect(() => {
-    if (!hasPendingOffline) return;
-    const interval = setInterval(driver.sync, OFFLINE_RETRY_INTERVAL_MS);
+    if (!isSyncDue) return;
+    const interval = setInterval(driver.sync, SYNC_RETRY_INTERVAL_MS);
     return () => clearInterval(interval);
-  }, [driver, hasPendingOffline]);
+  }, [driver, isSyncDue]);
 
   useResync(driver.sync);
   useSocketEvent('user.updated', driver.sync);

@@ -31,7 +31,7 @@ export function TodayEarnings() {
       <Row gap="sm" align="stretch">
         <StatTile value={String(data.today.tripCount)} label={data.today.tripCount === 1 ? 'Haul' : 'Hauls'} />
         <StatTile value={formatMoney(data.today.tipCents)} label="Tips" />
-        <StatTile value={formatWeekday(data.nextPayout.date)} label="Next payout" />
+        <StatTile value={formatWeekday(data.nextPayout.date)} label="Payout" />
       </Row>
     </Stack>
   );

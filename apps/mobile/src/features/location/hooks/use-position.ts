@@ -9,8 +9,15 @@ import { useCurrentUser, useSessionStore } from '@/session/session-store';
 import { getPingReporter } from '../ping-reporter';
 import { getPositionStore } from '../position-store';
 
+/** Well inside the 60 s after which matching skips a silent driver. */
+const FIX_POLL_INTERVAL_MS = 15_000;
+
 export function usePositionStore() {
   return getPositionStore(useDevice(), useCurrentUser().id);
+}
+
+export function useIsPositionLost(): boolean {
+  return useStore(usePositionStore().store, ({ isPositionLost }) => isPositionLost);
 }
 
 /** Renders again only when the answer changes. An unknown position is not within any radius. */
@@ -35,17 +42,30 @@ export function usePositionWatcher(): void {
   // A watch that began without the permission stays silent, so it restarts whenever that may have changed.
   useEffect(() => {
     if (!isOnline && !(isDriverMode && permissionStatus === 'granted')) return;
-    const { store } = getPositionStore(adapters, userId);
+    const { store, getCurrentPosition } = getPositionStore(adapters, userId);
     const reportFixes = getPingReporter(adapters, userId);
 
     function handleFix(position: LocationFix) {
-      store.setState({ position });
+      store.setState({ position, isPositionLost: false });
       void reportFixes([position]);
+    }
+
+    // A parked phone may yield no fix until it is asked for one.
+    async function pollFix() {
+      const position = await getCurrentPosition();
+      if (position) handleFix(position);
+      else store.setState({ isPositionLost: true });
     }
 
     void adapters.location.getCurrentFix().then((position) => {
       if (!store.getState().position) store.setState({ position });
     });
-    return adapters.location.watchFixes(handleFix);
+    const stopWatching = adapters.location.watchFixes(handleFix);
+    const interval = isOnline ? setInterval(pollFix, FIX_POLL_INTERVAL_MS) : undefined;
+    return () => {
+      stopWatching();
+      clearInterval(interval);
+      store.setState({ isPositionLost: false });
+    };
   }, [adapters, isDriverMode, isOnline, permissionStatus, userId]);
 }

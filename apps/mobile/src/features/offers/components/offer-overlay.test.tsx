@@ -1,6 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
 
 import { serverClockStore } from '@/api/server-clock';
+import { ModalSheet } from '@/components';
+import { buildPhoto } from '@/testing/builders';
 import { buildDriverJob, buildOffer, mockDriverServer, renderDriverScreen } from '@/testing/driver';
 import { buildError, getSentBodies, httpMock } from '@/testing/http';
 import { getCurrentRoute, pressButton } from '@/testing/render';
@@ -35,6 +39,14 @@ it('shows the pay, both areas, the item and the slot, with a haptic', async () =
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
   expect(adapters.haptics.play).toHaveBeenCalledWith('warning');
+});
+
+it('opens every item photo from one thumbnail', async () => {
+  await renderOffer({ photos: ['a', 'b', 'c'].map((id) => buildPhoto({ id, purpose: 'item' })) });
+
+  await pressButton('View 3 item photos');
+
+  expect(screen.getByText('Photo 1 of 3')).toBeOnTheScreen();
 });
 
 it('expires by the server’s clock', async () => {
@@ -92,4 +104,69 @@ it('does not reopen a declined offer that the server still lists', async () => {
 
   expect(getSentBodies(RESPOND_PATH)).toEqual([{ response: 'decline' }]);
   expect(screen.queryByRole('button', { name: 'Accept' })).toBeNull();
+});
+
+it('opens the job when Accept and the request after it both lost their responses', async () => {
+  const { server } = await renderOffer();
+  httpMock.onPost(RESPOND_PATH).networkError();
+  Object.assign(server, { offer: null, job: buildDriverJob(), isReachable: false });
+  await pressButton('Accept');
+  await screen.findByRole('button', { name: 'Retry' });
+
+  server.isReachable = true;
+  await act(() => jest.advanceTimersByTimeAsync(10_000));
+
+  expect(getCurrentRoute().name).toBe('ActiveJob');
+});
+
+it('closes a screen’s own modal, which would cover the offer', async () => {
+  function ScreenWithSheet() {
+    const [isVisible, setIsVisible] = useState(true);
+    return <ModalSheet isVisible={isVisible} title="Add a card" onClose={() => setIsVisible(false)} />;
+  }
+  mockDriverServer({ isOnline: true });
+  await renderDriverScreen(ScreenWithSheet);
+
+  await emitSocketEvent({ type: 'offer.new', offer: buildOffer() });
+
+  expect(screen.queryByText('Add a card', { includeHiddenElements: true })).toBeNull();
+});
+
+describe('Android’s back button', () => {
+  let listeners;
+
+  beforeEach(() => {
+    listeners = [];
+    jest.replaceProperty(Platform, 'OS', 'android');
+    jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, listener) => {
+      listeners.push(listener);
+      return { remove: () => (listeners = listeners.filter((other) => other !== listener)) };
+    });
+  });
+  afterEach(() => {
+    jest.replaceProperty(Platform, 'OS', 'ios');
+    BackHandler.addEventListener.mockRestore();
+  });
+
+  async function pressBack() {
+    let isHandled;
+    await act(async () => (isHandled = listeners.at(-1)()));
+    return isHandled;
+  }
+
+  it('neither declines a pending offer nor reaches the screen beneath it', async () => {
+    await renderOffer();
+
+    expect(await pressBack()).toBe(true);
+    expect(screen.getByRole('button', { name: 'Accept' })).toBeOnTheScreen();
+  });
+
+  it('dismisses a closed offer', async () => {
+    await renderOffer();
+    await emitSocketEvent({ type: 'offer.expired', offerId: 'offer-1', cause: 'expired' });
+
+    await pressBack();
+
+    expect(screen.queryByText('Offer expired')).toBeNull();
+  });
 });

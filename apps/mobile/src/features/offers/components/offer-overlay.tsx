@@ -9,6 +9,7 @@ import { useDevice } from '@/device';
 import type { OfferPhase } from '@/features/driver/driver-state';
 import { useDriverService, useDriverState } from '@/features/driver/hooks/use-driver';
 
+import { useBackButton } from '../hooks/use-back-button';
 import { useOfferResponse } from '../hooks/use-offer-response';
 import { OfferDetails } from './offer-details';
 import { OfferMap } from './offer-map';
@@ -42,6 +43,9 @@ function OfferScreen({ offer, phase }: { offer: OfferResponse; phase: Exclude<Of
   const { id, payCents } = offer;
   // The server decides whether an Accept in flight was in time.
   const hasTimedOut = remainingSeconds === 0 && !acceptance.isPending;
+
+  // A stray press must not decline, which is final.
+  useBackButton(() => phase !== 'pending' && closeOffer(id, 'dismissed'));
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -87,7 +91,12 @@ function OfferScreen({ offer, phase }: { offer: OfferResponse; phase: Exclude<Of
 
   return (
     <FadeIn role="dialog" aria-modal aria-label="Job offer" style={StyleSheet.absoluteFill}>
-      <MapScreen renderMap={(padding) => <OfferMap offer={offer} padding={padding} />} sheetKey={phase} footer={footer}>
+      <MapScreen
+        renderMap={(padding) => <OfferMap offer={offer} padding={padding} />}
+        sheetKey={phase}
+        footer={footer}
+        isMapOptional
+      >
         {phase === 'pending' ? (
           <OfferDetails offer={offer} remainingSeconds={remainingSeconds} />
         ) : (

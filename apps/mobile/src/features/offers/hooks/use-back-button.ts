@@ -1,0 +1,14 @@
+import { useEffect } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** Sends Android's back button to `onPress`, instead of the navigator, while the caller is mounted. */
+export function useBackButton(onPress: () => void): void {
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onPress();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onPress]);
+}
