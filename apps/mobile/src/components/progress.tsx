@@ -24,7 +24,7 @@ export function StepProgress({ steps, currentIndex }: StepProgressProps) {
       style={styles.steps}
     >
       {steps.map((step, index) => (
-        <Stack key={step} isFlexible style={styles.steps}>
+        <Stack key={step} style={[styles.steps, styles.step]}>
           <View style={[styles.track, index <= currentIndex && styles.fill]} />
           <Text
             variant={index === currentIndex ? 'smallStrong' : 'small'}
@@ -73,6 +73,8 @@ export function ProgressBar({ progress, label = 'Progress' }: ProgressBarProps) 
 
 const useStyles = createStyles(({ colors }) => ({
   steps: { gap: 6 },
+  // Steps are equally wide, except that a label wider than `minWidth` widens its own.
+  step: { flexGrow: 1, flexShrink: 1, minWidth: 56 },
   track: {
     height: 4,
     overflow: 'hidden',

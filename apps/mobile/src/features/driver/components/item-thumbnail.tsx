@@ -1,9 +1,8 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components';
 import { PhotoTile } from '@/features/photos/components/photo-tile';
-import { PhotoViewer } from '@/features/photos/components/photo-viewer';
+import { showPhotoViewer } from '@/features/photos/components/photo-viewer';
 import type { DisplayPhoto } from '@/features/photos/local-photo';
 import { createStyles, radius, spacing } from '@/theme';
 
@@ -12,7 +11,6 @@ type ItemThumbnailProps = { photos: DisplayPhoto[]; size: number };
 /** Shows the first of `photos` and how many follow it. A tap opens them all. */
 export function ItemThumbnail({ photos, size }: ItemThumbnailProps) {
   const styles = useStyles();
-  const [isViewerOpen, setIsViewerOpen] = useState(false);
   const [firstPhoto, ...otherPhotos] = photos;
   if (!firstPhoto) return null;
 
@@ -21,7 +19,7 @@ export function ItemThumbnail({ photos, size }: ItemThumbnailProps) {
       <PhotoTile
         photo={firstPhoto}
         name={otherPhotos.length > 0 ? `${photos.length} item photos` : 'item photo'}
-        onOpen={() => setIsViewerOpen(true)}
+        onOpen={() => showPhotoViewer(photos, 0)}
         style={{ width: size, height: size }}
       />
       {otherPhotos.length > 0 && (
@@ -29,7 +27,6 @@ export function ItemThumbnail({ photos, size }: ItemThumbnailProps) {
           <Text variant="smallStrong">+{otherPhotos.length}</Text>
         </View>
       )}
-      {isViewerOpen && <PhotoViewer photos={photos} onClose={() => setIsViewerOpen(false)} />}
     </View>
   );
 }
