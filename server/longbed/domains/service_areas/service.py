@@ -20,11 +20,6 @@ class OutOfServiceAreaError(InvalidRequestError):
     code = "out_of_service_area"
 
 
-async def find_active_area(session: AsyncSession, coordinate: Located) -> AreaSnapshot | None:
-    """Where active areas overlap, the oldest is returned."""
-    return next(iter(list_active_areas_at(await list_area_snapshots(session), coordinate.lat, coordinate.lng)), None)
-
-
 async def require_shared_area(session: AsyncSession, *, pickup: Located, dropoff: Located) -> AreaSnapshot:
     pickup_areas = list_active_areas_at(await list_area_snapshots(session), pickup.lat, pickup.lng)
     if not pickup_areas:
