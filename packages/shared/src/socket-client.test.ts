@@ -138,3 +138,12 @@ it('drops an event that is sent while not connected', () => {
   expect(client.send({ type: 'location.ping' })).toBe(false);
   expect(sockets[0].send).not.toHaveBeenCalled();
 });
+
+it('refuses an event while the socket is closing, so that the caller can use HTTP', () => {
+  const { client } = connectClient();
+  sockets[0].accept();
+
+  sockets[0].readyState = 2;
+
+  expect(client.send({ type: 'heartbeat' })).toBe(false);
+});

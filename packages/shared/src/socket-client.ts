@@ -6,6 +6,7 @@ const HEARTBEAT_TIMEOUT_MS = 5_000;
 const MIN_RECONNECT_DELAY_MS = 500;
 const MAX_RECONNECT_DELAY_MS = 15_000;
 const UNAUTHENTICATED_CLOSE_CODE = 4401;
+const CLOSING_READY_STATE = 2;
 
 /** `connecting` is the first attempt. `reconnecting` follows a failure and lasts until the server answers. */
 export type ConnectionState = 'connecting' | 'connected' | 'reconnecting';
@@ -71,8 +72,15 @@ export function createSocketClient(options: SocketClientOptions): SocketClient {
     needsResync = true;
   }
 
+  /** Returns false for a closing socket, which discards what it is sent and may report its close much later. */
+  function writeEvent(event: ClientEvent): boolean {
+    if (!socket || socket.readyState === CLOSING_READY_STATE) return false;
+    socket.send(JSON.stringify(event));
+    return true;
+  }
+
   function sendHeartbeat(): void {
-    socket?.send(JSON.stringify({ type: 'heartbeat' } satisfies ClientEvent));
+    writeEvent({ type: 'heartbeat' });
     scheduleStep(handleFailure, HEARTBEAT_TIMEOUT_MS);
   }
 
@@ -116,8 +124,7 @@ export function createSocketClient(options: SocketClientOptions): SocketClient {
   }
 
   function send(event: ClientEvent): boolean {
-    if (isConnected) socket?.send(JSON.stringify(event));
-    return isConnected;
+    return isConnected && writeEvent(event);
   }
 
   function close(): void {
