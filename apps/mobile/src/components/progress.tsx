@@ -25,7 +25,7 @@ export function StepProgress({ steps, currentIndex }: StepProgressProps) {
     >
       {steps.map((step, index) => (
         <Stack key={step} style={[styles.steps, styles.step]}>
-          <View style={[styles.track, index <= currentIndex && styles.fill]} />
+          <View style={[styles.track, styles.stepTrack, index <= currentIndex && styles.fill]} />
           <Text
             variant={index === currentIndex ? 'smallStrong' : 'small'}
             color={index === currentIndex ? 'text' : 'textSecondary'}
@@ -73,8 +73,9 @@ export function ProgressBar({ progress, label = 'Progress' }: ProgressBarProps) 
 
 const useStyles = createStyles(({ colors }) => ({
   steps: { gap: 6 },
-  // Steps are equally wide, except that a label wider than `minWidth` widens its own.
-  step: { flexGrow: 1, flexShrink: 1, minWidth: 56 },
+  step: { flexGrow: 1, flexShrink: 1 },
+  // Steps are equally wide, except that a label wider than this widens its own.
+  stepTrack: { minWidth: 60 },
   track: {
     height: 4,
     overflow: 'hidden',
