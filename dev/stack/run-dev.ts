@@ -82,7 +82,7 @@ Longbed is running. Press Ctrl-C to stop it.
   App preview   ${urls.preview}
   Ops console   ${urls.console}/
   Email inbox   ${urls.inbox}
-  API           ${urls.api}/docs
+  API           ${urls.api}
   Metro         ${urls.metro} (${phoneHint})
 
 Test logins, whose codes appear in the inbox and beside the preview:
