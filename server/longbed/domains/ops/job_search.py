@@ -2,7 +2,7 @@ import re
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, literal, select, tuple_, union
+from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, literal, select, tuple_, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from longbed.core.pagination import decode_cursor, encode_cursor
@@ -58,15 +58,13 @@ async def list_filter_conditions(session: AsyncSession, query: OpsJobQuery) -> l
     return conditions
 
 
-def list_text_matches(text: str) -> list[ColumnElement[bool]]:
+async def list_text_matches(session: AsyncSession, text: str) -> list[ColumnElement[bool]]:
     """Return the ways in which a job can match `text`. A job's reference is the start of its id."""
-    user_ids = select(select_matching_user_ids(text).cte("matching_users"))
-    matches = [
-        match_substring(Job.item_description, text),
-        Job.quote.has(match_substring(STOP_LABELS, text)),
-        Job.customer_id.in_(user_ids),
-        Job.driver_id.in_(user_ids),
-    ]
+    matches = [match_substring(Job.item_description, text), Job.quote.has(match_substring(STOP_LABELS, text))]
+    # Fetched first: with a subquery that turns out empty, PostgreSQL reads every job in time order.
+    if user_ids := (await session.scalars(select_matching_user_ids(text))).all():
+        any_user_id = any_(literal(user_ids, ARRAY(Uuid)))
+        matches += [Job.customer_id == any_user_id, Job.driver_id == any_user_id]
     id_prefix = text.lower().removeprefix("#").replace("-", "")
     if ID_PREFIX_PATTERN.fullmatch(id_prefix):
         matches.append(Job.id.between(UUID(id_prefix.ljust(32, "0")), UUID(id_prefix.ljust(32, "f"))))
@@ -81,7 +79,7 @@ async def search_jobs(session: AsyncSession, query: OpsJobQuery) -> Page[OpsJobS
         # trigram. One OR over all of them scans the table for a rare term.
         subqueries = [
             select(Job.id).where(match, *conditions).order_by(*NEWEST_FIRST).limit(row_limit).correlate(None)
-            for match in list_text_matches(text)
+            for match in await list_text_matches(session, text)
         ]
         conditions = [Job.id.in_(union(*subqueries))]
     rows = (await session.scalars(select(Job).where(*conditions).order_by(*NEWEST_FIRST).limit(row_limit))).all()
