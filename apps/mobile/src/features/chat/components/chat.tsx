@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
+import { ActivityIndicator, ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { Chip, ChipRow, EmptyState, ErrorBanner, QueryState, showErrorToast, Skeleton, Stack } from '@/components';
 import { useTheme } from '@/theme';
@@ -35,6 +35,7 @@ export function Chat({
 }: ChatProps) {
   const { colors } = useTheme();
   const listRef = useRef<FlashListRef<ChatRow>>(null);
+  const listHeightRef = useRef(0);
   const { query, rows, sendMessage } = useConversation(conversation, recipientId);
   const lastRow = rows.at(-1);
   const queuedRowId = lastRow?.state === 'sent' ? undefined : lastRow?.id;
@@ -44,6 +45,12 @@ export function Chat({
     if (queuedRowId) listRef.current?.scrollToEnd();
   }, [queuedRowId]);
 
+  // The keyboard shortens the list from below, which would hide the newest messages.
+  function keepEndInView({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    if (layout.height < listHeightRef.current) listRef.current?.scrollToEnd({ animated: false });
+    listHeightRef.current = layout.height;
+  }
+
   function loadEarlierMessages() {
     if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
   }
@@ -51,7 +58,7 @@ export function Chat({
   return (
     <Stack gap="sm" isFlexible>
       {rows.length > 0 && !query.data && <ErrorBanner error={query.error} onRetry={() => query.refetch()} />}
-      <Stack isFlexible>
+      <View style={styles.list} onLayout={keepEndInView}>
         {rows.length > 0 ? (
           <FlashList
             ref={listRef}
@@ -83,7 +90,7 @@ export function Chat({
             </QueryState>
           </ScrollView>
         )}
-      </Stack>
+      </View>
       {notice}
       {!isReadOnly && quickReplies.length > 0 && (
         <ChipRow>
@@ -109,4 +116,4 @@ export function ChatSkeleton() {
   );
 }
 
-const styles = StyleSheet.create({ emptyContent: { flexGrow: 1 } });
+const styles = StyleSheet.create({ list: { flex: 1 }, emptyContent: { flexGrow: 1 } });

@@ -8,6 +8,9 @@ import { PaymentPrompt } from '@/features/payments/components/payment-prompt';
 import { PhotoGrid } from '@/features/photos/components/photo-grid';
 import { toDisplayPhotos } from '@/features/photos/local-photo';
 
+// By photo count: the fewer share the width, the taller each one is, so that little of it is cropped.
+const PHOTO_HEIGHTS: Record<number, number> = { 1: 180, 2: 120, 3: 80, 4: 80 };
+
 type DeliveryScreenProps = { job: JobResponse; footer?: ReactNode; children: ReactNode };
 
 /** The part of Complete & Pay that the job alone can fill: the heading, the delivery photos and a failed payment. */
@@ -33,7 +36,7 @@ export function DeliveryScreen({ job, footer, children }: DeliveryScreenProps) {
   return (
     <Screen header={header} footer={footer}>
       <PaymentPrompt job={job} />
-      <PhotoGrid photos={photos} height={photos.length > 2 ? 80 : 120} />
+      <PhotoGrid photos={photos} height={PHOTO_HEIGHTS[photos.length]} />
       {children}
     </Screen>
   );
