@@ -1,6 +1,7 @@
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 
 from redis.asyncio import Redis
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
@@ -32,6 +33,8 @@ class AppContext:
     engine: AsyncEngine
     redis: Redis
     publisher: Publisher
+    # Held while a ping recomputes an ETA.
+    eta_lock: asyncio.Lock = field(default_factory=asyncio.Lock)
 
     @asynccontextmanager
     async def open_session(self) -> AsyncIterator[AsyncSession]:

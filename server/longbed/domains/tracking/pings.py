@@ -92,8 +92,13 @@ async def apply_ping(session: AsyncSession, context: AppContext, *, driver_id: U
     has_arrived = is_at_stop(position, Coordinate(lat=active_job.stop_lat, lng=active_job.stop_lng))
     is_eta_due = now >= active_job.eta_computed_at + timedelta(seconds=context.settings.eta_refresh_interval_s)
     eta = None
-    if is_eta_due or has_arrived != (active_job.arrived_at is not None):
-        eta = await refresh_progress(session, context, job_id=active_job.id, position=position, is_eta_due=is_eta_due)
+    # Routing costs several pings, and after a restart every ETA is due at once. So a process computes one at a
+    # time, and a ping that finds the lock held leaves its ETA to the next ping.
+    if is_eta_due and not context.eta_lock.locked():
+        async with context.eta_lock:
+            eta = await refresh_progress(session, context, job_id=active_job.id, position=position, is_eta_due=True)
+    elif has_arrived != (active_job.arrived_at is not None):
+        await refresh_progress(session, context, job_id=active_job.id, position=position, is_eta_due=False)
     event = DriverPositionEvent(job_id=active_job.id, position=position, eta=eta, has_arrived=has_arrived)
     # The driver's own screen needs only the new route.
     publish_event(session, event, user_ids=[active_job.customer_id, driver_id if eta else None])

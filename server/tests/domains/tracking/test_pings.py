@@ -124,6 +124,18 @@ async def test_eta_is_recomputed_every_30_seconds(client, context, clock, publis
     assert [event["eta"] is not None for event in events] == [False, False, True, False, False, True]
 
 
+async def test_ping_moves_marker_and_defers_eta_while_another_eta_is_computed(client, context, clock, publisher):
+    haul = await create_loaded_job(client, context)
+    clock.shift(30)
+
+    async with context.eta_lock:
+        await send_ping(client, haul.driver, PICKUP)
+    await send_ping(client, haul.driver, PICKUP)
+
+    events = publisher.get_events(haul.customer.id, "driver.position")
+    assert [event["eta"] is not None for event in events] == [False, True]
+
+
 async def test_wavering_arrival_notifies_customer_once(client, context, publisher):
     haul = await create_assigned_job(
         client, context, driver=await create_driver(context, position=move_north(PICKUP, 900))
