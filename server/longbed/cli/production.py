@@ -1,5 +1,6 @@
 """The production entry: settings from the environment, and gateways from the import paths in them."""
 
+import gc
 import pkgutil
 from typing import Any
 
@@ -14,6 +15,8 @@ from longbed.core.logs import configure_logging
 from longbed.core.settings import Settings
 from longbed.domains.routing.osrm_gateway import OsrmRoutingGateway
 from longbed.worker.app import create_worker
+
+GC_ALLOCATION_THRESHOLD = 10_000
 
 
 def load_settings() -> Settings:
@@ -47,7 +50,13 @@ def load_gateways(settings: Settings) -> Gateways:
 def create_production_app() -> FastAPI:
     configure_logging()
     settings = load_settings()
-    return create_app(settings, load_gateways(settings))
+    app = create_app(settings, load_gateways(settings))
+    # A full collection stops every socket of the process. Freezing leaves the loaded modules out of it, and the
+    # threshold lets the objects of a request or a ping die before they count toward one.
+    gc.collect()
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+    return app
 
 
 def create_production_worker() -> Celery:

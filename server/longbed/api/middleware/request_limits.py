@@ -1,4 +1,5 @@
 from contextlib import suppress
+from uuid import UUID
 
 from redis.exceptions import RedisError
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
@@ -14,16 +15,35 @@ from longbed.domains.auth.sessions import decode_token
 MAX_BODY_BYTES = 2 * 1024 * 1024
 MAX_SOCKET_MESSAGE_BYTES = 32 * 1024
 RATE_WINDOW_S = 60
+SOCKET_BATCH_SIZE = 10
 
 
 def get_client_address(connection: HTTPConnection) -> str:
     return connection.client.host if connection.client else "unknown"
 
 
-async def enforce_request_rate(context: AppContext, *, subject: str, limit: int) -> None:
+async def enforce_request_rate(context: AppContext, *, subject: str, limit: int, cost: int = 1) -> None:
     # Hauls under way matter more than the limit, so it is not enforced while Redis is down.
     with suppress(RedisError):
-        await enforce_rate_limit(context, name="requests", subject=subject, limit=limit, window_s=RATE_WINDOW_S)
+        await enforce_rate_limit(
+            context, name="requests", subject=subject, limit=limit, window_s=RATE_WINDOW_S, cost=cost
+        )
+
+
+class SocketRateLimiter:
+    """Counts one socket's messages against its user. It reserves a batch at a time, which saves most Redis calls."""
+
+    def __init__(self, context: AppContext, *, user_id: UUID) -> None:
+        self.context = context
+        self.subject = str(user_id)
+        self.reserved_count = 0
+
+    async def count_message(self) -> None:
+        if self.reserved_count == 0:
+            limit = self.context.settings.requests_per_user_per_minute
+            await enforce_request_rate(self.context, subject=self.subject, limit=limit, cost=SOCKET_BATCH_SIZE)
+            self.reserved_count = SOCKET_BATCH_SIZE
+        self.reserved_count -= 1
 
 
 async def enforce_limits(connection: HTTPConnection) -> None:

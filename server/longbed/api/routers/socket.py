@@ -9,7 +9,7 @@ from redis.exceptions import RedisError
 from sqlalchemy.exc import SQLAlchemyError
 
 from longbed.api.dependencies import Context
-from longbed.api.middleware.request_limits import enforce_request_rate
+from longbed.api.middleware.request_limits import SocketRateLimiter
 from longbed.api.socket_events import ClientEvent, HeartbeatAckEvent, ServerEvent, SocketErrorEvent
 from longbed.api.socket_handlers import handle_client_event
 from longbed.api.socket_hub import CloseCode, SocketHub, Subscriber
@@ -77,18 +77,20 @@ async def close_when_session_ends(context: AppContext, subscriber: Subscriber, *
 async def receive_events(
     websocket: WebSocket, context: AppContext, principal: Principal, subscriber: Subscriber
 ) -> None:
+    rate_limiter = SocketRateLimiter(context, user_id=principal.user.id)
     while (message := await websocket.receive())["type"] == "websocket.receive":
-        reply = await handle_message(context, principal, text=message.get("text") or "")
+        reply = await handle_message(context, principal, rate_limiter, text=message.get("text") or "")
         if reply is not None:
             subscriber.send(reply.model_dump_json())
     raise WebSocketDisconnect
 
 
-async def handle_message(context: AppContext, principal: Principal, *, text: str) -> ServerEvent | None:
-    user = principal.user
+async def handle_message(
+    context: AppContext, principal: Principal, rate_limiter: SocketRateLimiter, *, text: str
+) -> ServerEvent | None:
     try:
-        await enforce_request_rate(context, subject=str(user.id), limit=context.settings.requests_per_user_per_minute)
-        return await handle_client_event(context, user=user, event=CLIENT_EVENT_ADAPTER.validate_json(text))
+        await rate_limiter.count_message()
+        return await handle_client_event(context, user=principal.user, event=CLIENT_EVENT_ADAPTER.validate_json(text))
     except ValidationError as error:
         return SocketErrorEvent(code=InvalidRequestError.code, message=error.errors()[0]["msg"])
     except AppError as error:
