@@ -35,8 +35,12 @@ def build_candidate_query() -> Select[DriverPresence]:
             DriverPresence.last_seen_at >= bindparam("presence_cutoff"),
             DriverPresence.driver_id != bindparam("customer_id"),
             distance_m <= MATCH_RADIUS_M,
-            ~exists().where(Job.driver_id == DriverPresence.driver_id, match_statuses(ACTIVE_STATUSES)),
-            ~exists().where(Offer.driver_id == DriverPresence.driver_id, IS_OFFER_PENDING),
+            # NOT IN builds one hash table. For NOT EXISTS, PostgreSQL expects few active jobs among the finished
+            # ones and compares every driver with every active job.
+            DriverPresence.driver_id.not_in(
+                select(Job.driver_id).where(match_statuses(ACTIVE_STATUSES), Job.driver_id.is_not(None))
+            ),
+            DriverPresence.driver_id.not_in(select(Offer.driver_id).where(IS_OFFER_PENDING)),
             ~exists().where(is_earlier_offer, blocks_repeat),
         )
         .order_by(exists().where(is_earlier_offer), distance_m)
