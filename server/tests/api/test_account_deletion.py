@@ -35,7 +35,7 @@ from tests.factories.messages import create_thread, send_message
 from tests.factories.payments import create_bank_account, create_card
 from tests.factories.photos import upload_job_photo
 from tests.factories.quotes import build_stop_body
-from tests.factories.sockets import connect_socket, open_socket, serve_app, wait_for_close_code
+from tests.factories.sockets import connect_socket, open_socket, wait_for_close_code
 from tests.factories.users import create_agent, create_customer, create_driver
 from tests.fakes.payment_tokens import CAPTURE_FAILING_CARD
 
@@ -178,15 +178,31 @@ async def test_job_and_payout_totals_are_unchanged(client, context, clock, activ
     assert await compute_totals(context) == [11200, 11200, 9520, 9520]
 
 
-async def test_the_old_token_and_socket_are_refused(app, client, context):
+async def test_open_socket_closes_at_deletion(client, context, socket_url):
     customer = await create_customer(context)
-    async with serve_app(app) as url, open_socket(url, customer) as websocket:
+    async with open_socket(socket_url, customer) as websocket:
         await delete_account(client, customer)
 
         assert await wait_for_close_code(websocket) == 4401
-        async with connect_socket(url, customer.token) as new_websocket:
-            assert await wait_for_close_code(new_websocket) == 4401
-    assert (await client.get("/me", headers=customer.headers)).status_code == 401
+
+
+async def test_new_socket_is_refused_after_deletion(client, context, socket_url):
+    customer = await create_customer(context)
+    await delete_account(client, customer)
+
+    async with connect_socket(socket_url, customer.token) as websocket:
+        assert await wait_for_close_code(websocket) == 4401
+
+
+@pytest.mark.parametrize("elapsed_days", [0, 91], ids=["current token", "expired token"])
+async def test_token_of_deleted_account_is_refused_as_account_deleted(client, context, clock, elapsed_days):
+    customer = await create_customer(context)
+    await delete_account(client, customer)
+    clock.shift(elapsed_days * DAY_S)
+
+    response = await client.get("/me", headers=customer.headers)
+
+    assert (response.status_code, response.json()["code"]) == (401, "account_deleted")
 
 
 @pytest.mark.parametrize("role", ["customer", "driver"])

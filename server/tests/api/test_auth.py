@@ -137,3 +137,10 @@ async def test_name_with_nul_character_is_refused_by_field(client, context):
     response = await client.patch("/me", json={"displayName": "Sam\x00"}, headers=customer.headers)
 
     assert (response.status_code, list(response.json()["fields"])) == (422, ["displayName"])
+
+
+async def test_signed_out_token_is_refused_as_unauthenticated(client, context):
+    customer = await create_customer(context)
+    await client.post("/auth/sign-out", json={}, headers=customer.headers)
+
+    assert (await client.get("/me", headers=customer.headers)).json()["code"] == "unauthenticated"

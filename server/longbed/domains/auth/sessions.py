@@ -23,6 +23,12 @@ TOKEN_ALGORITHM = "HS256"
 SELECT_SESSION_USER = select(User).join(AuthSession).where(AuthSession.id == bindparam("auth_session_id"))
 
 
+class AccountDeletedError(UnauthenticatedError):
+    """The client erases what it stores for this user."""
+
+    code = "account_deleted"
+
+
 @dataclass(frozen=True)
 class Principal:
     user: User
@@ -43,19 +49,25 @@ async def create_session_token(session: AsyncSession, settings: Settings, *, use
     return jwt.encode(claims, load_token_key(settings.token_secret), TOKEN_ALGORITHM)
 
 
-def decode_token(settings: Settings, token: str) -> dict[str, Any]:
+def decode_token(settings: Settings, token: str, *, should_verify_expiry: bool = True) -> dict[str, Any]:
     try:
-        return jwt.decode(token, load_token_key(settings.token_secret), [TOKEN_ALGORITHM])
+        return jwt.decode(
+            token, load_token_key(settings.token_secret), [TOKEN_ALGORITHM], {"verify_exp": should_verify_expiry}
+        )
     except jwt.InvalidTokenError:
         raise UnauthenticatedError("token is malformed or expired") from None
 
 
 async def authenticate_token(session: AsyncSession, settings: Settings, *, token: str) -> Principal:
-    auth_session_id = UUID(decode_token(settings, token)["sid"])
+    """Return the token's user in one query. A deleted user's token raises AccountDeletedError, also once expired."""
+    claims = decode_token(settings, token, should_verify_expiry=False)
+    auth_session_id = UUID(claims["sid"])
     user = await session.scalar(SELECT_SESSION_USER, {"auth_session_id": auth_session_id})
-    if user is None:
-        raise UnauthenticatedError("the token's session is revoked")
-    return Principal(user=user, auth_session_id=auth_session_id)
+    if user is not None and user.deleted_at is None and claims["exp"] > get_current_time().timestamp():
+        return Principal(user=user, auth_session_id=auth_session_id)
+    if await session.scalar(select(User.deleted_at).where(User.id == UUID(claims["sub"]))) is not None:
+        raise AccountDeletedError("the token's user deleted their account")
+    raise UnauthenticatedError("the token's session is expired or revoked")
 
 
 async def revoke_sessions(session: AsyncSession, *, user_id: UUID, auth_session_id: UUID | None = None) -> None:
