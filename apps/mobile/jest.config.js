@@ -6,6 +6,7 @@ const UNTRANSPILED_PACKAGES = ['@gluestack-ui', '@gorhom', '@shopify/flash-list'
 const sharedConfig = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   setupFiles: ['<rootDir>/src/testing/mock-libraries.ts'],
+  setupFilesAfterEnv: ['<rootDir>/src/testing/configure-tests.ts'],
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
     pattern.replace('(?!(', `(?!(${UNTRANSPILED_PACKAGES.join('|')}|`),
   ),
