@@ -9,12 +9,10 @@ from pydantic import Field
 from sqlalchemy import select
 
 from longbed.api.dependencies import Context, Session
-from longbed.core.clock import get_current_time
 from longbed.core.schemas import ApiModel, RequestModel
-from longbed.domains.ledger.earnings import get_driver_zone
 from longbed.domains.payments.models import PaymentMethod
 from longbed.domains.payouts.models import PayoutAccount
-from longbed.domains.payouts.service import create_payout
+from longbed.domains.payouts.service import create_early_payout
 from tests.fakes.payment_tokens import tokenize_bank_account, tokenize_card
 from tests.fakes.payments import FakePaymentGateway
 
@@ -67,8 +65,6 @@ async def get_gateway_totals(user_id: UUID, session: Session, context: Context) 
 
 
 @router.post("/users/{user_id}/payout", status_code=204)
-async def create_early_payout(user_id: UUID, session: Session) -> None:
+async def pay_driver_early(user_id: UUID, session: Session) -> None:
     """Pay out everything that the driver has earned so far, without waiting for Tuesday or Friday."""
-    now = get_current_time()
-    today = now.astimezone(await get_driver_zone(session, driver_id=user_id)).date()
-    await create_payout(session, driver_id=user_id, period_end=today, cutoff=now)
+    await create_early_payout(session, driver_id=user_id)

@@ -1,5 +1,6 @@
 from collections.abc import Callable, Coroutine
 from dataclasses import dataclass
+from functools import cache
 from typing import Any
 
 from longbed.core.modules import import_submodules
@@ -19,6 +20,7 @@ class TaskDefinition:
         return self.function.__name__
 
 
+@cache
 def load_task_definitions() -> dict[str, TaskDefinition]:
     """Return the TASKS of every module in longbed.worker.tasks, by name."""
     return {definition.name: definition for module in import_submodules(tasks) for definition in module.TASKS}

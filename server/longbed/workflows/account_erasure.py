@@ -15,6 +15,7 @@ from longbed.domains.ledger.models import LedgerEntry
 from longbed.domains.matching.models import Offer, OfferStatus
 from longbed.domains.messaging.models import Message, Thread
 from longbed.domains.messaging.support import DAMAGE_REPORT_WINDOW
+from longbed.domains.notifications.service import delete_unsent_emails
 from longbed.domains.payments.methods import erase_payment_methods
 from longbed.domains.payments.models import Refund
 from longbed.domains.payouts.models import PayoutAccount
@@ -51,6 +52,7 @@ async def erase_personal_data(session: AsyncSession, settings: Settings, *, user
     await erase_photos(session, settings, user_id=user_id)
     await erase_payment_methods(session, user_id=user_id)
     await delete_all_saved_addresses(session, user_id=user_id)
+    await delete_unsent_emails(session, user_id=user_id)
 
 
 async def erase_booked_jobs(session: AsyncSession, *, user_id: UUID) -> None:
@@ -84,7 +86,7 @@ async def erase_free_text(session: AsyncSession, *, user_id: UUID) -> None:
 
 
 async def erase_driver_record(session: AsyncSession, *, user_id: UUID) -> None:
-    """Keep only what a last payout needs: the profile's service area and the gateway's account reference."""
+    """Keep only what the payout records need: the profile's service area and the gateway's account reference."""
     await session.execute(
         update(DriverProfile)
         .where(DriverProfile.user_id == user_id)

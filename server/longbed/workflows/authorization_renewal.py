@@ -6,14 +6,13 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from longbed.core.clock import get_current_time
-from longbed.core.email import Email
 from longbed.domains.jobs.models import Job, JobPaymentStatus
+from longbed.domains.jobs.notifications import notify_customer
 from longbed.domains.jobs.service import mark_job_changed
 from longbed.domains.jobs.states import JobStatus
-from longbed.domains.notifications.service import enqueue_email, enqueue_push
+from longbed.domains.notifications.service import enqueue_email
 from longbed.domains.payments.models import Payment, PaymentPurpose, PaymentStatus
 from longbed.domains.payments.service import create_payment, find_open_payment, list_payments, set_payment_status
-from longbed.domains.users.models import User
 from longbed.workflows.job_settlement import enqueue_payments
 
 # A hold has to outlast the slot by this much.
@@ -58,7 +57,5 @@ async def record_renewal_outcome(session: AsyncSession, *, job: Job, is_authoriz
         return
     title = "Your scheduled haul needs another card"
     body = "Your card was declined. Choose another in the Longbed app before your pickup time to keep the booking."
-    enqueue_push(session, user_id=job.customer_id, title=title, body=body, path=f"jobs/{job.id}")
-    customer = await session.get_one(User, job.customer_id)
-    if customer.email is not None:
-        enqueue_email(session, Email(recipient=customer.email, subject=title, text=body))
+    notify_customer(session, job, title=title, body=body)
+    enqueue_email(session, user_id=job.customer_id, subject=title, text=body)

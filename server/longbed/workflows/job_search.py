@@ -8,7 +8,6 @@ from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from longbed.core.clock import get_current_time
-from longbed.core.email import Email
 from longbed.core.settings import Settings
 from longbed.domains.jobs.models import CancellationCause, Job, JobPaymentStatus, match_statuses
 from longbed.domains.jobs.notifications import notify_customer
@@ -85,23 +84,22 @@ async def continue_search(session: AsyncSession, settings: Settings, *, job: Job
             return
         close_offer(session, offer, OfferStatus.EXPIRED)
     if is_past_deadline(job):
-        await time_out_search(session, settings, job=job)
+        time_out_search(session, settings, job=job)
     else:
         await send_next_offer(session, settings, job=job)
 
 
-async def time_out_search(session: AsyncSession, settings: Settings, *, job: Job) -> None:
+def time_out_search(session: AsyncSession, settings: Settings, *, job: Job) -> None:
     transition_job(session, job, JobAction.TIME_OUT_SEARCH)
     job.deadline_at = get_current_time() + timedelta(seconds=settings.unmatched_timeout_s)
     notify_customer(session, job, title="No driver yet", body="Keep waiting at the same price, or cancel for free.")
-    customer = await session.get_one(User, job.customer_id)
-    if job.quote.scheduled_for is not None and customer.email is not None:
+    if job.quote.scheduled_for is not None:
         text = (
             f"We haven't found a driver for your scheduled haul ({job.item_description}) yet.\n\n"
             "Open Longbed and tap Keep Waiting, and we'll keep looking at the same price. "
             f"If we don't hear from you in {settings.unmatched_timeout_s // 60} minutes, we'll cancel it at no charge."
         )
-        enqueue_email(session, Email(recipient=customer.email, subject="No driver yet for your haul", text=text))
+        enqueue_email(session, user_id=job.customer_id, subject="No driver yet for your haul", text=text)
 
 
 async def resume_search(session: AsyncSession, settings: Settings, *, job_id: UUID, customer: User) -> Job:

@@ -8,11 +8,12 @@ from longbed.core.clock import get_current_time
 from longbed.core.money import format_cents
 from longbed.core.outbox import enqueue_task
 from longbed.domains.jobs.models import Job, JobPaymentStatus
+from longbed.domains.jobs.notifications import notify_customer
 from longbed.domains.jobs.service import mark_job_changed, transition_job
 from longbed.domains.jobs.states import JobAction, JobStatus
 from longbed.domains.ledger.models import LedgerKind
 from longbed.domains.ledger.service import append_ledger_entry
-from longbed.domains.notifications.service import enqueue_push
+from longbed.domains.notifications.service import enqueue_receipt
 from longbed.domains.payments.methods import find_default_payment_method
 from longbed.domains.payments.models import Payment, PaymentMethod, PaymentPurpose, PaymentStatus
 from longbed.domains.payments.service import (
@@ -98,7 +99,7 @@ def close_charge(session: AsyncSession, *, job: Job) -> None:
     else:
         mark_job_changed(session, job)
     if job.charge_cents:
-        enqueue_task(session, "send_receipt", job.id)
+        enqueue_receipt(session, job_id=job.id)
 
 
 def fail_charge(session: AsyncSession, *, job: Job, due_cents: int) -> None:
@@ -106,10 +107,5 @@ def fail_charge(session: AsyncSession, *, job: Job, due_cents: int) -> None:
         return
     job.payment_status = JobPaymentStatus.PAYMENT_FAILED
     mark_job_changed(session, job)
-    enqueue_push(
-        session,
-        user_id=job.customer_id,
-        title="Your payment didn't go through",
-        body=f"Choose another card to pay {format_cents(due_cents)} for your haul.",
-        path=f"jobs/{job.id}",
-    )
+    body = f"Choose another card to pay {format_cents(due_cents)} for your haul."
+    notify_customer(session, job, title="Your payment didn't go through", body=body)

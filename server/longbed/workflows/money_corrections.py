@@ -19,6 +19,7 @@ from longbed.domains.payments.service import (
     require_no_open_payment,
     sum_captured_cents,
 )
+from longbed.domains.payouts.accounts import lock_payable_driver
 from longbed.domains.users.models import User
 from longbed.workflows.job_settlement import start_collection
 
@@ -143,6 +144,7 @@ async def append_adjustment(
 ) -> None:
     if driver_id is None or driver_id not in [driver.id for driver in await list_job_drivers(session, job_id=job.id)]:
         raise DriverNotOnJobError(f"driver_id={driver_id} never accepted job_id={job.id}")
+    await lock_payable_driver(session, driver_id=driver_id)
     append_ledger_entry(
         session,
         entry_id=request.id,

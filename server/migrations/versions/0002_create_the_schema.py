@@ -28,6 +28,17 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("identifier_hash", name=op.f("pk_sign_in_codes")),
     )
     op.create_table(
+        "durable_tasks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("arguments", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_durable_tasks")),
+    )
+    op.create_index(op.f("ix_durable_tasks_next_attempt_at"), "durable_tasks", ["next_attempt_at"], unique=False)
+    op.create_table(
         "sms_outbox",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("phone", sa.Text(), nullable=False),
@@ -983,5 +994,7 @@ def downgrade() -> None:
     )
     op.drop_table("users")
     op.drop_table("sms_outbox")
+    op.drop_index(op.f("ix_durable_tasks_next_attempt_at"), table_name="durable_tasks")
+    op.drop_table("durable_tasks")
     op.drop_table("sign_in_codes")
     op.drop_table("map_imports")

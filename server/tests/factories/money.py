@@ -3,9 +3,10 @@
 from uuid import uuid4
 
 from longbed.domains.payments.intents import MAX_RETRY_DELAY
+from longbed.domains.payouts.service import create_early_payout
 from longbed.worker.tasks.payments import reconcile_payments
 from tests.factories.jobs import create_delivered_job
-from tests.factories.payments import create_card
+from tests.factories.payments import create_bank_account, create_card
 from tests.factories.users import create_customer
 from tests.fakes.payment_tokens import APPROVED_CARD
 
@@ -50,4 +51,11 @@ async def run_reconciliation(context, clock):
     """Move the clock past every retry delay, and run what reconciliation then finds."""
     clock.shift(MAX_RETRY_DELAY)
     await reconcile_payments(context)
+    await context.publisher.run_tasks(context)
+
+
+async def pay_out_earnings(context, *, driver):
+    await create_bank_account(context, driver=driver)
+    async with context.open_session() as session:
+        await create_early_payout(session, driver_id=driver.id)
     await context.publisher.run_tasks(context)

@@ -57,3 +57,7 @@ async def create_driver(context, *, position=PICKUP, **profile_overrides):
         if position is not None:
             await set_online(session, driver_id=driver.id, position=position)
     return driver
+
+
+async def delete_account(client, account):
+    return await client.delete("/me", headers=account.headers)

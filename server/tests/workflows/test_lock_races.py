@@ -9,6 +9,7 @@ from longbed.workflows.account_deletion import delete_user_account
 from tests.factories.areas import PICKUP, move_north
 from tests.factories.jobs import create_assigned_job, create_delivered_job, send_step
 from tests.factories.locks import start_blocked_task
+from tests.factories.money import pay_out_earnings
 from tests.factories.photos import upload_job_photo
 from tests.factories.users import create_driver
 
@@ -28,6 +29,7 @@ async def test_arrival_at_pickup_during_start_job_is_not_arrival_at_dropoff(clie
 
 async def test_rating_during_driver_deletion_does_not_deadlock(client, context):
     haul = await create_delivered_job(client, context)
+    await pay_out_earnings(context, driver=haul.driver)
     rating_request = client.post("/ratings", json={"jobId": haul.job_id, "stars": 5}, headers=haul.customer.headers)
 
     async with context.open_session() as session:

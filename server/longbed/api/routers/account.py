@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 
 from longbed.api.dependencies import Context, CurrentUser, Session
-from longbed.workflows.account_deletion import DeletionPreview, delete_user_account, preview_deletion
+from longbed.workflows.account_deletion import DeletionPreview, delete_user_account, preview_deletion, send_final_payout
 
 router = APIRouter(tags=["me"])
 
@@ -13,4 +13,5 @@ async def get_deletion_preview(session: Session, user: CurrentUser) -> DeletionP
 
 @router.delete("/me", status_code=204)
 async def delete_account(session: Session, context: Context, user: CurrentUser) -> None:
+    await send_final_payout(session, context.gateways.payment, user_id=user.id)
     await delete_user_account(session, context.settings, user=user)

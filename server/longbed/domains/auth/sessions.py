@@ -16,6 +16,7 @@ from longbed.core.settings import Settings
 from longbed.domains.auth.models import AuthSession
 from longbed.domains.auth.schemas import SessionRevokedEvent
 from longbed.domains.users.models import User
+from longbed.domains.users.service import is_user_deleted
 
 TOKEN_ALGORITHM = "HS256"
 
@@ -65,7 +66,7 @@ async def authenticate_token(session: AsyncSession, settings: Settings, *, token
     user = await session.scalar(SELECT_SESSION_USER, {"auth_session_id": auth_session_id})
     if user is not None and user.deleted_at is None and claims["exp"] > get_current_time().timestamp():
         return Principal(user=user, auth_session_id=auth_session_id)
-    if await session.scalar(select(User.deleted_at).where(User.id == UUID(claims["sub"]))) is not None:
+    if await is_user_deleted(session, user_id=UUID(claims["sub"])):
         raise AccountDeletedError("the token's user deleted their account")
     raise UnauthenticatedError("the token's session is expired or revoked")
 

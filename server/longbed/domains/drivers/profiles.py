@@ -7,7 +7,6 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
-from longbed.core.email import Email
 from longbed.core.errors import ConflictError, NotFoundError
 from longbed.core.outbox import publish_event
 from longbed.core.settings import Settings
@@ -61,8 +60,7 @@ def notify_driver(session: AsyncSession, profile: DriverProfile, *, title: str, 
     """Push and email the news: an applicant or a suspended driver may not open the app for days."""
     publish_profile_update(session, profile)
     enqueue_push(session, user_id=profile.user_id, title=title, body=body, path="apply")
-    if profile.user.email is not None:
-        enqueue_email(session, Email(recipient=profile.user.email, subject=title, text=body))
+    enqueue_email(session, user_id=profile.user_id, subject=title, text=body)
 
 
 async def delete_replaced_documents(session: AsyncSession, settings: Settings, profile: DriverProfile) -> None:

@@ -6,10 +6,23 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from longbed.core.clock import get_current_time
+from longbed.core.errors import ConflictError
 from longbed.core.outbox import enqueue_task
 from longbed.core.payments import BankAccount, PaymentGateway
 from longbed.domains.payments.methods import attach_token, lock_user
 from longbed.domains.payouts.models import Payout, PayoutAccount, PayoutStatus
+from longbed.domains.users.service import is_user_deleted
+
+
+class DriverAccountDeletedError(ConflictError):
+    code = "driver_account_deleted"
+
+
+async def lock_payable_driver(session: AsyncSession, *, driver_id: UUID) -> None:
+    """Lock the driver against deletion, or raise for a deleted one, who could not correct a failed payout."""
+    await lock_user(session, user_id=driver_id)
+    if await is_user_deleted(session, user_id=driver_id):
+        raise DriverAccountDeletedError(f"driver_id={driver_id} deleted their account and cannot be paid")
 
 
 async def attach_bank_account(gateway: PaymentGateway, *, user_id: UUID, token: str) -> BankAccount:

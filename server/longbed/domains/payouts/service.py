@@ -8,18 +8,18 @@ from sqlalchemy import ColumnElement, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from longbed.core.clock import get_current_time
-from longbed.core.email import Email
 from longbed.core.money import format_cents
 from longbed.core.outbox import publish_event
 from longbed.core.payments import PaymentGateway, call_gateway
 from longbed.domains.drivers.models import DriverProfile
+from longbed.domains.ledger.earnings import get_driver_zone
 from longbed.domains.ledger.models import LedgerEntry
 from longbed.domains.ledger.schemas import EarningsUpdatedEvent
 from longbed.domains.notifications.service import enqueue_email, enqueue_push
 from longbed.domains.payments.methods import lock_user
 from longbed.domains.payouts.accounts import find_payout_account, start_payout_attempt
 from longbed.domains.payouts.models import Payout, PayoutStatus
-from longbed.domains.users.models import User
+from longbed.domains.payouts.schedule import ONE_DAY, get_day_start
 
 
 def match_unclaimed_entries(cutoff: datetime) -> ColumnElement[bool]:
@@ -41,11 +41,11 @@ async def list_owed_driver_ids(
     return (await session.scalars(statement)).all()
 
 
-async def create_payout(session: AsyncSession, *, driver_id: UUID, period_end: date, cutoff: datetime) -> None:
+async def create_payout(session: AsyncSession, *, driver_id: UUID, period_end: date, cutoff: datetime) -> Payout | None:
     """Claim the driver's unclaimed entries from before `cutoff`. A total of zero or less carries forward."""
     await lock_user(session, user_id=driver_id)
     if await session.scalar(select(exists().where(Payout.driver_id == driver_id, Payout.period_end == period_end))):
-        return
+        return None
     entries = (
         await session.scalars(
             select(LedgerEntry).where(LedgerEntry.driver_id == driver_id, match_unclaimed_entries(cutoff))
@@ -53,7 +53,7 @@ async def create_payout(session: AsyncSession, *, driver_id: UUID, period_end: d
     ).all()
     amount_cents = sum(entry.amount_cents for entry in entries)
     if amount_cents <= 0:
-        return
+        return None
     payout = Payout(
         id=uuid4(), driver_id=driver_id, period_end=period_end, amount_cents=amount_cents, status=PayoutStatus.PENDING
     )
@@ -62,6 +62,24 @@ async def create_payout(session: AsyncSession, *, driver_id: UUID, period_end: d
     for entry in entries:
         entry.payout_id = payout.id
     await start_or_fail_payout(session, payout)
+    return payout
+
+
+async def create_early_payout(session: AsyncSession, *, driver_id: UUID) -> Payout | None:
+    """Claim all that the driver has earned, today included, without waiting for a payout day."""
+    zone = await get_driver_zone(session, driver_id=driver_id)
+    today = get_current_time().astimezone(zone).date()
+    return await create_payout(
+        session, driver_id=driver_id, period_end=today, cutoff=get_day_start(today + ONE_DAY, zone)
+    )
+
+
+async def compute_owed_cents(session: AsyncSession, *, driver_id: UUID) -> int:
+    """Return the total of the entries that no payout has claimed, or 0 when it is negative."""
+    statement = select(func.sum(LedgerEntry.amount_cents)).where(
+        LedgerEntry.driver_id == driver_id, LedgerEntry.payout_id.is_(None)
+    )
+    return max(await session.scalar(statement) or 0, 0)
 
 
 async def start_or_fail_payout(session: AsyncSession, payout: Payout) -> None:
@@ -76,9 +94,7 @@ async def start_or_fail_payout(session: AsyncSession, payout: Payout) -> None:
     title = f"We couldn't send your {format_cents(payout.amount_cents)} payout"
     body = "Update your bank details in the Longbed app and we'll send it again right away."
     enqueue_push(session, user_id=payout.driver_id, title=title, body=body, path="bank-details")
-    driver = await session.get_one(User, payout.driver_id)
-    if driver.email is not None:
-        enqueue_email(session, Email(recipient=driver.email, subject=title, text=body))
+    enqueue_email(session, user_id=payout.driver_id, subject=title, text=body)
 
 
 async def execute_payout(session: AsyncSession, gateway: PaymentGateway, *, payout_id: UUID) -> None:

@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -15,6 +17,10 @@ class IdentifierInUseError(ConflictError):
 async def find_user(session: AsyncSession, *, identifier: Identifier) -> User | None:
     column = User.email if identifier.channel == "email" else User.phone
     return await session.scalar(select(User).where(column == identifier.value))
+
+
+async def is_user_deleted(session: AsyncSession, *, user_id: UUID) -> bool:
+    return await session.scalar(select(User.deleted_at).where(User.id == user_id)) is not None
 
 
 async def get_or_create_user(session: AsyncSession, *, identifier: Identifier) -> User:

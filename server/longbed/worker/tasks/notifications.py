@@ -1,8 +1,9 @@
 from uuid import UUID
 
 from longbed.core.context import AppContext
+from longbed.core.email import Email
 from longbed.core.push import PushPayload
-from longbed.domains.notifications.service import EMAIL_ADAPTER
+from longbed.domains.users.models import User
 from longbed.worker.definitions import TaskDefinition
 
 
@@ -16,8 +17,11 @@ async def unregister_device(context: AppContext, user_id: str, token: str | None
         await context.gateways.push.unregister(UUID(user_id), token)
 
 
-async def send_email(context: AppContext, email_json: str) -> None:
-    await context.gateways.email.send(EMAIL_ADAPTER.validate_json(email_json))
+async def send_email(context: AppContext, user_id: str, subject: str, text: str) -> None:
+    async with context.open_session() as session:
+        user = await session.get_one(User, UUID(user_id))
+    if user.email is not None:
+        await context.gateways.email.send(Email(recipient=user.email, subject=subject, text=text))
 
 
 TASKS = [TaskDefinition(send_push), TaskDefinition(unregister_device), TaskDefinition(send_email)]
