@@ -18,6 +18,7 @@ from longbed.domains.payments.service import (
     require_no_open_payment,
 )
 from longbed.domains.payments.tips import TipExistsError, validate_tip
+from longbed.domains.payouts.accounts import lock_payable_driver
 from longbed.domains.ratings.service import get_delivering_driver_id
 from longbed.workflows.job_settlement import find_job_payment_method
 from longbed.workflows.payment_operations import execute_payment_operation
@@ -30,11 +31,12 @@ async def tip_driver(
 ) -> Job:
     """Charge the job's one tip. A repeat with the same amount finishes or confirms the first request."""
     job = await lock_customer_job(session, job_id=job_id, customer_id=customer_id)
-    get_delivering_driver_id(job)
+    driver_id = get_delivering_driver_id(job)
     tips = await list_payments(session, quote_id=job.quote_id, purpose=PaymentPurpose.TIP)
     tip = next((tip for tip in tips if tip.decline_reason is None), None)
     if tip is None:
         validate_tip(job, amount_cents=request.amount_cents)
+        await lock_payable_driver(session, driver_id=driver_id)
         tip = create_payment(
             session,
             quote_id=job.quote_id,

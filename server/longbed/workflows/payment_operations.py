@@ -5,13 +5,12 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from longbed.core.money import format_cents
-from longbed.core.outbox import enqueue_task
 from longbed.core.payments import PaymentGateway
 from longbed.domains.jobs.models import Job
 from longbed.domains.jobs.service import lock_job, mark_job_changed
 from longbed.domains.ledger.models import LedgerKind
 from longbed.domains.ledger.service import append_ledger_entry
-from longbed.domains.notifications.service import enqueue_push
+from longbed.domains.notifications.service import enqueue_push, enqueue_receipt
 from longbed.domains.payments.models import PENDING_PAYMENT_STATUSES, Payment, PaymentPurpose, PaymentStatus
 from longbed.domains.payments.service import (
     compute_due_cents,
@@ -81,4 +80,4 @@ def apply_tip_outcome(session: AsyncSession, *, payment: Payment, job: Job) -> N
             body="All of it goes into your next payout.",
             path="earnings",
         )
-        enqueue_task(session, "send_receipt", job.id)
+        enqueue_receipt(session, job_id=job.id)

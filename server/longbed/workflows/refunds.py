@@ -3,11 +3,10 @@ from uuid import UUID, uuid4
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from longbed.core.money import format_cents
-from longbed.core.outbox import enqueue_task
 from longbed.core.payments import DeclineReason, PaymentDeclinedError, PaymentGateway, call_gateway
 from longbed.domains.jobs.models import Job
 from longbed.domains.jobs.service import lock_job, mark_job_changed
-from longbed.domains.notifications.service import enqueue_push
+from longbed.domains.notifications.service import enqueue_push, enqueue_receipt
 from longbed.domains.payments.models import Refund, RefundStatus
 from longbed.domains.payments.ops_schemas import RefundRequest
 from longbed.domains.payments.refunds import allocate_refund, list_job_refunds
@@ -89,7 +88,7 @@ def record_refund_outcome(session: AsyncSession, *, refund: Refund, job: Job, ha
     if not has_succeeded:
         return
     job.refunded_cents += refund.amount_cents
-    enqueue_task(session, "send_receipt", job.id)
+    enqueue_receipt(session, job_id=job.id)
     enqueue_push(
         session,
         user_id=job.customer_id,

@@ -8,7 +8,8 @@ from longbed.core.email import EmailUnavailableError
 from longbed.domains.notifications.service import enqueue_email
 from longbed.worker.tasks.durable_tasks import retry_durable_tasks, run_durable_task
 from tests.factories.jobs import create_delivered_job
-from tests.factories.users import create_customer
+from tests.factories.money import create_charged_job, send_ops_action, send_tip
+from tests.factories.users import create_agent, create_customer
 
 
 async def store_email(context, user):
@@ -97,3 +98,14 @@ async def test_signed_out_device_is_unregistered_when_its_task_is_lost(client, c
     await run_retries(context, clock, timedelta(seconds=30))
 
     assert gateways.push.user_ids_by_token == {}
+
+
+async def test_tip_and_refund_receipts_are_sent_when_their_tasks_are_lost(client, context, clock, publisher, gateways):
+    haul = await create_charged_job(client, context)
+    await send_tip(client, haul, 1000)
+    await send_ops_action(client, await create_agent(context), haul, "refunds", amountCents=500)
+    publisher.tasks.clear()
+
+    await run_retries(context, clock, timedelta(seconds=30))
+
+    assert len(gateways.email.sent) == 3

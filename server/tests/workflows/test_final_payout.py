@@ -3,7 +3,14 @@
 import pytest
 
 from tests.factories.jobs import create_assigned_job
-from tests.factories.money import create_charged_job, pay_out_earnings, run_reconciliation, send_ops_action, send_tip
+from tests.factories.money import (
+    create_charged_job,
+    fetch_receipt,
+    pay_out_earnings,
+    run_reconciliation,
+    send_ops_action,
+    send_tip,
+)
 from tests.factories.payments import create_bank_account
 from tests.factories.users import create_agent, delete_account
 from tests.fakes.payment_tokens import PAYOUT_FAILING_ACCOUNT, TIMEOUT_ACCOUNT
@@ -103,3 +110,18 @@ async def test_adjustment_for_a_deleted_driver_is_refused(client, context, haul)
     response = await send_ops_action(client, await create_agent(context), haul, "adjustments", **fields)
 
     assert (response.status_code, response.json()["code"]) == (409, "driver_account_deleted")
+
+
+async def test_tip_for_a_deleted_driver_is_refused_without_a_charge(client, haul, gateways):
+    await delete_account(client, haul.driver)
+
+    response = await send_tip(client, haul, 1000)
+
+    assert response.json()["code"] == "driver_account_deleted"
+    assert gateways.payment.compute_totals().captured_cents == 5600
+
+
+async def test_receipt_offers_no_tip_for_a_deleted_driver(client, haul):
+    await delete_account(client, haul.driver)
+
+    assert (await fetch_receipt(client, haul))["tipOptions"] is None

@@ -31,7 +31,7 @@ async def build_receipt(session: AsyncSession, job: Job) -> ReceiptResponse:
         breakdown=job.quote.breakdown,
         due_cents=compute_due_cents(job, payments),
         cards=[CardSummary.model_validate(method) for method in methods.values()],
-        tip_options=build_tip_options(job),
+        tip_options=await build_tip_options(session, job),
         rating=await find_rating(session, job_id=job.id),
         can_report_damage=can_report_damage(job),
     )

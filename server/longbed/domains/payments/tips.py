@@ -1,10 +1,14 @@
 from datetime import datetime, timedelta
 
+from sqlalchemy.ext.asyncio import AsyncSession
+
 from longbed.core.clock import get_current_time
 from longbed.core.errors import ConflictError, InvalidRequestError
 from longbed.core.money import compute_percentage_cents
 from longbed.domains.jobs.models import Job
 from longbed.domains.payments.schemas import TipOptions, TipPreset
+from longbed.domains.ratings.service import get_delivering_driver_id
+from longbed.domains.users.service import is_user_deleted
 
 MAX_TIP_CENTS = 20_000
 TIP_PRESET_PERCENTS = (10, 15, 20)
@@ -36,9 +40,9 @@ def validate_tip(job: Job, *, amount_cents: int) -> None:
         raise TipWindowClosedError(f"job_id={job.id} was delivered more than 24 hours ago")
 
 
-def build_tip_options(job: Job) -> TipOptions | None:
+async def build_tip_options(session: AsyncSession, job: Job) -> TipOptions | None:
     deadline = find_open_tip_deadline(job)
-    if deadline is None or job.tip_cents > 0:
+    if deadline is None or job.tip_cents > 0 or await is_user_deleted(session, user_id=get_delivering_driver_id(job)):
         return None
     presets = [
         TipPreset(percent=percent, amount_cents=min(compute_percentage_cents(job.fare_cents, percent), MAX_TIP_CENTS))
