@@ -65,6 +65,27 @@ test('a rating made offline is sent when the connection returns', async ({ openA
   await expect.poll(async () => (await customer.http.get(`/jobs/${job.id}`)).data.driver.ratingAverage).toBe(4);
 });
 
+test('Home leads to Complete & Pay of a haul that was delivered while the app was closed', async ({ openApp }) => {
+  const { customer } = await createJobInStatus('paid');
+  const { page } = await openApp(customer);
+
+  await page.getByRole('button', { name: /Your haul has arrived/ }).click();
+
+  await expect(getVisibleText(page, 'How did Dana do?')).toBeVisible();
+});
+
+test('the error of a custom tip is in view on the smallest phone', async ({ openApp }) => {
+  const { customer, job } = await createJobInStatus('paid');
+  const { page } = await openApp(customer, { path: `/jobs/${job.id}` });
+  await page.setViewportSize({ width: 320, height: 640 });
+  await page.getByRole('radio', { name: /Other/ }).click();
+  await page.getByLabel('Tip amount').fill('250');
+
+  await page.getByRole('button', { name: 'Send tip' }).click();
+
+  await expect(getVisibleText(page, 'The most you can tip is $200.')).toBeInViewport();
+});
+
 test('History opens a receipt that shows a refund as it happens', async ({ openApp }) => {
   const { customer, job } = await createJobInStatus('paid');
   const agent = await createUser('ops');

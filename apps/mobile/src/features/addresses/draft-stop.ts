@@ -56,7 +56,7 @@ function isSamePosition(first: Coordinate, second: Coordinate): boolean {
   return getDistanceMeters(first, second) <= SAME_POSITION_RADIUS_M;
 }
 
-export function isSameDoor(first: DraftStop, second: DraftStop): boolean {
+export function isSameStop(first: DraftStop, second: DraftStop): boolean {
   return isSamePosition(first, second) && first.unit === second.unit && first.floor === second.floor;
 }
 

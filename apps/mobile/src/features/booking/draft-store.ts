@@ -12,13 +12,13 @@ export const getDraftStore = createUserScope(({ storage, files }, userId) => {
   );
 
   /** Replaces the draft with `fields`, and deletes its photo files. An unanswered Confirm is still tracked. */
-  function restart(fields: Partial<BookingDraft> = {}): void {
+  function resetDraft(fields: Partial<BookingDraft> = {}): void {
     const { photos, pendingConfirmation } = store.getState();
     store.setState({ ...EMPTY_DRAFT, pendingConfirmation, ...fields });
     photos.forEach(({ uri }) => void files.remove(uri));
   }
 
-  return { ...store, restart };
+  return { ...store, resetDraft };
 });
 
 export type DraftStore = ReturnType<typeof getDraftStore>;

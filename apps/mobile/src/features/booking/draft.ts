@@ -3,7 +3,7 @@ import type { CreateJobRequest, CreateQuoteRequest, QuoteResponse, SizeTier } fr
 import { toStopRequest, type DraftStop, type PinOrigin, type StopKind } from '@/features/addresses/draft-stop';
 import type { DraftPhoto } from '@/features/photos/hooks/use-photo-uploads';
 
-export type LockedQuote = {
+type LockedQuote = {
   /** The JSON of the request that it answers. An edit that changes the request makes it obsolete. */
   requestKey: string;
   quote: QuoteResponse;

@@ -40,7 +40,7 @@ export function findSlotDay(calendar: SlotCalendar, startsAt: string | null): Sl
   return calendar.days.find(({ slots }) => slots.some((slot) => slot.startsAt === startsAt && slot.isAvailable));
 }
 
-/** `Sat 10:30 AM`. Slots are less than a week ahead, so the weekday names one date. */
-export function formatSlot(startsAt: string): string {
-  return formatTimestamp(startsAt, 'ddd h:mm A');
+/** `Sat 10:30 AM`. For a time less than a week ahead, whose weekday names one date. */
+export function formatWeekdayTime(timestamp: string): string {
+  return formatTimestamp(timestamp, 'ddd h:mm A');
 }

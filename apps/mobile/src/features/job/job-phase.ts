@@ -1,5 +1,7 @@
 import type { JobStatus } from '@longbed/api-client';
 
+import type { StopKind } from '@/features/addresses/draft-stop';
+
 /** The view that the customer gets for a status. */
 export type JobPhase = 'scheduled' | 'matching' | 'unmatched' | 'tracking' | 'delivered' | 'cancelled';
 
@@ -15,6 +17,6 @@ export const jobPhases: Record<JobStatus, JobPhase> = {
   cancelled: 'cancelled',
 };
 
-export function getNextStopKind(status: JobStatus): 'pickup' | 'dropoff' {
+export function getNextStopKind(status: JobStatus): StopKind {
   return status === 'loaded' ? 'dropoff' : 'pickup';
 }

@@ -3,11 +3,9 @@ import { formatPrice } from '@longbed/shared';
 
 import type { confirm } from '@/components';
 
-export type Prompt = Parameters<typeof confirm>[0];
+import { getDriverName } from './job-fields';
 
-export function getDriverName(job: JobResponse): string {
-  return job.driver?.firstName || 'Your driver';
-}
+export type Prompt = Parameters<typeof confirm>[0];
 
 function buildCancellationPrompt(job: JobResponse, title: string, message: string): Prompt {
   const fee = job.cancellationFeeCents;

@@ -18,7 +18,7 @@ export type Feedback = z.infer<typeof feedbackFields>;
 export const EMPTY_FEEDBACK: Feedback = { stars: 0, comment: '', tipChoice: null, customTip: '' };
 
 /** Returns why `text` is not a tip, in the user's words. */
-export function findCustomTipError(text: string, maxCents: number): string | undefined {
+function findCustomTipError(text: string, maxCents: number): string | undefined {
   const cents = parseMoney(text);
   if (/^[\s$]*[-−]/.test(text)) return 'A tip can’t be negative.';
   if (cents === null) return 'Enter an amount in dollars, like 10 or 12.50.';
@@ -39,7 +39,8 @@ export function createFeedbackSchema(options: TipOptions | null) {
     const tipError = options && tipChoice === 'custom' && findCustomTipError(customTip, options.maxCents);
     if (tipError) context.addIssue({ code: 'custom', path: ['customTip'], message: tipError });
     if (comment && stars === 0) {
-      context.addIssue({ code: 'custom', path: ['stars'], message: 'Tap a star to send your comment.' });
+      // An error on the text field focuses it, which scrolls the stars into view.
+      context.addIssue({ code: 'custom', path: ['comment'], message: 'Tap a star to send your comment.' });
     }
   });
 }

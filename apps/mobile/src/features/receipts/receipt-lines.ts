@@ -3,6 +3,7 @@ import { formatMoney, joinDetails } from '@longbed/shared';
 
 import type { AmountLine } from '@/components';
 import { buildPriceLines } from '@/features/booking/price-lines';
+import { getDriverName } from '@/features/job/job-fields';
 import { formatCard } from '@/features/payments/card-format';
 
 const chargeStates: Partial<Record<JobPaymentStatus, string>> = {
@@ -10,10 +11,6 @@ const chargeStates: Partial<Record<JobPaymentStatus, string>> = {
   captured: 'paid',
   payment_failed: 'not paid',
 };
-
-export function getDriverName(job: JobResponse): string {
-  return job.driver?.firstName || 'your driver';
-}
 
 /** The Receipt's lines: the fare in its parts, what came after it, the total and the cards. */
 export function buildReceiptLines(job: JobResponse, receipt: ReceiptResponse): AmountLine[] {

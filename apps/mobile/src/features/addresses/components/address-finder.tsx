@@ -8,11 +8,13 @@ import { useAddressBook } from '../hooks/use-address-book';
 import { useAddressChoice } from '../hooks/use-address-choice';
 import { useAddressSearch } from '../hooks/use-address-search';
 import { useUserPosition } from '../hooks/use-user-position';
+import { AddressAttribution } from './address-attribution';
 import { AddressField } from './address-field';
 import { AddressList } from './address-list';
 import { AddressSourceChips } from './address-source-chips';
+import { OutOfAreaBanner } from './out-of-area-banner';
 import { PinPicker } from './pin-picker';
-import { AddressAttribution, OutOfAreaBanner, SuggestionList } from './suggestion-list';
+import { SuggestionList } from './suggestion-list';
 
 type AddressFinderProps = {
   onSelect: (stop: DraftStop) => void;
@@ -30,7 +32,7 @@ export function AddressFinder({ onSelect, onCancel }: AddressFinderProps) {
   usePreventRemove(Boolean(pin ?? onCancel), () => (pin ? setPin(undefined) : onCancel?.()));
 
   function changeText(newText: string) {
-    choice.reset();
+    choice.resetChoice();
     setText(newText);
   }
 

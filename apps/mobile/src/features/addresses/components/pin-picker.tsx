@@ -29,11 +29,10 @@ import { useUserPosition } from '../hooks/use-user-position';
 import { getReverseLookupOptions } from '../reverse-lookup';
 import { CenterPin } from './center-pin';
 
-const DOOR_ZOOM = 17;
-const AREA_ZOOM = 12;
+const ADDRESS_ZOOM = 17;
 
-function getDoorCamera(door: Coordinate) {
-  return { center: toCoordinate(door), zoom: DOOR_ZOOM };
+function getAddressCamera(coordinate: Coordinate) {
+  return { center: toCoordinate(coordinate), zoom: ADDRESS_ZOOM };
 }
 
 type PinPickerProps = {
@@ -47,18 +46,17 @@ type PinPickerProps = {
 /** A full screen on which the user moves the map under a pin. */
 export function PinPicker({ title, kind, origin, onConfirm }: PinPickerProps) {
   const { Map } = useDevice();
-  const { position, locate } = useUserPosition();
-  const { area, isInside } = useLocalArea(origin?.stop ?? position);
+  const { position, locateUser } = useUserPosition();
+  const { area, areaCamera, isInside } = useLocalArea(origin?.stop ?? position);
   // Set at the first drag at the latest, so that a late GPS fix cannot move the map from under the pin.
-  const [fixedCamera, setFixedCamera] = useState(origin && getDoorCamera(origin.stop));
+  const [fixedCamera, setFixedCamera] = useState(origin && getAddressCamera(origin.stop));
   // Set at the first drag, so that a longer address, which grows the sheet, cannot move the pin off the door.
   const [fixedPadding, setFixedPadding] = useState<MapPadding>();
   const [draggedCenter, setDraggedCenter] = useState<Coordinate>();
   const [isDragging, setIsDragging] = useState(false);
   const [recenterCount, setRecenterCount] = useState(0);
 
-  const areaCamera = area && { center: area.center, zoom: AREA_ZOOM };
-  const camera = fixedCamera ?? (position && isInside ? getDoorCamera(position) : areaCamera);
+  const camera = fixedCamera ?? (position && isInside ? getAddressCamera(position) : areaCamera);
   const center = draggedCenter ?? camera?.center;
   const lookup = useQuery(getReverseLookupOptions(center));
   const place = isDragging ? undefined : lookup.data;
@@ -78,8 +76,8 @@ export function PinPicker({ title, kind, origin, onConfirm }: PinPickerProps) {
   }
 
   async function moveToUser() {
-    const fix = await locate();
-    if (fix) movePin(getDoorCamera(fix));
+    const fix = await locateUser();
+    if (fix) movePin(getAddressCamera(fix));
   }
 
   return (
@@ -133,12 +131,12 @@ export function PinPicker({ title, kind, origin, onConfirm }: PinPickerProps) {
 type PinAddressCardProps = { place?: Place; label?: string; onShowArea: () => void };
 
 function PinAddressCard({ place, label, onShowArea }: PinAddressCardProps) {
-  const hasRoomForIcon = !useIsNarrow();
+  const isIconShown = !useIsNarrow();
 
   if (!place || !label) {
     return (
       <Card accessibilityLabel="Looking up the address" style={styles.card}>
-        {hasRoomForIcon && <IconTile name="location-outline" />}
+        {isIconShown && <IconTile name="location-outline" />}
         <Stack gap="sm" isFlexible>
           <Skeleton width="60%" height={14} />
           <Skeleton width="40%" height={10} />
@@ -150,7 +148,7 @@ function PinAddressCard({ place, label, onShowArea }: PinAddressCardProps) {
     <Card testID="pin-address" style={styles.card}>
       {place.inServiceArea ? (
         <>
-          {hasRoomForIcon && <IconTile name="location-outline" />}
+          {isIconShown && <IconTile name="location-outline" />}
           <RowText title={label} subtitle={joinDetails(place.neighborhood, place.postcode)} />
           <StatusPill label="In our area" tone="success" />
         </>

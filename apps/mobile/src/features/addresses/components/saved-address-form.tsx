@@ -46,28 +46,31 @@ export function SavedAddressForm({ initialStop, address }: SavedAddressFormProps
   const [stop, setStop] = useState(initialStop);
   const [isFinding, setIsFinding] = useState(false);
   const { saved } = useAddressBook();
-  const { save, remove } = useSavedAddressActions(address);
+  const { saveMutation, removeMutation } = useSavedAddressActions(address);
   const form = useForm({
     resolver: zodResolver(savedAddressSchema),
     defaultValues: { name: address?.name ?? '', ...toStopDetailsValues(initialStop) },
   });
   const typedName = useWatch({ control: form.control, name: 'name' });
-  const leave = useDiscardGuard((form.formState.isDirty || stop !== initialStop) && !isFinding);
+  const leaveScreen = useDiscardGuard((form.formState.isDirty || stop !== initialStop) && !isFinding);
   const unusedNames = SUGGESTED_NAMES.filter((name) => !saved.some(({ title }) => title === name));
 
-  function finish(message: string) {
+  function finishEditing(message: string) {
     showToast(message, 'success');
-    leave();
+    leaveScreen();
   }
 
-  const submit = form.handleSubmit(({ name, ...details }) =>
-    save.mutate({ name, stop: { ...stop, ...details } }, { onSuccess: () => finish(`Saved as ${name}`) }),
+  const submitAddress = form.handleSubmit(({ name, ...details }) =>
+    saveMutation.mutate(
+      { name, stop: { ...stop, ...details } },
+      { onSuccess: () => finishEditing(`Saved as ${name}`) },
+    ),
   );
 
-  async function askToRemove() {
+  async function confirmRemoval() {
     const title = `Remove ${address?.name}?`;
     if (await confirm({ title, message: stop.label, confirmLabel: 'Remove', isDestructive: true })) {
-      remove.mutate(undefined, { onSuccess: () => finish('Address removed') });
+      removeMutation.mutate(undefined, { onSuccess: () => finishEditing('Address removed') });
     }
   }
 
@@ -82,11 +85,16 @@ export function SavedAddressForm({ initialStop, address }: SavedAddressFormProps
   return (
     <Screen
       title={address ? 'Edit address' : 'Save this address'}
-      headerRight={address && <IconButton icon="trash-outline" label="Remove address" onPress={askToRemove} />}
+      headerRight={address && <IconButton icon="trash-outline" label="Remove address" onPress={confirmRemoval} />}
       footer={
         <>
-          <ErrorBanner error={save.error ?? remove.error} />
-          <Button label="Save address" isLoading={save.isPending} disabled={remove.isPending} onPress={submit} />
+          <ErrorBanner error={saveMutation.error ?? removeMutation.error} />
+          <Button
+            label="Save address"
+            isLoading={saveMutation.isPending}
+            disabled={removeMutation.isPending}
+            onPress={submitAddress}
+          />
         </>
       }
     >

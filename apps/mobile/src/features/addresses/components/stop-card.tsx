@@ -3,12 +3,12 @@ import { Button, Card, IconTile, Row, RowText, useIsNarrow } from '@/components'
 import type { DraftStop } from '../draft-stop';
 
 export function StopCard({ stop, onChange }: { stop: DraftStop; onChange?: () => void }) {
-  const hasRoomForIcon = !useIsNarrow() || !onChange;
+  const isIconShown = !useIsNarrow() || !onChange;
 
   return (
     <Card>
       <Row gap="md">
-        {hasRoomForIcon && <IconTile name="location-outline" />}
+        {isIconShown && <IconTile name="location-outline" />}
         <RowText title={stop.label} subtitle={stop.neighborhood} />
         {onChange && <Button label="Change" variant="text" onPress={onChange} />}
       </Row>

@@ -2,12 +2,12 @@ import type { Place } from '@longbed/api-client';
 import { formatMiles, joinDetails } from '@longbed/shared';
 import { StyleSheet, View } from 'react-native';
 
-import { getCodeMessage } from '@/api/errors';
 import { Banner, ErrorBanner, FadeIn, ListRow, Text, type IconName } from '@/components';
 import { motion } from '@/theme';
 
 import type { AddressSearch } from '../hooks/use-address-search';
 import { AddressSkeleton } from './address-skeleton';
+import { OutOfAreaBanner } from './out-of-area-banner';
 
 const placeIcons: Record<Place['kind'], IconName> = {
   address: 'location-outline',
@@ -16,17 +16,6 @@ const placeIcons: Record<Place['kind'], IconName> = {
   street: 'map-outline',
   pin: 'pin-outline',
 };
-
-export function OutOfAreaBanner() {
-  return (
-    <Banner
-      tone="warning"
-      icon="map-outline"
-      title={getCodeMessage('out_of_service_area')}
-      message="We can’t pick up or drop off at that address. Try another one."
-    />
-  );
-}
 
 function describePlace({ name, streetAddress, neighborhood, postcode, inServiceArea, isApproximate }: Place): string {
   const locality = [name && streetAddress, neighborhood];
@@ -44,8 +33,11 @@ function SuggestionSkeleton() {
 
 type SuggestionListProps = { search: AddressSearch; onSelect: (place: Place, unit: string | null) => void };
 
-export function SuggestionList({ search: { suggestions, isPending, error, retry }, onSelect }: SuggestionListProps) {
-  if (error) return <ErrorBanner error={error} onRetry={retry} />;
+export function SuggestionList({
+  search: { suggestions, isPending, error, retrySearch },
+  onSelect,
+}: SuggestionListProps) {
+  if (error) return <ErrorBanner error={error} onRetry={retrySearch} />;
   if (!suggestions || (isPending && suggestions.items.length === 0)) return <SuggestionSkeleton />;
 
   const { items, unit, isOutOfArea } = suggestions;
@@ -84,15 +76,4 @@ export function SuggestionList({ search: { suggestions, isPending, error, retry 
   );
 }
 
-export function AddressAttribution() {
-  return (
-    <Text variant="caption" color="textSecondary" align="center" style={styles.attribution}>
-      Addresses © OpenStreetMap contributors
-    </Text>
-  );
-}
-
-const styles = StyleSheet.create({
-  pending: { opacity: 0.6, pointerEvents: 'none' },
-  attribution: { marginTop: 'auto' },
-});
+const styles = StyleSheet.create({ pending: { opacity: 0.6, pointerEvents: 'none' } });

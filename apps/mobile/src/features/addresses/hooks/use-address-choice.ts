@@ -9,14 +9,14 @@ import { getReverseLookupOptions } from '../reverse-lookup';
 import { useUserPosition } from './use-user-position';
 
 /** A less accurate fix may be at a neighbor's door, so the user confirms it with a pin. */
-const MAX_DOOR_ACCURACY_M = 25;
+const MAX_ADDRESS_ACCURACY_M = 25;
 
 type AddressChoiceHandlers = { onStop: (stop: DraftStop) => void; onPinNeeded: (origin: PinOrigin) => void };
 
 /** Turns a suggestion or the user's location into a stop, a request for a pin, or a refusal. */
 export function useAddressChoice({ onStop, onPinNeeded }: AddressChoiceHandlers) {
   const queryClient = useQueryClient();
-  const { locate } = useUserPosition();
+  const { locateUser } = useUserPosition();
   const [isOutOfArea, setIsOutOfArea] = useState(false);
 
   function choosePlace(place: Place, unit: string | null, isExact = !place.isApproximate) {
@@ -28,7 +28,7 @@ export function useAddressChoice({ onStop, onPinNeeded }: AddressChoiceHandlers)
 
   const locationLookup = useMutation({
     mutationFn: async () => {
-      const fix = await locate();
+      const fix = await locateUser();
       return fix && { fix, place: await queryClient.fetchQuery(getReverseLookupOptions(fix)) };
     },
     onError: showErrorToast,
@@ -38,7 +38,7 @@ export function useAddressChoice({ onStop, onPinNeeded }: AddressChoiceHandlers)
     locationLookup.mutate(undefined, {
       onSuccess: (result) => {
         if (!result) return;
-        const isAccurate = (result.fix.accuracyMeters ?? Infinity) <= MAX_DOOR_ACCURACY_M;
+        const isAccurate = (result.fix.accuracyMeters ?? Infinity) <= MAX_ADDRESS_ACCURACY_M;
         choosePlace(result.place, null, isAccurate && result.place.kind === 'address');
       },
     });
@@ -50,7 +50,7 @@ export function useAddressChoice({ onStop, onPinNeeded }: AddressChoiceHandlers)
     choosePlace,
     chooseUserLocation,
     /** Clears the refusal, and abandons a location lookup that is under way. */
-    reset: () => {
+    resetChoice: () => {
       setIsOutOfArea(false);
       locationLookup.reset();
     },

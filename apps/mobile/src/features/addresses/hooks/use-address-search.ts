@@ -13,7 +13,7 @@ export type AddressSearch = {
   /** True until the response for the current text arrives. Earlier suggestions cannot be chosen meanwhile. */
   isPending: boolean;
   error: unknown;
-  retry: () => void;
+  retrySearch: () => void;
 };
 
 function useDebouncedText(text: string): string {
@@ -48,6 +48,6 @@ export function useAddressSearch(typedText: string, near?: Coordinate | null): A
     suggestions: data ?? prefixSuggestions,
     isPending: !data,
     error: data || isFetching ? null : error,
-    retry: () => void refetch(),
+    retrySearch: () => void refetch(),
   };
 }

@@ -4,9 +4,13 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { getReverseLookupOptions } from '../reverse-lookup';
 
+const AREA_ZOOM = 12;
+
 type LocalArea = {
   /** The service area nearest to the position, or the first one without a position. */
   area: ServiceAreaSummary | undefined;
+  /** Shows the whole of `area`. */
+  areaCamera: { center: Coordinate; zoom: number } | undefined;
   /** Undefined without a position, and until the server has answered. */
   isInside: boolean | undefined;
 };
@@ -19,8 +23,11 @@ function findNearestArea(areas: ServiceAreaSummary[], position: Coordinate): Ser
 export function useLocalArea(position: Coordinate | null): LocalArea {
   const areas = useQuery(listServiceAreasOptions()).data?.items ?? [];
   const { data: place } = useQuery({ ...getReverseLookupOptions(position), placeholderData: keepPreviousData });
+  const area = position ? findNearestArea(areas, position) : areas[0];
 
-  return position
-    ? { area: findNearestArea(areas, position), isInside: place?.inServiceArea }
-    : { area: areas[0], isInside: undefined };
+  return {
+    area,
+    areaCamera: area && { center: area.center, zoom: AREA_ZOOM },
+    isInside: position ? place?.inServiceArea : undefined,
+  };
 }

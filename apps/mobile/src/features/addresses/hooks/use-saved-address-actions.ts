@@ -14,11 +14,11 @@ export function useSavedAddressActions(address?: SavedAddressResponse) {
   const onSuccess = () => invalidateOperations('listSavedAddresses');
 
   return {
-    save: useMutation({
+    saveMutation: useMutation({
       mutationFn: ({ name, stop }: { name: string; stop: DraftStop }) =>
         saveAddress({ path, body: { name, stop: toStopRequest(stop) } }),
       onSuccess,
     }),
-    remove: useMutation({ mutationFn: () => deleteSavedAddress({ path }), onSuccess }),
+    removeMutation: useMutation({ mutationFn: () => deleteSavedAddress({ path }), onSuccess }),
   };
 }

@@ -9,9 +9,9 @@ const POSITION_LIFETIME_MS = 60_000;
 type UserPosition = {
   /** Null without permission or a fix. Reading it never prompts. */
   position: LocationFix | null;
-  refresh: () => void;
+  refreshPosition: () => void;
   /** For a tap: asks for permission if needed and takes a new fix. Tells the user why when it resolves to null. */
-  locate: () => Promise<LocationFix | null>;
+  locateUser: () => Promise<LocationFix | null>;
 };
 
 export function useUserPosition(): UserPosition {
@@ -33,7 +33,7 @@ export function useUserPosition(): UserPosition {
     if (isConfirmed) await launcher.openSettings();
   }
 
-  async function locate() {
+  async function locateUser() {
     if ((await location.permission.request()) !== 'granted') {
       await offerSettings();
       return null;
@@ -44,5 +44,5 @@ export function useUserPosition(): UserPosition {
     return fix;
   }
 
-  return { position: data, refresh: refetch, locate };
+  return { position: data, refreshPosition: refetch, locateUser };
 }

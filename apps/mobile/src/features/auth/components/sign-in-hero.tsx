@@ -4,25 +4,25 @@ import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 import { FadeIn, Text, TruckIllustration, useMeasuredHeight } from '@/components';
 import { spacing, useTheme } from '@/theme';
 
-const TRUCK_WIDTH_SHARE = 0.74;
+const TRUCK_WIDTH_RATIO = 0.74;
 const MIN_TRUCK_WIDTH = 96;
 const TRUCK_ASPECT_RATIO = 170 / 92;
 const HEADLINE_HEIGHT = 114;
 const GLOW_SIZE = 520;
 
-/** The truck and the headline. The truck shrinks, and then both hide, as the keyboard takes their room. */
+/** The truck and the headline. The truck shrinks, and then both hide, as the keyboard reduces the height. */
 export function SignInHero() {
   const { colors } = useTheme();
   const { width, fontScale } = useWindowDimensions();
   const [heroHeight, measureHero] = useMeasuredHeight();
-  const [stageHeight, measureStage] = useMeasuredHeight();
-  const truckWidth = Math.min(width * TRUCK_WIDTH_SHARE, (stageHeight - spacing.xl) * TRUCK_ASPECT_RATIO);
+  const [illustrationHeight, measureIllustration] = useMeasuredHeight();
+  const truckWidth = Math.min(width * TRUCK_WIDTH_RATIO, (illustrationHeight - spacing.xl) * TRUCK_ASPECT_RATIO);
 
   if (heroHeight < HEADLINE_HEIGHT * fontScale) return <View onLayout={measureHero} style={styles.hero} />;
 
   return (
     <FadeIn onLayout={measureHero} style={styles.hero}>
-      <View onLayout={measureStage} style={styles.stage}>
+      <View onLayout={measureIllustration} style={styles.illustration}>
         <Svg aria-hidden width={GLOW_SIZE} height={GLOW_SIZE} style={styles.glow}>
           <Defs>
             <RadialGradient id="hero-glow">
@@ -53,7 +53,7 @@ export function SignInHero() {
 
 const styles = StyleSheet.create({
   hero: { flex: 1, justifyContent: 'flex-end' },
-  stage: { flexGrow: 1, alignItems: 'center', pointerEvents: 'none' },
+  illustration: { flexGrow: 1, alignItems: 'center', pointerEvents: 'none' },
   glow: { position: 'absolute', bottom: 110 - GLOW_SIZE / 2 },
   truck: { position: 'absolute', bottom: spacing.xl },
   tagline: { marginTop: spacing.lg },

@@ -17,13 +17,13 @@ export function EnterNameScreen() {
     defaultValues: { displayName: '' },
   });
   const updateMe = useMutation({ ...updateMeMutation(), onSuccess: setCurrentUser });
-  const submit = handleSubmit((body) => updateMe.mutate({ body }));
+  const submitName = handleSubmit((body) => updateMe.mutate({ body }));
 
   return (
     <Screen
       title="Welcome to Longbed"
       onBack={() => signOut.mutate()}
-      footer={<Button label="Continue" isLoading={updateMe.isPending} onPress={submit} />}
+      footer={<Button label="Continue" isLoading={updateMe.isPending} onPress={submitName} />}
     >
       <StepIntro icon="happy-outline" title="What should we call you?">
         Drivers see only your first name.
@@ -38,9 +38,9 @@ export function EnterNameScreen() {
         autoCapitalize="words"
         enterKeyHint="done"
         maxLength={MAX_DISPLAY_NAME_LENGTH}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitName}
       />
-      <ErrorBanner error={updateMe.error} onRetry={submit} />
+      <ErrorBanner error={updateMe.error} onRetry={submitName} />
     </Screen>
   );
 }

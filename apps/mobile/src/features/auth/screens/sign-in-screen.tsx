@@ -27,7 +27,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
     onSuccess: ({ identifier, resendDelayS }) => navigation.navigate('VerifyCode', { identifier, resendDelayS }),
   });
 
-  const submit = handleSubmit((body) => {
+  const submitIdentifier = handleSubmit((body) => {
     // A second request would replace the code that the first one sends.
     if (!requestCode.isPending) requestCode.mutate({ body });
   });
@@ -40,7 +40,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       footer={
         <>
           {hasSessionExpired && requestCode.isIdle && <Banner message={getCodeMessage('unauthenticated')} />}
-          <ServiceErrorBanner error={requestCode.error} onRetry={submit} />
+          <ServiceErrorBanner error={requestCode.error} onRetry={submitIdentifier} />
           <FormField
             control={control}
             name="identifier"
@@ -54,9 +54,9 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
             enterKeyHint="send"
             error={getInputErrorMessage(requestCode.error)}
             onChangeText={() => requestCode.isError && requestCode.reset()}
-            onSubmitEditing={submit}
+            onSubmitEditing={submitIdentifier}
           />
-          <Button label="Send code" isLoading={requestCode.isPending} onPress={submit} />
+          <Button label="Send code" isLoading={requestCode.isPending} onPress={submitIdentifier} />
         </>
       }
     >

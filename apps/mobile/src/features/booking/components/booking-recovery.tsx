@@ -42,7 +42,7 @@ export function BookingRecovery() {
   const store = useDraftStore();
   const pendingConfirmation = useDraft((draft) => draft.pendingConfirmation);
   const isConfirming = useIsMutating({ mutationKey: CONFIRM_MUTATION_KEY }) > 0;
-  useSignOutHandler({ onSignOut: () => store.restart({ pendingConfirmation: null }) });
+  useSignOutHandler({ onSignOut: () => store.resetDraft({ pendingConfirmation: null }) });
 
   return pendingConfirmation && !isConfirming ? <ConfirmationPoller {...pendingConfirmation} /> : null;
 }

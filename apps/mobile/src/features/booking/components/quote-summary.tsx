@@ -3,9 +3,10 @@ import { formatCountdown, formatPrice } from '@longbed/shared';
 import { StyleSheet } from 'react-native';
 
 import { useCountdown } from '@/api/use-countdown';
-import { AmountCard, AmountLines, Row, Skeleton, Stack, StatusPill, Text } from '@/components';
-import { radius } from '@/theme';
+import { AmountCard, AmountLines, Row, Skeleton, Stack, StatusPill, Text, type AmountLine } from '@/components';
+import { radius, spacing } from '@/theme';
 
+import { useIsShort } from '../hooks/use-is-short';
 import { buildPriceLines } from '../price-lines';
 import { describeRoute } from '../route-text';
 
@@ -21,7 +22,27 @@ function LockCountdown({ expiresAt }: { expiresAt: string }) {
   );
 }
 
+/** Two columns of small text, which leave a short screen's height to the map. */
+function CompactAmountLines({ lines }: { lines: AmountLine[] }) {
+  return (
+    <Row style={styles.grid}>
+      {lines.map(({ label, value }) => (
+        <Row key={label} accessible gap="xs" justify="space-between" style={styles.cell}>
+          <Text variant="small" color="textSecondary">
+            {label}
+          </Text>
+          <Text variant="small" isTabular>
+            {value}
+          </Text>
+        </Row>
+      ))}
+    </Row>
+  );
+}
+
 export function QuoteSummary({ quote }: { quote: QuoteResponse }) {
+  const Lines = useIsShort() ? CompactAmountLines : AmountLines;
+
   return (
     <>
       <AmountCard
@@ -37,16 +58,18 @@ export function QuoteSummary({ quote }: { quote: QuoteResponse }) {
           </Stack>
         }
       />
-      <AmountLines lines={buildPriceLines(quote)} />
+      <Lines lines={buildPriceLines(quote)} />
     </>
   );
 }
 
 export function QuoteSkeleton() {
+  const lineWidths = useIsShort() ? SKELETON_LINE_WIDTHS.slice(0, 1) : SKELETON_LINE_WIDTHS;
+
   return (
     <Stack accessible role="progressbar" aria-label="Getting your price" gap="md">
       <Skeleton height={96} borderRadius={radius.card} />
-      {SKELETON_LINE_WIDTHS.map((width) => (
+      {lineWidths.map((width) => (
         <Row key={width} justify="space-between">
           <Skeleton width={width} />
           <Skeleton width={52} />
@@ -56,4 +79,8 @@ export function QuoteSkeleton() {
   );
 }
 
-const styles = StyleSheet.create({ terms: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  terms: { flexShrink: 1 },
+  grid: { flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.xs },
+  cell: { flexGrow: 1, minWidth: '40%' },
+});

@@ -104,7 +104,7 @@ const styles = StyleSheet.create({
   summary: { flexGrow: 1, gap: spacing.md },
   save: { marginLeft: spacing.xs, marginRight: -spacing.md },
   routeCard: { flexGrow: 1, padding: 0, overflow: 'hidden' },
-  map: { flexGrow: 1, minHeight: 160, pointerEvents: 'none' },
+  map: { flexGrow: 1, minHeight: 120, pointerEvents: 'none' },
   caption: { minHeight: 48, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   routeText: { flexShrink: 1 },
 });

@@ -2,7 +2,7 @@ import type { SizeTier, TierPrice } from '@longbed/api-client';
 import { formatPrice, sizeTierExamples, sizeTierLabels, sizeTiers } from '@longbed/shared';
 import { StyleSheet, View } from 'react-native';
 
-import { Row, SelectableCard, Skeleton, Text, TruckIllustration } from '@/components';
+import { Row, SelectableCard, Skeleton, Text, TruckIllustration, useIsNarrow } from '@/components';
 import { useDevice } from '@/device';
 import { spacing } from '@/theme';
 
@@ -15,6 +15,7 @@ type SizePickerProps = {
 
 export function SizePicker({ value, prices, isLoadingPrices, onChange }: SizePickerProps) {
   const { haptics } = useDevice();
+  const isNarrow = useIsNarrow();
 
   return (
     <View role="radiogroup" aria-label="Size" style={styles.grid}>
@@ -22,6 +23,13 @@ export function SizePicker({ value, prices, isLoadingPrices, onChange }: SizePic
         const priceCents = prices?.find((tier) => tier.sizeTier === sizeTier)?.priceCents;
         const price = priceCents === undefined ? undefined : formatPrice(priceCents);
         const isSelected = sizeTier === value;
+        const priceText = isLoadingPrices ? (
+          <Skeleton width={30} height={14} />
+        ) : (
+          <Text variant="bodyStrong" color={isSelected ? 'accentText' : 'text'} isTabular>
+            {price}
+          </Text>
+        );
         return (
           <SelectableCard
             key={sizeTier}
@@ -35,16 +43,13 @@ export function SizePicker({ value, prices, isLoadingPrices, onChange }: SizePic
             }}
             style={styles.tile}
           >
-            <TruckIllustration load={sizeTier} width={104} />
-            <Row justify="space-between" style={styles.heading}>
+            <Row justify="space-between" style={styles.row}>
+              <TruckIllustration load={sizeTier} width={isNarrow ? 72 : 104} />
+              {isNarrow && priceText}
+            </Row>
+            <Row justify="space-between" style={styles.row}>
               <Text variant="bodyStrong">{sizeTierLabels[sizeTier]}</Text>
-              {isLoadingPrices ? (
-                <Skeleton width={30} height={14} />
-              ) : (
-                <Text variant="bodyStrong" color={isSelected ? 'accentText' : 'text'} isTabular>
-                  {price}
-                </Text>
-              )}
+              {!isNarrow && priceText}
             </Row>
             <Text variant="small" color="textSecondary">
               {sizeTierExamples[sizeTier]}
@@ -59,5 +64,5 @@ export function SizePicker({ value, prices, isLoadingPrices, onChange }: SizePic
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: { flexGrow: 1, flexBasis: '40%', paddingVertical: spacing.md, paddingHorizontal: 10 },
-  heading: { flexWrap: 'wrap' },
+  row: { flexWrap: 'wrap' },
 });

@@ -2,17 +2,20 @@ import type { ReactNode } from 'react';
 
 import { Screen, StepProgress } from '@/components';
 
+import { useIsShort } from '../hooks/use-is-short';
+
 const STEPS = ['Where', 'What', 'When'] as const;
 
 type StepScreenProps = { step: (typeof STEPS)[number]; title: string; footer?: ReactNode; children: ReactNode };
 
 export function StepScreen({ step, ...screenProps }: StepScreenProps) {
   const index = STEPS.indexOf(step);
+  const isShort = useIsShort();
 
   return (
     <Screen
       subtitle={`Step ${index + 1} of ${STEPS.length}`}
-      header={<StepProgress steps={STEPS} currentIndex={index} />}
+      header={!isShort && <StepProgress steps={STEPS} currentIndex={index} />}
       {...screenProps}
     />
   );

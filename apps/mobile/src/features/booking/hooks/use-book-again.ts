@@ -23,7 +23,7 @@ export function useBookAgain(): (job: PastJob) => Promise<void> {
         cancelLabel: 'Keep it',
       }));
     if (!canReplaceDraft) return;
-    store.restart({ pickup, dropoff, itemDescription, sizeTier });
+    store.resetDraft({ pickup, dropoff, itemDescription, sizeTier });
     navigation.navigate('NewJobWhere');
   };
 }

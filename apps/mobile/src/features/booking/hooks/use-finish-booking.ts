@@ -25,7 +25,7 @@ export function useFinishBooking(): (jobId: string) => void {
     } else {
       showToast('Your haul is booked', 'success');
     }
-    store.restart({ pendingConfirmation: null });
+    store.resetDraft({ pendingConfirmation: null });
     haptics.play('success');
     void invalidateOperations('listJobs', 'listRecentAddresses');
   };

@@ -15,30 +15,30 @@ export function useQuote(request: CreateQuoteRequest, isPaused: boolean) {
   const store = useDraftStore();
   const isFocused = useIsFocused();
   const requestKey = JSON.stringify(request);
-  const locked = useDraft(({ lockedQuote }) => (lockedQuote?.requestKey === requestKey ? lockedQuote : null));
-  const hasExpired = useHasPassed(locked ? Date.parse(locked.quote.expiresAt) : undefined);
+  const lockedQuote = useDraft((draft) => (draft.lockedQuote?.requestKey === requestKey ? draft.lockedQuote : null));
+  const hasExpired = useHasPassed(lockedQuote ? Date.parse(lockedQuote.quote.expiresAt) : undefined);
 
   const { mutate, isPending, error } = useMutation({ mutationFn: () => createQuote({ body: request }) });
 
-  function requote() {
-    const previousPriceCents = locked?.quote.priceCents ?? null;
+  function renewQuote() {
+    const previousPriceCents = lockedQuote?.quote.priceCents ?? null;
     // A callback of mutate is dropped after unmount, so a late response cannot write to a newer draft.
     mutate(undefined, {
       onSuccess: ({ data: quote }) => store.setState({ lockedQuote: { requestKey, quote, previousPriceCents } }),
     });
   }
 
-  const needsQuote = (!locked || hasExpired) && isFocused && !isPaused;
-  const requoteOnce = useEffectEvent(requote);
+  const needsQuote = (!lockedQuote || hasExpired) && isFocused && !isPaused;
+  const renewQuoteOnce = useEffectEvent(renewQuote);
   useEffect(() => {
-    if (needsQuote) requoteOnce();
-  }, [needsQuote, requestKey, locked]);
+    if (needsQuote) renewQuoteOnce();
+  }, [needsQuote, requestKey, lockedQuote]);
 
   return {
-    quote: locked?.quote,
-    previousPriceCents: locked?.previousPriceCents ?? null,
-    isValid: locked !== null && !hasExpired && !isPending && !error,
+    quote: lockedQuote?.quote,
+    previousPriceCents: lockedQuote?.previousPriceCents ?? null,
+    isValid: lockedQuote !== null && !hasExpired && !isPending && !error,
     error,
-    requote,
+    renewQuote,
   };
 }

@@ -1,7 +1,7 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
-import { isSameDoor, type DraftStop, type PinOrigin, type StopKind } from '@/features/addresses/draft-stop';
+import { isSameStop, type DraftStop, type PinOrigin, type StopKind } from '@/features/addresses/draft-stop';
 import { useAddressBook } from '@/features/addresses/hooks/use-address-book';
 import { useAddressChoice } from '@/features/addresses/hooks/use-address-choice';
 import { useAddressSearch } from '@/features/addresses/hooks/use-address-search';
@@ -21,7 +21,7 @@ export function useStopEntry() {
   const text = useDraft(({ searchTexts }) => (activeKind ? searchTexts[activeKind].trim() : ''));
   const otherStop = useDraft((draft) => (kind === 'pickup' ? draft.dropoff : draft.pickup));
   const search = useAddressSearch(text, position ?? otherStop);
-  const choice = useAddressChoice({ onStop: chooseStop, onPinNeeded: openPin });
+  const choice = useAddressChoice({ onStop: chooseStop, onPinNeeded: openPinScreen });
 
   // The keyboard closes while another screen is on top, and reopens at the stop that is still missing.
   useFocusEffect(
@@ -39,38 +39,38 @@ export function useStopEntry() {
   /** Two known addresses already have their details, so the next step opens at once. */
   function chooseKnownStop(stop: DraftStop) {
     const isPairCompleted = findMissingStop(store.getState()) !== null && otherStop !== null;
-    choice.reset();
+    choice.resetChoice();
     chooseStop(stop);
     const isOtherKnown = [...addressBook.saved, ...addressBook.recent].some(
       (entry) => entry.stop.label === otherStop?.label,
     );
-    if (isPairCompleted && isOtherKnown && !isSameDoor(stop, otherStop)) navigation.navigate('NewJobWhat');
+    if (isPairCompleted && isOtherKnown && !isSameStop(stop, otherStop)) navigation.navigate('NewJobWhat');
   }
 
-  function openPin(origin?: PinOrigin) {
+  function openPinScreen(origin?: PinOrigin) {
     store.setState({ pinOrigin: origin ?? null });
     navigation.navigate('PinDrop', { stop: kind });
   }
 
-  function setOnMap() {
+  function chooseOnMap() {
     const stop = store.getState()[kind];
-    choice.reset();
-    openPin(stop ? { stop, source: 'chosen' } : undefined);
+    choice.resetChoice();
+    openPinScreen(stop ? { stop, source: 'chosen' } : undefined);
   }
 
   function changeText(changedKind: StopKind, newText: string) {
-    choice.reset();
+    choice.resetChoice();
     setActiveKind(changedKind);
     store.setState((draft) => setSearchText(draft, changedKind, newText));
   }
 
-  function focus(focusedKind: StopKind) {
-    if (focusedKind !== activeKind) choice.reset();
+  function focusField(focusedKind: StopKind) {
+    if (focusedKind !== activeKind) choice.resetChoice();
     setActiveKind(focusedKind);
   }
 
   /** The keyboard's Search key takes a suggestion only when it is the sole one. */
-  function submit() {
+  function submitSearch() {
     const [place, ...otherPlaces] = search.suggestions?.items ?? [];
     if (store.getState()[kind]) setActiveKind(findMissingStop(store.getState()));
     else if (place && otherPlaces.length === 0 && !search.isPending) {
@@ -78,8 +78,8 @@ export function useStopEntry() {
     }
   }
 
-  function swap() {
-    choice.reset();
+  function swapFields() {
+    choice.resetChoice();
     store.setState(swapStops);
     setActiveKind(findMissingStop(store.getState()));
   }
@@ -90,7 +90,13 @@ export function useStopEntry() {
     choice,
     hasText: text !== '',
     chooseKnownStop,
-    setOnMap,
-    fieldProps: { activeKind, onFocus: focus, onChangeText: changeText, onSubmit: submit, onSwap: swap },
+    chooseOnMap,
+    fieldProps: {
+      activeKind,
+      onFocus: focusField,
+      onChangeText: changeText,
+      onSubmit: submitSearch,
+      onSwap: swapFields,
+    },
   };
 }

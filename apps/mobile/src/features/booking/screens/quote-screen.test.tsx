@@ -3,12 +3,12 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildQuote, mockList, renderWithDraft, STOPS } from '@/testing/booking';
 import { buildJob } from '@/testing/builders';
 import { buildError, getSentBodies, httpMock } from '@/testing/http';
+import { buildCard, mockCards } from '@/testing/payments';
 
 import { buildQuoteRequest, EMPTY_DRAFT, type BookingDraft } from '../draft';
 import { QuoteScreen } from './quote-screen';
 
 const DRAFT: BookingDraft = { ...EMPTY_DRAFT, ...STOPS, itemDescription: ' Three-seat couch ', sizeTier: 'large' };
-const CARD = { id: 'card-1', brand: 'Visa', lastFour: '4242', expiryMonth: 12, expiryYear: 2030, isDefault: true };
 const PAST_TIME = '2020-01-01T00:00:00Z';
 
 function lockQuote(quote = buildQuote()) {
@@ -16,7 +16,7 @@ function lockQuote(quote = buildQuote()) {
 }
 
 function renderQuote(draft: Partial<BookingDraft>) {
-  mockList('/payment-methods', [CARD]);
+  mockCards(buildCard());
   return renderWithDraft(QuoteScreen, { ...DRAFT, ...draft });
 }
 
@@ -105,6 +105,18 @@ it('does not confirm a new quote when an unanswered Confirm already made a job',
 
   await waitFor(() => expect(store.getState()).toEqual(EMPTY_DRAFT));
   expect(getSentBodies('/jobs')).toEqual([]);
+});
+
+it('uploads a photo again when the server has deleted it, and books the job', async () => {
+  httpMock.onPost('/jobs').replyOnce(422, buildError('photo_not_found')).onPost('/jobs').reply(200, buildJob());
+  httpMock.onPost('/photos').reply(200, {});
+  const photos = [{ id: 'photo-1', uri: 'file:///documents/1.jpg', isUploaded: true }];
+  const { store } = await renderQuote({ ...lockQuote(), photos });
+
+  fireEvent.press(await findEnabledConfirm());
+
+  await waitFor(() => expect(store.getState()).toEqual(EMPTY_DRAFT));
+  expect(httpMock.history.post.map(({ url }) => url).slice(-3)).toEqual(['/jobs', '/photos', '/jobs']);
 });
 
 it('blocks Confirm while an earlier charge is unpaid', async () => {

@@ -17,7 +17,7 @@ import { useConfirmBooking } from '../hooks/use-confirm-booking';
 import { useDraft } from '../hooks/use-draft';
 import { useQuote } from '../hooks/use-quote';
 import { useTierPrices } from '../hooks/use-tier-prices';
-import { formatSlot } from '../slot-groups';
+import { formatWeekdayTime } from '../slot-groups';
 
 /** Errors of Confirm that another notice explains. */
 const EXPLAINED_ERROR_CODES = new Set<string | undefined>(['quote_expired', 'unpaid_charge']);
@@ -32,7 +32,7 @@ export function QuoteScreen() {
 function QuoteView({ request }: { request: CreateQuoteRequest }) {
   const { selectedCard, selectCard } = useCardSelection();
   const { confirmBooking, isConfirming, error: confirmError, clearError } = useConfirmBooking();
-  const { quote, previousPriceCents, isValid, error: quoteError, requote } = useQuote(request, isConfirming);
+  const { quote, previousPriceCents, isValid, error: quoteError, renewQuote } = useQuote(request, isConfirming);
   const previewPolyline = useTierPrices().data?.polyline;
   const unpaidJob = useQuery(listJobsOptions({ query: { filter: 'unpaid' } })).data?.items[0];
   const price = quote && formatPrice(quote.priceCents);
@@ -60,7 +60,7 @@ function QuoteView({ request }: { request: CreateQuoteRequest }) {
         label={isValid || isConfirming ? `Confirm · ${price}` : 'Getting your price'}
         isLoading={isConfirming}
         disabled={!isValid || !selectedCard || unpaidJob !== undefined}
-        onPress={() => quote && selectedCard && confirmBooking({ quote, paymentMethodId: selectedCard.id }, requote)}
+        onPress={() => quote && selectedCard && confirmBooking({ quote, paymentMethodId: selectedCard.id }, renewQuote)}
       />
       <Text variant="small" color="textSecondary" align="center">
         We hold {price ?? 'the fare'} now and charge it on delivery.
@@ -73,7 +73,7 @@ function QuoteView({ request }: { request: CreateQuoteRequest }) {
       topLeft={<BackButton />}
       topCenter={
         request.scheduledFor && (
-          <MapNotice tone="info" icon="calendar-outline" label={formatSlot(request.scheduledFor)} />
+          <MapNotice tone="info" icon="calendar-outline" label={formatWeekdayTime(request.scheduledFor)} />
         )
       }
       renderMap={(padding) => (
@@ -87,7 +87,7 @@ function QuoteView({ request }: { request: CreateQuoteRequest }) {
       expandedContent={quote && !quoteError && <BookingReview />}
       footer={!quoteError && footer}
     >
-      {quoteError && <QuoteErrorState error={quoteError} onRetry={requote} />}
+      {quoteError && <QuoteErrorState error={quoteError} onRetry={renewQuote} />}
       {!quoteError && (quote ? <QuoteSummary quote={quote} /> : <QuoteSkeleton />)}
     </MapScreen>
   );

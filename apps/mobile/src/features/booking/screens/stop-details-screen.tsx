@@ -22,18 +22,18 @@ export function StopDetailsScreen({ route }: ScreenProps<'StopDetails'>) {
 function StopDetailsForm({ kind, stop }: { kind: StopKind; stop: DraftStop }) {
   const store = useDraftStore();
   const form = useForm({ resolver: zodResolver(stopDetailsSchema), defaultValues: toStopDetailsValues(stop) });
-  const leave = useDiscardGuard(form.formState.isDirty);
+  const leaveScreen = useDiscardGuard(form.formState.isDirty);
 
-  const submit = form.handleSubmit((details) => {
+  const submitDetails = form.handleSubmit((details) => {
     store.setState((draft) => setStop(draft, kind, { ...stop, ...details }));
-    leave();
+    leaveScreen();
   });
 
   return (
     <Screen
       title={`${stopKindLabels[kind]} details`}
       subtitle="All optional. The price stays the same."
-      footer={<Button label="Save details" onPress={submit} />}
+      footer={<Button label="Save details" onPress={submitDetails} />}
     >
       <StopCard stop={stop} />
       <FormProvider {...form}>

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { Keyboard, StyleSheet } from 'react-native';
 
-import { Banner, Button, ErrorBanner, FieldMessage, FormField, Icon, Row, Stack, SwitchRow, Text } from '@/components';
+import { Banner, Button, ErrorBanner, FormField, Icon, Row, SwitchRow, Text } from '@/components';
 import { PhotoStrip } from '@/features/photos/components/photo-strip';
 import { usePhotoUploads } from '@/features/photos/hooks/use-photo-uploads';
 import type { ScreenProps } from '@/navigation/routes';
@@ -18,10 +18,11 @@ export function WhatScreen({ navigation }: ScreenProps<'NewJobWhat'>) {
   const store = useDraftStore();
   const [{ itemDescription, sizeTier, note, hasLiftingHelp, photos }] = useState(store.getState);
   const prices = useTierPrices();
-  const { control, handleSubmit, subscribe } = useForm({
+  const { control, handleSubmit, subscribe, formState } = useForm({
     resolver: zodResolver(itemSchema),
     defaultValues: { itemDescription, sizeTier, note, hasLiftingHelp },
   });
+  const sizeError = formState.errors.sizeTier?.message;
   const uploads = usePhotoUploads({
     purpose: 'item',
     title: 'Photograph the item',
@@ -41,6 +42,8 @@ export function WhatScreen({ navigation }: ScreenProps<'NewJobWhat'>) {
       title="What’s the item?"
       footer={
         <>
+          {/* The size picker takes no focus, so nothing would scroll to an error beside it. */}
+          {sizeError && <Banner tone="danger" message={sizeError} />}
           {uploads.hasFailed && <Banner tone="danger" message="A photo didn’t upload. Retry it or remove it." />}
           <Button
             label={uploads.isUploading ? 'Uploading photos' : 'Continue'}
@@ -62,19 +65,16 @@ export function WhatScreen({ navigation }: ScreenProps<'NewJobWhat'>) {
       <Controller
         control={control}
         name="sizeTier"
-        render={({ field, fieldState }) => (
-          <Stack gap="sm">
-            <FieldMessage error={fieldState.error?.message} />
-            <SizePicker
-              value={field.value}
-              prices={prices.data?.tiers}
-              isLoadingPrices={!prices.data && prices.isFetching}
-              onChange={(newSizeTier) => {
-                Keyboard.dismiss();
-                field.onChange(newSizeTier);
-              }}
-            />
-          </Stack>
+        render={({ field }) => (
+          <SizePicker
+            value={field.value}
+            prices={prices.data?.tiers}
+            isLoadingPrices={!prices.data && prices.isFetching}
+            onChange={(newSizeTier) => {
+              Keyboard.dismiss();
+              field.onChange(newSizeTier);
+            }}
+          />
         )}
       />
       <PhotoStrip

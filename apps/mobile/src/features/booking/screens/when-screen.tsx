@@ -22,7 +22,7 @@ import { SlotPicker } from '../components/slot-picker';
 import { StepScreen } from '../components/step-screen';
 import { useDraft, useDraftStore } from '../hooks/use-draft';
 import { useTierPrices } from '../hooks/use-tier-prices';
-import { findSlotDay, formatSlot } from '../slot-groups';
+import { findSlotDay, formatWeekdayTime } from '../slot-groups';
 
 const CALENDAR_REFRESH_INTERVAL_MS = 60_000;
 
@@ -62,7 +62,7 @@ export function WhenScreen({ navigation }: ScreenProps<'NewJobWhen'>) {
       footer={
         (!isScheduled || calendar) && (
           <Button
-            label={needsSlot ? 'Pick a time' : joinDetails('See price', slot && formatSlot(slot))}
+            label={needsSlot ? 'Pick a time' : joinDetails('See price', slot && formatWeekdayTime(slot))}
             disabled={needsSlot}
             onPress={() => navigation.navigate('Quote')}
           />

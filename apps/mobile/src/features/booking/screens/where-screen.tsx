@@ -1,9 +1,11 @@
 import { isRetryableError } from '@/api/errors';
-import { Banner, Button, Chip, Text } from '@/components';
+import { Banner, Button, Chip, ItemCard } from '@/components';
+import { AddressAttribution } from '@/features/addresses/components/address-attribution';
 import { AddressList } from '@/features/addresses/components/address-list';
 import { AddressSourceChips } from '@/features/addresses/components/address-source-chips';
-import { AddressAttribution, OutOfAreaBanner, SuggestionList } from '@/features/addresses/components/suggestion-list';
-import { isSameDoor } from '@/features/addresses/draft-stop';
+import { OutOfAreaBanner } from '@/features/addresses/components/out-of-area-banner';
+import { SuggestionList } from '@/features/addresses/components/suggestion-list';
+import { isSameStop } from '@/features/addresses/draft-stop';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { RouteSummary } from '../components/route-summary';
@@ -22,7 +24,7 @@ export function WhereScreen({ navigation }: ScreenProps<'NewJobWhere'>) {
   const { error: routeError } = useTierPrices();
 
   const stops = pickup && dropoff && { pickup, dropoff };
-  const isSameAddress = stops !== null && isSameDoor(stops.pickup, stops.dropoff);
+  const isSameAddress = stops !== null && isSameStop(stops.pickup, stops.dropoff);
   const isOutOfArea = entry.choice.isOutOfArea || Boolean(entry.hasText && entry.search.suggestions?.isOutOfArea);
   const isRouteRefused = routeError !== null && !isRetryableError(routeError);
   const canContinue = stops !== null && !isSameAddress && !isOutOfArea && !isRouteRefused;
@@ -50,7 +52,7 @@ export function WhereScreen({ navigation }: ScreenProps<'NewJobWhere'>) {
 function AddressOptions({ entry }: { entry: StopEntry }) {
   return (
     <>
-      <AddressSourceChips choice={entry.choice} onSetOnMap={entry.setOnMap}>
+      <AddressSourceChips choice={entry.choice} onSetOnMap={entry.chooseOnMap}>
         {entry.hasText &&
           entry.addressBook.saved.map(({ key, icon, title, stop }) => (
             <Chip key={key} icon={icon} label={title} onPress={() => entry.chooseKnownStop(stop)} />
@@ -69,8 +71,10 @@ function AddressResults({ entry: { addressBook, search, choice, hasText, chooseK
   if (hasText) return <SuggestionList search={search} onSelect={choice.choosePlace} />;
   if (knownEntries.length > 0) return <AddressList entries={knownEntries} onSelect={chooseKnownStop} />;
   return (
-    <Text variant="caption" color="textSecondary">
-      Type or paste an address, a store’s name or a corner.
-    </Text>
+    <ItemCard
+      sizeTier="empty"
+      title="From any door or store"
+      subtitle="Type or paste an address, a store’s name or a corner."
+    />
   );
 }

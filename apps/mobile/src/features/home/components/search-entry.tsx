@@ -15,7 +15,7 @@ export function SearchEntry() {
     navigation.navigate('NewJobWhere');
   }
 
-  function askWhen() {
+  function showTimingOptions() {
     void showActionSheet({
       title: 'When do you need a truck?',
       actions: [
@@ -46,7 +46,7 @@ export function SearchEntry() {
       <Chip
         icon={isScheduled ? 'calendar-outline' : 'time-outline'}
         label={isScheduled ? 'Later' : 'Now'}
-        onPress={askWhen}
+        onPress={showTimingOptions}
       />
     </Row>
   );

@@ -1,4 +1,3 @@
-import type { MapCamera } from '@longbed/shared';
 import { useEffect, useState } from 'react';
 
 import { useDevice } from '@/device';
@@ -7,30 +6,28 @@ import { useLocalArea } from '@/features/addresses/hooks/use-local-area';
 import { useUserPosition } from '@/features/addresses/hooks/use-user-position';
 
 const USER_ZOOM = 15;
-const AREA_ZOOM = 12;
 
 /** Centers on the user, or on the service area when location is denied or the user is outside it. */
 export function useHomeCamera() {
   const { permission } = useDevice().location;
-  const { position, refresh, locate } = useUserPosition();
-  const { area, isInside } = useLocalArea(position);
+  const { position, refreshPosition, locateUser } = useUserPosition();
+  const { area, areaCamera = { fit: [] }, isInside } = useLocalArea(position);
   const [recenterCount, setRecenterCount] = useState(0);
 
   useEffect(() => {
     async function requestPermissionOnce() {
       if ((await permission.getStatus()) !== 'undetermined') return;
       await permission.request();
-      refresh();
+      refreshPosition();
     }
     void requestPermissionOnce();
-  }, [permission, refresh]);
+  }, [permission, refreshPosition]);
 
-  async function recenter() {
-    await locate();
+  async function recenterMap() {
+    await locateUser();
     setRecenterCount((count) => count + 1);
   }
 
-  const areaCamera: MapCamera = area ? { center: area.center, zoom: AREA_ZOOM } : { fit: [] };
   const isOutside = isInside === false;
   return {
     scene: {
@@ -41,6 +38,6 @@ export function useHomeCamera() {
     },
     /** The name of the area that is shown in place of a user who is outside it. */
     distantAreaName: isOutside ? area?.name : undefined,
-    recenter,
+    recenterMap,
   };
 }

@@ -7,38 +7,43 @@ import { useCountdown, useHasPassed } from '@/api/use-countdown';
 import { Icon, Row, Stack, Text } from '@/components';
 import { createStyles, radius, spacing } from '@/theme';
 
+import { getDriverName } from '../job-fields';
 import { getNextStopKind } from '../job-phase';
-import { getDriverName } from '../prompts';
 import type { TrackingStore } from '../tracking-store';
-import { SheetHeading } from './job-details';
+import { SheetHeading } from './sheet-heading';
 
 const POSITION_LIFETIME_MS = 60_000;
 
-const stopWords = {
+const stopLabels = {
   pickup: { name: 'pickup', travel: 'is on the way', arrival: 'is at the pickup', next: 'Loading comes next' },
   dropoff: { name: 'drop-off', travel: 'has your item', arrival: 'is at the drop-off', next: 'Unloading comes next' },
 };
+
+/** Keeps AM or PM on the line of its time. */
+function formatUnbrokenTime(timestamp: string): string {
+  return formatTime(timestamp).replace(' ', '\u00A0');
+}
 
 /** The headline and the ETA. Apart from the truck marker, only this re-renders for a ping. */
 export function ArrivalSummary({ job, tracking }: { job: JobResponse; tracking: TrackingStore }) {
   const { position, eta, hasArrived } = useStore(tracking);
   const isPositionStale = useHasPassed(position ? Date.parse(position.recordedAt) + POSITION_LIFETIME_MS : undefined);
   const stopKind = getNextStopKind(job.status);
-  const words = stopWords[stopKind];
+  const labels = stopLabels[stopKind];
   const arrivesAt = eta?.stop === stopKind && !hasArrived && !isPositionStale ? eta.arrivesAt : undefined;
 
   function getSubtitle(): string {
-    if (hasArrived) return words.next;
-    if (arrivesAt) return `Arrives at ${words.name} by ${formatTime(arrivesAt)}`;
-    if (position && isPositionStale) return `Location last updated at ${formatTime(position.recordedAt)}`;
-    return `Heading to the ${words.name}`;
+    if (hasArrived) return labels.next;
+    if (arrivesAt) return `Arrives at ${labels.name} by ${formatUnbrokenTime(arrivesAt)}`;
+    if (position && isPositionStale) return `Location last updated at ${formatUnbrokenTime(position.recordedAt)}`;
+    return `Heading to the ${labels.name}`;
   }
 
   return (
     <Row gap="md">
       <Stack isFlexible>
         <SheetHeading
-          title={`${getDriverName(job)} ${hasArrived ? words.arrival : words.travel}`}
+          title={`${getDriverName(job)} ${hasArrived ? labels.arrival : labels.travel}`}
           subtitle={getSubtitle()}
         />
       </Stack>

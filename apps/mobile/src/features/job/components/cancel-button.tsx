@@ -13,7 +13,7 @@ export function CancelButton({ job, actions }: { job: JobResponse; actions: JobA
       label={`Cancel · ${cost}`}
       variant="outline"
       isLoading={actions.pendingAction === 'cancel'}
-      onPress={() => actions.run('cancel')}
+      onPress={() => actions.runAction('cancel')}
     />
   );
 }

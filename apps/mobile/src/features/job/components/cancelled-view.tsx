@@ -7,7 +7,8 @@ import { useBookAgain } from '@/features/booking/hooks/use-book-again';
 import { PaymentPrompt } from '@/features/payments/components/payment-prompt';
 
 import { HelpButton } from './help-button';
-import { JobStops, SheetHeading } from './job-details';
+import { JobStops } from './job-details';
+import { SheetHeading } from './sheet-heading';
 
 const causeMessages: Record<CancellationCause, string> = {
   customer: 'You cancelled this haul.',

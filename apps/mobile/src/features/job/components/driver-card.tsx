@@ -1,14 +1,15 @@
 import type { JobDriver } from '@longbed/api-client';
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 
 import { Avatar, Card, Icon, IconButton, Row, Stack, StatusPill, Text, useIsNarrow } from '@/components';
 import { useUnreadJobMessageCount } from '@/features/chat/hooks/use-unread-counts';
-import { spacing } from '@/theme';
+import { createStyles, spacing } from '@/theme';
 
 import { ShareButton } from './share-button';
 
 export function DriverCard({ jobId, driver }: { jobId: string; driver: JobDriver }) {
+  const styles = useStyles();
   const navigation = useNavigation();
   const unreadCount = useUnreadJobMessageCount(jobId);
   const isNarrow = useIsNarrow();
@@ -18,7 +19,7 @@ export function DriverCard({ jobId, driver }: { jobId: string; driver: JobDriver
     <Card style={styles.card}>
       {!isNarrow && <Avatar name={driver.firstName} />}
       <Stack isFlexible>
-        <Row gap="xs" style={styles.nameRow}>
+        <Row style={styles.wrappingRow}>
           <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
             {driver.firstName}
           </Text>
@@ -31,9 +32,16 @@ export function DriverCard({ jobId, driver }: { jobId: string; driver: JobDriver
             <StatusPill label="New" tone="info" />
           )}
         </Row>
-        <Text variant="caption" color="textSecondary">
-          {driver.truck} · <Text variant="captionStrong">{driver.plate.replaceAll(' ', '\u00A0')}</Text>
-        </Text>
+        <Row style={styles.wrappingRow}>
+          <Text variant="caption" color="textSecondary" style={styles.name}>
+            {driver.truck}
+          </Text>
+          <View style={styles.plate}>
+            <Text variant="smallStrong" aria-label={`Plate ${driver.plate}`}>
+              {driver.plate}
+            </Text>
+          </View>
+        </Row>
       </Stack>
       <Row gap="sm">
         <ShareButton jobId={jobId} />
@@ -48,8 +56,15 @@ export function DriverCard({ jobId, driver }: { jobId: string; driver: JobDriver
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: 14 },
-  nameRow: { flexWrap: 'wrap' },
+  wrappingRow: { flexWrap: 'wrap', columnGap: 6, rowGap: 2 },
   name: { flexShrink: 1 },
-});
+  plate: {
+    paddingHorizontal: 6,
+    paddingVertical: 1,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+    borderRadius: 4,
+  },
+}));

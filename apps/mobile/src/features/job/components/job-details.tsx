@@ -1,25 +1,13 @@
 import type { JobResponse } from '@longbed/api-client';
 import { formatPrice, formatStopDetails, joinDetails, sizeTierLabels } from '@longbed/shared';
 
-import { Card, ItemCard, Section, Stack, StopList, Text, useAnnouncement } from '@/components';
+import { Card, ItemCard, Section, Stack, StopList, Text } from '@/components';
 import type { DraftStop, StopKind } from '@/features/addresses/draft-stop';
 import { PhotoStrip } from '@/features/photos/components/photo-strip';
-import { toDisplayPhotos } from '@/features/photos/local-photo';
+
+import { getJobPhotos } from '../job-fields';
 
 type JobProps = { job: JobResponse };
-
-export function SheetHeading({ title, subtitle }: { title: string; subtitle: string }) {
-  useAnnouncement(title);
-
-  return (
-    <Stack>
-      <Text variant="title" role="heading" aria-live="polite">
-        {title}
-      </Text>
-      <Text color="textSecondary">{subtitle}</Text>
-    </Stack>
-  );
-}
 
 function describeStop(name: string, stop: DraftStop) {
   return { title: stop.label, subtitle: joinDetails(name, formatStopDetails(stop), stop.contactName) };
@@ -51,9 +39,9 @@ export function JobItem({ job }: JobProps) {
 const photoLabels = { item: 'Your photos', pickup: 'Pickup photos' };
 
 export function JobPhotos({ job, purpose }: JobProps & { purpose: keyof typeof photoLabels }) {
-  const photos = job.photos.filter((photo) => photo.purpose === purpose);
+  const photos = getJobPhotos(job, purpose);
 
-  return photos.length > 0 ? <PhotoStrip label={photoLabels[purpose]} photos={toDisplayPhotos(photos)} /> : null;
+  return photos.length > 0 ? <PhotoStrip label={photoLabels[purpose]} photos={photos} /> : null;
 }
 
 /** What the customer told the driver when booking. */

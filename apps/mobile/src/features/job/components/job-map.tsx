@@ -39,7 +39,7 @@ function useScene(job: JobResponse, tracking: TrackingStore): MapScene {
 
 type JobMapProps = { job: JobResponse; tracking: TrackingStore; padding: MapPadding };
 
-/** One map for every open status, so that it glides from one view to the next instead of reloading. */
+/** One map for every open status, so that a change of status animates the camera instead of remounting the map. */
 export function JobMap({ job, tracking, padding }: JobMapProps) {
   const scene = useScene(job, tracking);
 

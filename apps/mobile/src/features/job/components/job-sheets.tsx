@@ -18,19 +18,22 @@ import type { TrackingStore } from '../tracking-store';
 import { ArrivalSummary } from './arrival-summary';
 import { CancelButton } from './cancel-button';
 import { DriverCard } from './driver-card';
-import { JobInstructions, JobItem, JobPhotos, JobStops, SheetHeading } from './job-details';
+import { JobInstructions, JobItem, JobPhotos, JobStops } from './job-details';
 import { JobTimeline } from './job-timeline';
+import { SheetHeading } from './sheet-heading';
 
 const TRACKING_STEPS = ['Matched', 'On the way', 'Loaded', 'Delivered'];
 
-export type SheetInput = {
+type SheetInput = {
   job: JobResponse;
   actions: JobActions;
   tracking: TrackingStore;
   isDriverReplaceable: boolean;
+  /** Moves secondary content into the expanded sheet, so that the map stays visible. */
+  isShort: boolean;
 };
 
-export function buildScheduledSheet({ job, actions }: SheetInput): MapSheetContent {
+export function buildScheduledSheet({ job, actions, isShort }: SheetInput): MapSheetContent {
   const slot = job.scheduledFor ?? job.createdAt;
   const searchStart = job.deadlineAt ? `at ${formatTime(job.deadlineAt)}` : 'an hour ahead';
 
@@ -46,10 +49,15 @@ export function buildScheduledSheet({ job, actions }: SheetInput): MapSheetConte
         </Stack>
         <PaymentPrompt job={job} />
         <JobItem job={job} />
-        <JobStops job={job} />
+        {!isShort && <JobStops job={job} />}
       </>
     ),
-    expandedContent: <JobInstructions job={job} />,
+    expandedContent: (
+      <>
+        {isShort && <JobStops job={job} />}
+        <JobInstructions job={job} />
+      </>
+    ),
     footer: <CancelButton job={job} actions={actions} />,
   };
 }
@@ -77,20 +85,22 @@ export function buildMatchingSheet({ job, actions }: SheetInput): MapSheetConten
   };
 }
 
-export function buildUnmatchedSheet({ job, actions }: SheetInput): MapSheetContent {
+export function buildUnmatchedSheet({ job, actions, isShort }: SheetInput): MapSheetContent {
+  const title = 'No driver yet';
+  const message = `Trucks nearby are busy. We can keep looking at the same ${formatPrice(job.fareCents)} price.`;
+
   return {
-    children: (
-      <EmptyState
-        title="No driver yet"
-        message={`Trucks nearby are busy. We can keep looking at the same ${formatPrice(job.fareCents)} price.`}
-      />
+    children: isShort ? (
+      <SheetHeading title={title} subtitle={message} />
+    ) : (
+      <EmptyState title={title} message={message} />
     ),
     footer: (
       <>
         <Button
           label="Keep Waiting"
           isLoading={actions.pendingAction === 'keepWaiting'}
-          onPress={() => actions.run('keepWaiting')}
+          onPress={() => actions.runAction('keepWaiting')}
         />
         <CancelButton job={job} actions={actions} />
       </>
@@ -98,8 +108,15 @@ export function buildUnmatchedSheet({ job, actions }: SheetInput): MapSheetConte
   };
 }
 
-export function buildTrackingSheet({ job, actions, tracking, isDriverReplaceable }: SheetInput): MapSheetContent {
+export function buildTrackingSheet({
+  job,
+  actions,
+  tracking,
+  isDriverReplaceable,
+  isShort,
+}: SheetInput): MapSheetContent {
   const isLoaded = job.status === 'loaded';
+  const cargoSummary = isLoaded ? <JobPhotos job={job} purpose="pickup" /> : <JobItem job={job} />;
 
   return {
     children: (
@@ -111,15 +128,16 @@ export function buildTrackingSheet({ job, actions, tracking, isDriverReplaceable
             tone="warning"
             title="Your driver is late"
             message="You can switch to another driver for free."
-            action={{ label: 'Replace', onPress: () => actions.run('replaceDriver') }}
+            action={{ label: 'Replace', onPress: () => actions.runAction('replaceDriver') }}
           />
         )}
         {job.driver && <DriverCard jobId={job.id} driver={job.driver} />}
-        {isLoaded ? <JobPhotos job={job} purpose="pickup" /> : <JobItem job={job} />}
+        {!isShort && cargoSummary}
       </>
     ),
     expandedContent: (
       <>
+        {isShort && cargoSummary}
         {isLoaded ? <JobItem job={job} /> : <JobPhotos job={job} purpose="pickup" />}
         <JobStops job={job} />
         <JobTimeline job={job} />

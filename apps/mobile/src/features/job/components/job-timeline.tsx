@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Card, Row, Section, Text } from '@/components';
 import { createStyles, radius, spacing } from '@/theme';
 
-import { getDriverName } from '../prompts';
+import { getDriverName } from '../job-fields';
 
 export function JobTimeline({ job }: { job: JobResponse }) {
   const styles = useStyles();

@@ -54,13 +54,13 @@ export function useJobActions(job: JobResponse) {
   // Once the status has changed, the action has either taken effect or no longer applies.
   const canRetry = lastAttempt?.job.status === job.status && isRetryableError(error);
 
-  function run(name: ActionName) {
+  function runAction(name: ActionName) {
     if (!isPending) mutation.mutate({ name, job });
   }
 
   return {
-    run,
+    runAction,
     pendingAction: isPending ? lastAttempt?.name : undefined,
-    failure: canRetry ? { error, onRetry: () => run(lastAttempt.name) } : undefined,
+    failure: canRetry ? { error, onRetry: () => runAction(lastAttempt.name) } : undefined,
   };
 }

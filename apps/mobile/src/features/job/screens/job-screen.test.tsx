@@ -43,14 +43,23 @@ it('shows the slot and the start of the search in the area’s time', async () =
 });
 
 it('moves from Matching to Tracking when a driver accepts', async () => {
-  const { adapters } = renderJob(buildJob());
+  renderJob(buildJob());
   await screen.findByText('Finding your driver');
   serveJob(assignedJob);
 
   await emitSocketEvent({ type: 'job.status', jobId: 'job-1', status: 'en_route_pickup', version: 2 });
 
   expect(await screen.findByText('Dana is on the way')).toBeOnTheScreen();
-  expect(adapters.haptics.play).toHaveBeenCalledWith('success');
+});
+
+it('plays a haptic when a driver accepts', async () => {
+  const { adapters } = renderJob(buildJob());
+  await screen.findByText('Finding your driver');
+  serveJob(assignedJob);
+
+  await emitSocketEvent({ type: 'job.status', jobId: 'job-1', status: 'en_route_pickup', version: 2 });
+
+  await waitFor(() => expect(adapters.haptics.play).toHaveBeenCalledWith('success'));
 });
 
 it('catches up on a missed event when the socket connects', async () => {

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 
 import { httpMock } from '@/testing/http';
 import { buildCard, fillCard, mockCards, mockTokenization } from '@/testing/payments';
@@ -36,4 +37,26 @@ it('adds the first card in place and selects it', async () => {
 
   expect(await screen.findByRole('button', { name: /Mastercard ···· 4444/ })).toBeOnTheScreen();
   expect(screen.queryByLabelText('Card number')).toBeNull();
+});
+
+async function typeCardAndPressAndroidBack() {
+  mockCards();
+  renderScreen(PickerScreen);
+  await pressButton(/Add a card/);
+  await fillCard();
+  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+}
+
+it('closes a half-typed card on Android’s back button', async () => {
+  await typeCardAndPressAndroidBack();
+
+  expect(screen.queryByLabelText('Card number')).toBeNull();
+});
+
+it('restores a half-typed card when the sheet opens again', async () => {
+  await typeCardAndPressAndroidBack();
+
+  await pressButton(/Add a card/);
+
+  expect(screen.getByLabelText('Card number')).toHaveDisplayValue('5555 5555 5555 4444');
 });

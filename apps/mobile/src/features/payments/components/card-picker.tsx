@@ -36,17 +36,16 @@ export function CardPicker({ selectedCard, onSelect }: CardSelectionProps) {
           )}
         </Pressable>
       )}
-      {isOpen && (
-        <CardSheet
-          title="Pay with"
-          selectedCard={selectedCard}
-          onSelect={(card) => {
-            setIsOpen(false);
-            onSelect(card);
-          }}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
+      <CardSheet
+        isVisible={isOpen}
+        title="Pay with"
+        selectedCard={selectedCard}
+        onSelect={(card) => {
+          setIsOpen(false);
+          onSelect(card);
+        }}
+        onClose={() => setIsOpen(false)}
+      />
     </>
   );
 }

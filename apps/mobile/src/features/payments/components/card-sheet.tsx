@@ -26,6 +26,7 @@ export type CardSelectionProps = {
 };
 
 type CardSheetProps = CardSelectionProps & {
+  isVisible: boolean;
   title: string;
   message?: string;
   onClose: () => void;
@@ -33,17 +34,24 @@ type CardSheetProps = CardSelectionProps & {
   children?: ReactNode;
 };
 
-/** Chooses a saved card or adds one, without leaving the screen. A new card is selected once it is saved. */
-export function CardSheet({ title, message, selectedCard, onSelect, onClose, children }: CardSheetProps) {
+/**
+ * Chooses a saved card or adds one, without leaving the screen. A new card is selected once it is saved.
+ * It stays mounted while hidden, so a half-typed card survives Android's back button and a tap on the scrim.
+ */
+export function CardSheet({ isVisible, title, message, selectedCard, onSelect, onClose, children }: CardSheetProps) {
   const cardsQuery = useQuery(listPaymentMethodsOptions());
   const [hasChosenToAdd, setHasChosenToAdd] = useState(false);
-  const { form, saveCard, isSaving, error } = useCardForm();
-  const { isDirty } = form.formState;
+  const { form, saveCard, resetForm, isSaving, error } = useCardForm();
   const hasNoCard = cardsQuery.data?.items.length === 0;
 
   function closeForm() {
-    form.reset();
+    resetForm();
     setHasChosenToAdd(false);
+  }
+
+  function cancelForm() {
+    closeForm();
+    if (hasNoCard) onClose();
   }
 
   function handleSaved(card: PaymentMethodResponse) {
@@ -53,19 +61,18 @@ export function CardSheet({ title, message, selectedCard, onSelect, onClose, chi
 
   if (hasChosenToAdd || hasNoCard || isSaving) {
     return (
-      // A stray tap on the scrim must not drop a half-typed card.
-      <ModalSheet isVisible title="Add a card" onClose={() => !isDirty && onClose()}>
+      <ModalSheet isVisible={isVisible} title="Add a card" onClose={onClose}>
         <CardFields form={form} />
         <ErrorBanner error={error} />
         <Stack gap="xs">
           <Button label="Save card" isLoading={isSaving} onPress={() => saveCard(handleSaved)} />
-          <Button label="Cancel" variant="text" disabled={isSaving} onPress={hasNoCard ? onClose : closeForm} />
+          <Button label="Cancel" variant="text" disabled={isSaving} onPress={cancelForm} />
         </Stack>
       </ModalSheet>
     );
   }
   return (
-    <ModalSheet isVisible title={title} message={message} onClose={onClose}>
+    <ModalSheet isVisible={isVisible} title={title} message={message} onClose={onClose}>
       <QueryState query={cardsQuery} skeleton={<SkeletonList rowCount={2} />}>
         {({ items }) => (
           <Stack gap="sm" role="radiogroup" aria-label="Saved cards">

@@ -89,27 +89,26 @@ function CardPrompt({ job, title, message, actionLabel, confirmLabel, successMes
         message={message}
         action={{ label: actionLabel, onPress: () => setIsOpen(true) }}
       />
-      {isOpen && (
-        <CardSheet
-          title="Choose a card"
-          message={job.itemDescription}
-          selectedCard={selectedCard}
-          onSelect={(card) => {
-            if (payment.isError) payment.reset();
-            selectCard(card);
-          }}
-          onClose={() => setIsOpen(false)}
-        >
-          <ErrorBanner error={payment.error} />
-          {selectedCard && (
-            <Button
-              label={confirmLabel}
-              isLoading={payment.isPending}
-              onPress={() => payment.mutate({ path: { job_id: job.id }, body: { paymentMethodId: selectedCard.id } })}
-            />
-          )}
-        </CardSheet>
-      )}
+      <CardSheet
+        isVisible={isOpen}
+        title="Choose a card"
+        message={job.itemDescription}
+        selectedCard={selectedCard}
+        onSelect={(card) => {
+          if (payment.isError) payment.reset();
+          selectCard(card);
+        }}
+        onClose={() => setIsOpen(false)}
+      >
+        <ErrorBanner error={payment.error} />
+        {selectedCard && (
+          <Button
+            label={confirmLabel}
+            isLoading={payment.isPending}
+            onPress={() => payment.mutate({ path: { job_id: job.id }, body: { paymentMethodId: selectedCard.id } })}
+          />
+        )}
+      </CardSheet>
     </>
   );
 }

@@ -46,6 +46,10 @@ export function useCardForm() {
     form,
     saveCard: (onSaved: (card: PaymentMethodResponse) => void) =>
       form.handleSubmit((details) => mutation.mutate(details, { onSuccess: (card) => onSaved(card) }))(),
+    resetForm() {
+      form.reset();
+      mutation.reset();
+    },
     isSaving: mutation.isPending,
     error: mutation.error,
   };

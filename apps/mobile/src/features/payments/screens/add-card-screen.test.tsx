@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { fillFields } from '@/testing/form-actions';
 import { buildError, getSentBodies, httpMock } from '@/testing/http';
-import { buildCard, fillCard, fillFields, mockTokenization, vendorMock } from '@/testing/payments';
+import { buildCard, fillCard, mockTokenization, vendorMock } from '@/testing/payments';
 import { getCurrentRoute, pressButton, renderScreen } from '@/testing/render';
 
 import { AddCardScreen } from './add-card-screen';

@@ -1,8 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildJob, buildJobDriver } from '@/testing/builders';
+import { fillFields } from '@/testing/form-actions';
 import { buildError, getSentBodies, httpMock } from '@/testing/http';
-import { buildCard, buildReceipt, fillFields, mockCards } from '@/testing/payments';
+import { buildCard, buildReceipt, mockCards } from '@/testing/payments';
 import { getCurrentRoute, pressButton, renderWithProviders } from '@/testing/render';
 
 import { CompleteAndPay } from './complete-and-pay';
@@ -122,6 +123,17 @@ it('asks for stars rather than dropping a comment', async () => {
   await pressButton(SUBMIT_LABEL);
 
   expect(await screen.findByText('Tap a star to send your comment.')).toBeOnTheScreen();
+});
+
+it('clears the request for stars once one is tapped', async () => {
+  renderCompleteAndPay();
+  await fillFields({ Comment: 'Careful' });
+  await pressButton(SUBMIT_LABEL);
+  await screen.findByText('Tap a star to send your comment.');
+
+  await chooseOption('4 stars');
+
+  await waitFor(() => expect(screen.queryByText('Tap a star to send your comment.')).toBeNull());
 });
 
 it('offers neither a second rating nor a second tip', async () => {

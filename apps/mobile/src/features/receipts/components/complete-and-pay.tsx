@@ -4,15 +4,16 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { AmountLines, Button, Card, ErrorBanner, QueryState, SkeletonList } from '@/components';
+import { getDriverName } from '@/features/job/job-fields';
 import { CardPicker } from '@/features/payments/components/card-picker';
 import { useDiscardGuard } from '@/navigation/use-discard-guard';
 
 import { DeliveryScreen } from './delivery-screen';
 import { RatingForm, SavedRating } from './rating-card';
-import { TipPicker } from './tip-picker';
+import { CustomTipField, TipPicker } from './tip-picker';
 import { useFeedbackForm } from '../hooks/use-feedback-form';
 import { useReceipt } from '../hooks/use-receipt';
-import { buildChargeLines, getDriverName } from '../receipt-lines';
+import { buildChargeLines } from '../receipt-lines';
 
 /** The screen of a delivered job. The fare is captured without it; it adds the rating and the tip. */
 export function CompleteAndPay({ job }: { job: JobResponse }) {
@@ -49,6 +50,7 @@ function FeedbackScreen({ job, receipt }: { job: JobResponse; receipt: ReceiptRe
   const footer = (
     <>
       <ErrorBanner error={submission.error} />
+      {receipt.tipOptions && feedback.isTipCustom && <CustomTipField control={control} options={receipt.tipOptions} />}
       {cardSelection && tipCents > 0 && (
         <CardPicker selectedCard={cardSelection.selectedCard} onSelect={cardSelection.selectCard} />
       )}

@@ -9,7 +9,7 @@ import { StarInput, Stars } from './stars';
 type RatingFormProps = { control: Control<Feedback>; driverName: string; isRefused: boolean };
 
 export function RatingForm({ control, driverName, isRefused }: RatingFormProps) {
-  const { field, fieldState } = useController({ control, name: 'stars' });
+  const { field } = useController({ control, name: 'stars', rules: { deps: ['comment'] } });
   const refusal = isRefused ? 'We couldn’t save your rating. Please send it again.' : undefined;
 
   return (
@@ -19,7 +19,7 @@ export function RatingForm({ control, driverName, isRefused }: RatingFormProps) 
           How did {driverName} do?
         </Text>
         <StarInput value={field.value} onChange={field.onChange} />
-        <FieldMessage error={fieldState.error?.message ?? refusal} />
+        <FieldMessage error={refusal} />
         <FormField
           control={control}
           name="comment"

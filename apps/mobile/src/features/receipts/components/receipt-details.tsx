@@ -1,14 +1,15 @@
 import type { JobResponse, ReceiptResponse, TipOptions } from '@longbed/api-client';
-import { formatDayTime, formatMoney, formatTime, joinDetails } from '@longbed/shared';
+import { formatMoney, formatTime, joinDetails } from '@longbed/shared';
 import { useNavigation } from '@react-navigation/native';
 
 import { AmountCard, AmountLines, Card, Icon, IconTile, ListRow, Row, RowText, Stack, StopList } from '@/components';
+import { formatWeekdayTime } from '@/features/booking/slot-groups';
+import { getDriverName, getJobPhotos } from '@/features/job/job-fields';
 import { PaymentPrompt } from '@/features/payments/components/payment-prompt';
 import { PhotoGrid } from '@/features/photos/components/photo-grid';
-import { toDisplayPhotos } from '@/features/photos/local-photo';
 
 import { useRating } from '../hooks/use-rating';
-import { buildReceiptLines, getDriverName } from '../receipt-lines';
+import { buildReceiptLines } from '../receipt-lines';
 import { ChargePill } from './charge-pill';
 import { SavedRating } from './rating-card';
 
@@ -17,7 +18,7 @@ type ReceiptProps = { job: JobResponse; receipt: ReceiptResponse };
 const PHOTO_GROUPS = [
   { purpose: 'pickup', label: 'Pickup' },
   { purpose: 'delivery', label: 'Delivery' },
-];
+] as const;
 
 export function ReceiptDetails({ job, receipt }: ReceiptProps) {
   const navigation = useNavigation();
@@ -46,7 +47,7 @@ export function ReceiptDetails({ job, receipt }: ReceiptProps) {
           }}
         />
       </Card>
-      <JobPhotos job={job} />
+      <ProofPhotos job={job} />
       {hasLines && (
         <Card>
           <AmountLines lines={buildReceiptLines(job, receipt)} />
@@ -76,11 +77,11 @@ export function ReceiptDetails({ job, receipt }: ReceiptProps) {
   );
 }
 
-/** The two groups stand side by side while each tile stays large enough to tap. */
-function JobPhotos({ job }: { job: JobResponse }) {
+/** The groups share a row unless one has more than 2 photos, whose tiles would be too small to tap. */
+function ProofPhotos({ job }: { job: JobResponse }) {
   const groups = PHOTO_GROUPS.map(({ purpose, label }) => ({
     label,
-    photos: toDisplayPhotos(job.photos.filter((photo) => photo.purpose === purpose)),
+    photos: getJobPhotos(job, purpose),
   })).filter(({ photos }) => photos.length > 0);
 
   if (groups.length === 0) return null;
@@ -112,7 +113,7 @@ function FeedbackLink({ job, tipOptions, isRated }: FeedbackLinkProps) {
         <IconTile name={isRated ? 'heart-outline' : 'star-outline'} tone="accent" />
         <RowText
           title={`${action} ${getDriverName(job)}`}
-          subtitle={tipOptions && `Tip until ${formatDayTime(tipOptions.availableUntil)}`}
+          subtitle={tipOptions && `Tip until ${formatWeekdayTime(tipOptions.availableUntil)}`}
         />
         <Icon name="chevron-forward" size={18} color="textSecondary" />
       </Row>

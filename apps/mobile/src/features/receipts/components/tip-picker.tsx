@@ -41,20 +41,23 @@ export function TipPicker({ control, options, driverName }: TipPickerProps) {
           </SelectableCard>
         ))}
       </Row>
-      {tipChoice === 'custom' && (
-        <FormField
-          control={control}
-          name="customTip"
-          label="Tip amount"
-          isLabelHidden
-          icon="logo-usd"
-          placeholder={`Up to ${formatPrice(options.maxCents)}`}
-          inputMode="decimal"
-          autoFocus
-        />
-      )}
       {tipChoice !== null && <Button label="No tip" variant="text" size="small" onPress={() => onChange(null)} />}
     </Section>
+  );
+}
+
+/** It goes in the screen's footer, where neither the keyboard nor scrolling can hide its error. */
+export function CustomTipField({ control, options }: Omit<TipPickerProps, 'driverName'>) {
+  return (
+    <FormField
+      control={control}
+      name="customTip"
+      label="Tip amount"
+      icon="logo-usd"
+      placeholder={`Up to ${formatPrice(options.maxCents)}`}
+      inputMode="decimal"
+      autoFocus
+    />
   );
 }
 

@@ -3,7 +3,7 @@ import type { RatingResponse, ReceiptResponse } from '@longbed/api-client';
 import { useOfflineQueue, useQueuedEntries } from '@/features/offline-queue/hooks/use-offline-queue';
 
 /** Returns the job's rating, which may still be waiting in the offline queue, and a function that queues one. */
-export function useRating(jobId: string, receipt: ReceiptResponse) {
+export function useRating(jobId: string, receipt: ReceiptResponse | undefined) {
   const queue = useOfflineQueue();
   const entryId = `rating:${jobId}`;
   const [entry] = useQueuedEntries(['rating'], entryId);
@@ -16,8 +16,8 @@ export function useRating(jobId: string, receipt: ReceiptResponse) {
   }
 
   return {
-    rating: receipt.rating ?? (queuedRating || null),
-    isRefused: !receipt.rating && Boolean(entry?.errorCode),
+    rating: receipt?.rating ?? (queuedRating || null),
+    isRefused: !receipt?.rating && Boolean(entry?.errorCode),
     saveRating,
   };
 }

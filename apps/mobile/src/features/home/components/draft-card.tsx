@@ -1,51 +1,10 @@
-import type { JobSummary } from '@longbed/api-client';
-import { formatDayTime, joinDetails } from '@longbed/shared';
+import { joinDetails } from '@longbed/shared';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
-import {
-  Card,
-  confirm,
-  GlowCard,
-  IconButton,
-  IconTile,
-  ItemCard,
-  JobStatusPill,
-  Pressable,
-  Row,
-  RowText,
-  TruckIllustration,
-} from '@/components';
+import { Card, confirm, IconButton, IconTile, Pressable, RowText } from '@/components';
 import { useDraft, useDraftStore } from '@/features/booking/hooks/use-draft';
 import { spacing } from '@/theme';
-
-export function OpenJobCard({ job }: { job: JobSummary }) {
-  const navigation = useNavigation();
-  const slot = job.status === 'scheduled' && job.scheduledFor;
-
-  return (
-    <ItemCard
-      sizeTier={job.sizeTier}
-      title={job.itemDescription}
-      subtitle={slot ? formatDayTime(slot) : `To ${job.dropoff.label}`}
-      trailing={<JobStatusPill status={job.status} />}
-      onPress={() => navigation.navigate('Job', { jobId: job.id })}
-    />
-  );
-}
-
-export function FirstHaulCard() {
-  const navigation = useNavigation();
-
-  return (
-    <GlowCard onPress={() => navigation.navigate('NewJobWhere')}>
-      <Row gap="md">
-        <RowText title="Book your first haul" subtitle="See a fixed price first, then watch your truck arrive." />
-        <TruckIllustration load="large" width={104} />
-      </Row>
-    </GlowCard>
-  );
-}
 
 export function DraftCard() {
   const navigation = useNavigation();
@@ -53,9 +12,9 @@ export function DraftCard() {
   const { pickup, dropoff, itemDescription } = useDraft();
   const stopText = dropoff ? `To ${dropoff.label}` : pickup && `From ${pickup.label}`;
 
-  async function askToDiscard() {
+  async function confirmDiscard() {
     const options = { confirmLabel: 'Discard', cancelLabel: 'Keep it', isDestructive: true };
-    if (await confirm({ title: 'Discard this booking?', ...options })) store.restart();
+    if (await confirm({ title: 'Discard this booking?', ...options })) store.resetDraft();
   }
 
   return (
@@ -69,7 +28,7 @@ export function DraftCard() {
         label="Discard this booking"
         variant="plain"
         color="textSecondary"
-        onPress={askToDiscard}
+        onPress={confirmDiscard}
       />
     </Card>
   );
