@@ -1,16 +1,20 @@
-import { captureScreen, createUser, expect, getApiUrl, test } from '../support';
+import { captureScreen, createUser, test } from '../support';
+import { captureWhenShown } from '../support/account-screenshots';
+import { captureWithKeyboard } from '../support/keyboard';
 import { createEmailAddress, enterSentCode, enterWrongCode, submitIdentifier } from '../support/sign-in';
 
 test('sign-in', async ({ openApp }) => {
-  const email = createEmailAddress();
+  const email = `bartholomew.featherstonehaugh.${createEmailAddress()}`;
   const { page } = await openApp(null);
   await page.getByLabel('Phone or email').fill('(202) 555-0142');
   await captureScreen(page, 'sign-in/identifier');
+  await submitIdentifier(page, '555-0142');
+  await captureWhenShown(page, 'sign-in/invalid', 'Enter a US phone number');
+  await captureWithKeyboard(page.getByLabel('Phone or email'), 'sign-in/identifier-keyboard');
 
   await page.route('**/auth/request', (route) => route.abort());
   await submitIdentifier(page, email);
-  await expect(page.getByText("Can't reach sign-in service")).toBeVisible();
-  await captureScreen(page, 'sign-in/unreachable');
+  await captureWhenShown(page, 'sign-in/unreachable', "Can't reach sign-in service");
 
   await page.unrouteAll();
   await submitIdentifier(page, email);
@@ -18,48 +22,23 @@ test('sign-in', async ({ openApp }) => {
   await captureScreen(page, 'sign-in/code');
 
   await enterWrongCode(page, email);
-  await expect(page.getByText(/isn’t right/)).toBeVisible();
-  await captureScreen(page, 'sign-in/wrong-code');
+  await captureWhenShown(page, 'sign-in/wrong-code', /isn’t right/);
+  await captureWithKeyboard(page.getByLabel('6-digit code'), 'sign-in/code-keyboard');
 
+  await page.route('**/auth/verify', (route) => route.abort(), { times: 1 });
   await enterSentCode(page, email);
+  await captureWhenShown(page, 'sign-in/code-unreachable', "Can't reach sign-in service");
+
+  await page.getByRole('button', { name: 'Retry' }).click();
   await page.getByLabel('Your name').fill('Sam Rivera');
   await captureScreen(page, 'sign-in/name');
+  await captureWithKeyboard(page.getByLabel('Your name'), 'sign-in/name-keyboard');
 });
 
-test('drawer', async ({ openApp }) => {
-  for (const [role, displayName] of [
-    ['customer', 'Sam Rivera'],
-    ['driver', 'Dana Alexandria Brooks-Featherstonehaugh'],
-  ] as const) {
-    const { page } = await openApp(await createUser(role, { displayName }));
-    await page.getByRole('button', { name: 'Open menu' }).click();
-    await expect(page.getByRole('button', { name: 'Sign out' })).toBeInViewport({ ratio: 1 });
-    await captureScreen(page, `drawer/${role}`);
-    await page.close();
-  }
-});
-
-test('sign-out and an expired session', async ({ openApp }) => {
+test('an expired session', async ({ openApp }) => {
   const customer = await createUser('customer');
   const { page } = await openApp(customer);
-  await page.getByRole('button', { name: 'Open menu' }).click();
-  await page.getByRole('button', { name: 'Sign out' }).click();
-  await expect(page.getByText('Sign out?')).toBeVisible();
-  await captureScreen(page, 'drawer/sign-out');
-
+  await page.getByRole('button', { name: 'Open menu' }).waitFor();
   await customer.http.post('/auth/sign-out', {});
-  await expect(page.getByText('Your session has ended')).toBeVisible();
-  await captureScreen(page, 'sign-in/expired');
-});
-
-test('crash', async ({ openApp, pageErrors }) => {
-  const { page } = await openApp(await createUser('customer'), {
-    beforeLoad: (newPage) =>
-      newPage.route(`${getApiUrl()}/saved-addresses`, (route) => route.fulfill({ json: { items: [null] } })),
-  });
-  await expect(page.getByRole('button', { name: 'Restart Longbed' })).toBeVisible();
-  await captureScreen(page, 'app/crash');
-
-  // React logs the error that the boundary caught.
-  pageErrors.length = 0;
+  await captureWhenShown(page, 'sign-in/expired', 'Your session has ended');
 });

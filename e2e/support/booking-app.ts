@@ -3,14 +3,15 @@ import { randomUUID } from 'node:crypto';
 import { expect, type Page, type Route } from '@playwright/test';
 
 import { DROPOFF_ADDRESS, findStop, getApiUrl, PICKUP_ADDRESS, type TestUser } from './api';
+import { fillCard } from './money-app';
 
-export const VALID_CARD_NUMBER = '4242424242424242';
-export const CAPTURE_FAILURE_CARD_NUMBER = '4000000000000341';
-export const DECLINED_CARD_NUMBER = '4000000000000002';
+/** Outside the service area. */
+export const ARLINGTON_ADDRESS = '1100 Wilson Blvd, Arlington, VA 22209';
+export const ARLINGTON_POSITION = { lat: 38.8816, lng: -77.091 };
 
 const SHORT_QUOTE_LIFETIME_MS = 3000;
 
-export type BookingOptions = { pickup?: string; dropoff?: string; description?: string; size?: string };
+type BookingOptions = { pickup?: string; dropoff?: string; description?: string; size?: string };
 
 export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
@@ -93,13 +94,6 @@ export async function waitForJobScreen(page: Page): Promise<string> {
   return page.url().split('/').at(-1)!;
 }
 
-/** Books a haul for now, from Home to the job's screen. Returns the job's id. */
-export async function bookThroughUi(page: Page, options: BookingOptions = {}): Promise<string> {
-  await openQuote(page, options);
-  await getConfirmButton(page).click();
-  return waitForJobScreen(page);
-}
-
 /** Drags the topmost map, which moves its pin by the opposite distance in pixels. */
 export async function dragMap(page: Page, deltaX: number, deltaY: number) {
   const map = page.getByTestId('map').filter({ visible: true });
@@ -123,13 +117,10 @@ export async function shortenNextQuote(page: Page, fields: object = {}) {
 }
 
 /** Adds a card from Quote, which then selects it. */
-export async function addCard(page: Page, number: string, { isFirst = true } = {}) {
+export async function addCardOnQuote(page: Page, number: string, { isFirst = true } = {}) {
   if (!isFirst) await getButton(page, /Change$/).click();
   await getButton(page, 'Add a card').click();
-  await page.getByRole('textbox', { name: 'Card number' }).fill(number);
-  await page.getByRole('textbox', { name: 'Expires' }).fill(`12/${(new Date().getFullYear() + 2) % 100}`);
-  await page.getByLabel('Security code').fill('123');
-  await page.getByRole('textbox', { name: 'Billing ZIP code' }).fill('20002');
+  await fillCard(page, number);
   await getButton(page, 'Save card').click();
   await expect(getButton(page, new RegExp(`${number.slice(-4)} Change$`))).toBeVisible();
 }

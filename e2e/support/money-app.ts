@@ -4,6 +4,7 @@ import { createHttpClient, createJobInStatus, completeJob, createUser, getJob, t
 
 /** The fake gateway decides by these numbers. */
 export const APPROVED_CARD = '5555555555554444';
+export const DECLINED_CARD = '4000000000000002';
 export const RENEWAL_FAILING_CARD = '4000000000000267';
 export const CAPTURE_FAILING_CARD = '4000000000000341';
 export const PAYOUT_FAILING_ACCOUNT = '000111111116';

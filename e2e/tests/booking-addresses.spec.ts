@@ -2,6 +2,8 @@ import { getDistanceMeters } from '@longbed/shared';
 
 import { createUser, DROPOFF_ADDRESS, expect, findStop, PICKUP_ADDRESS, test } from '../support';
 import {
+  ARLINGTON_ADDRESS,
+  ARLINGTON_POSITION,
   chooseAddress,
   dragMap,
   enterItem,
@@ -11,9 +13,6 @@ import {
   openNewJob,
   requestQuote,
 } from '../support/booking-app';
-
-const ARLINGTON_ADDRESS = '1100 Wilson Blvd, Arlington, VA 22209';
-const ARLINGTON_POSITION = { lat: 38.8816, lng: -77.091 };
 
 async function continueToQuote(page) {
   await getButton(page, 'Continue').click();

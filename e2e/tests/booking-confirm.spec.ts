@@ -2,23 +2,22 @@ import { formatPrice } from '@longbed/shared';
 
 import { createHttpClient, createUser, expect, getApiUrl, test, type TestUser } from '../support';
 import {
-  addCard,
-  DECLINED_CARD_NUMBER,
+  addCardOnQuote,
   getButton,
   getConfirmButton,
   getVisibleText,
   openQuote,
   shortenNextQuote,
-  VALID_CARD_NUMBER,
   waitForJobScreen,
 } from '../support/booking-app';
+import { APPROVED_CARD, DECLINED_CARD, getGatewayTotals } from '../support/money-app';
 
 const HOUR_MS = 60 * 60 * 1000;
 
 async function getBookingCounts(customer: TestUser) {
   const { data: jobs } = await customer.http.get('/jobs');
-  const { data: totals } = await createHttpClient().get(`/dev/users/${customer.user.id}/gateway-totals`);
-  return { jobCount: jobs.items.length, heldCents: totals.heldCents };
+  const { heldCents } = await getGatewayTotals(customer);
+  return { jobCount: jobs.items.length, heldCents };
 }
 
 /** The next Confirm reaches the server, and its response does not reach the app. */
@@ -76,13 +75,13 @@ test('after a declined card, another card added in place books the same quote', 
   const { page } = await openApp(customer);
   const quote = await openQuote(page);
   await expect(getConfirmButton(page)).toBeDisabled();
-  await addCard(page, DECLINED_CARD_NUMBER);
+  await addCardOnQuote(page, DECLINED_CARD);
 
   await getConfirmButton(page).click();
   await expect(getVisibleText(page, /declined/)).toBeVisible();
   expect(await getBookingCounts(customer)).toEqual({ jobCount: 0, heldCents: 0 });
 
-  await addCard(page, VALID_CARD_NUMBER, { isFirst: false });
+  await addCardOnQuote(page, APPROVED_CARD, { isFirst: false });
   await getConfirmButton(page).click();
   const jobId = await waitForJobScreen(page);
   expect((await customer.http.get(`/quotes/${quote.id}/job`)).data).toEqual({ jobId });

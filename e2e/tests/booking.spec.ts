@@ -104,7 +104,7 @@ test('acceptance 3: a slot 7 days out is unavailable, and one 5 days out is book
   expect(job.scheduledFor).toMatch(new RegExp(`^${getAreaDate(5).toISOString().slice(0, 10)}T10:30:00-0[45]:00$`));
 });
 
-test('a returning customer books between saved addresses in at most 8 taps', async ({ openApp }) => {
+test('a returning customer books between saved addresses in 7 taps', async ({ openApp }) => {
   const customer = await createUser('customer');
   await saveAddress(customer, 'Work', PICKUP_ADDRESS);
   await saveAddress(customer, 'Home', DROPOFF_ADDRESS, { unit: '3C' });

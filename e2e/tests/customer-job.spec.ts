@@ -14,12 +14,13 @@ import {
   startJob,
   test,
 } from '../support';
-import { expandSheet, getFutureSlot, getGatewayTotals } from '../support/job-screen';
+import { expandSheet, getFutureSlot } from '../support/job-screen';
+import { getGatewayTotals } from '../support/money-app';
 
 const SEARCH_TIMEOUT_S = 15 * 60;
 const STALE_LOCATION_TIMEOUT_S = 5 * 60;
 
-async function openNewJob(openApp, options = {}) {
+async function openBookedJob(openApp, options = {}) {
   const customer = await createUser('customer');
   const job = await bookJob(customer, options);
   const { page } = await openApp(customer, { path: `/jobs/${job.id}` });
@@ -34,7 +35,7 @@ async function openAssignedJob(openApp) {
 }
 
 test('acceptance 5: cancelling an unmatched job leaves no charge and no hold', async ({ openApp }) => {
-  const { customer, job, page } = await openNewJob(openApp);
+  const { customer, job, page } = await openBookedJob(openApp);
   await expect(page.getByText('Finding your driver')).toBeVisible();
   expect(await getGatewayTotals(customer)).toMatchObject({ heldCents: job.fareCents });
 
@@ -47,7 +48,7 @@ test('acceptance 5: cancelling an unmatched job leaves no charge and no hold', a
 });
 
 test('Keep Waiting searches again, and a driver who accepts appears', async ({ openApp }) => {
-  const { job, page } = await openNewJob(openApp);
+  const { job, page } = await openBookedJob(openApp);
   await fastForwardJob(job.id, SEARCH_TIMEOUT_S);
 
   await page.getByRole('button', { name: 'Keep Waiting' }).click();
@@ -94,7 +95,7 @@ test('cancelling after assignment names the $10 fee, charges it and credits the 
 });
 
 test('a free cancellation is asked again when a driver accepts meanwhile', async ({ openApp }) => {
-  const { customer, job, page } = await openNewJob(openApp);
+  const { customer, job, page } = await openBookedJob(openApp);
   await page.getByRole('button', { name: 'Cancel · no charge' }).click();
   await acceptJob(await createUser('driver'), job);
 
@@ -117,7 +118,7 @@ test('a no-show is replaced, and cancelling the next search is free', async ({ o
 });
 
 test('a scheduled job starts its search 60 minutes before the slot', async ({ openApp }) => {
-  const { job, page } = await openNewJob(openApp, { scheduledFor: getFutureSlot() });
+  const { job, page } = await openBookedJob(openApp, { scheduledFor: getFutureSlot() });
   await expect(page.getByText(/We start finding your driver at/)).toBeVisible();
 
   await fastForwardJob(job.id, Math.ceil((Date.parse(job.scheduledFor) - Date.now()) / 1000) - 60 * 60);
@@ -126,7 +127,7 @@ test('a scheduled job starts its search 60 minutes before the slot', async ({ op
 });
 
 test('cancelling a scheduled job is free', async ({ openApp }) => {
-  const { customer, page } = await openNewJob(openApp, { scheduledFor: getFutureSlot() });
+  const { customer, page } = await openBookedJob(openApp, { scheduledFor: getFutureSlot() });
 
   await page.getByRole('button', { name: 'Cancel · no charge' }).click();
   await page.getByRole('button', { name: 'Cancel haul' }).click();
