@@ -3,7 +3,7 @@ import { decodePolyline, formatMoney, getDistanceMeters } from '@longbed/shared'
 import { createUser, expect, findStop, offsetNorth, PICKUP_ADDRESS, test, waitForJobStatus } from '../support';
 import { getButton, getConfirmButton, getVisibleText, openQuote, waitForJobScreen } from '../support/booking-app';
 import { finishStop, getStep, tapGoOnline } from '../support/driver-app';
-import { getGatewayTotals } from '../support/job-screen';
+import { getGatewayTotals } from '../support/money-app';
 import { createEmailAddress, enterSentCode, submitIdentifier } from '../support/sign-in';
 
 const MARKER_TOLERANCE_METERS = 15;
