@@ -4,14 +4,18 @@ from typing import Annotated, Any
 from uuid import UUID, uuid4
 
 from pydantic import BaseModel
-from sqlalchemy import URL, DateTime, Dialect, Enum, MetaData, Text, TypeDecorator, make_url
+from sqlalchemy import URL, DateTime, Dialect, Enum, MetaData, Text, TypeDecorator, event, make_url
 from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, mapped_column
+from sqlalchemy.pool import ConnectionPoolEntry
 
 from longbed.core.clock import get_current_time
 
 CONNECT_TIMEOUT_S = 5
+# psycopg tracks 100 by default. The API has more, so most would be forgotten before they were prepared.
+MAX_PREPARED_STATEMENTS = 500
 
 PrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
 CreationTime = Annotated[datetime, mapped_column(default=get_current_time)]
@@ -65,8 +69,12 @@ def parse_database_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
+def set_prepared_statement_limit(connection: DBAPIConnection, pool_entry: ConnectionPoolEntry) -> None:
+    connection.driver_connection.prepared_max = MAX_PREPARED_STATEMENTS
+
+
 def create_database_engine(database_url: str, *, pool_size: int) -> AsyncEngine:
-    return create_async_engine(
+    engine = create_async_engine(
         parse_database_url(database_url),
         pool_size=pool_size,
         max_overflow=0,
@@ -75,3 +83,5 @@ def create_database_engine(database_url: str, *, pool_size: int) -> AsyncEngine:
         # Every query is short, so JIT compilation can only add to its time.
         connect_args={"connect_timeout": CONNECT_TIMEOUT_S, "options": "-c timezone=UTC -c jit=off"},
     )
+    event.listen(engine.sync_engine, "connect", set_prepared_statement_limit)
+    return engine
