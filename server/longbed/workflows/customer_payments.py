@@ -47,7 +47,7 @@ async def tip_driver(
         )
     elif tip.amount_cents != request.amount_cents:
         raise TipExistsError(f"job_id={job.id} already has a tip of amount_cents={tip.amount_cents}")
-    await complete_payment(session, gateway, payment=tip, job=job)
+    await complete_payment(session, gateway, payment=tip)
     return job
 
 
@@ -82,13 +82,12 @@ async def pay_job(
             method=await get_payment_method(session, user_id=customer_id, method_id=method_id),
             amount_cents=job.fare_cents if job.charge_cents is None else compute_due_cents(job, payments),
         )
-    await complete_payment(session, gateway, payment=payment, job=job)
+    await complete_payment(session, gateway, payment=payment)
     return job
 
 
-async def complete_payment(session: AsyncSession, gateway: PaymentGateway, *, payment: Payment, job: Job) -> None:
-    """Run `payment` to its end and reload `job`, or raise the gateway's refusal."""
-    payment = await execute_payment_operation(session, gateway, payment_id=payment.id)
+async def complete_payment(session: AsyncSession, gateway: PaymentGateway, *, payment: Payment) -> None:
+    """Run `payment` to its end, or raise the gateway's refusal."""
+    await execute_payment_operation(session, gateway, payment=payment)
     if payment.decline_reason is not None:
         raise PaymentDeclinedError(payment.decline_reason)
-    await session.refresh(job)

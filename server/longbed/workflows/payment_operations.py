@@ -1,7 +1,5 @@
 """Carries out a payment's stored gateway calls, and applies each outcome to its job."""
 
-from uuid import UUID
-
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from longbed.core.money import format_cents
@@ -25,24 +23,22 @@ from longbed.workflows.authorization_renewal import record_renewal_outcome
 from longbed.workflows.job_settlement import collect_charge, enqueue_payments, fail_charge
 
 
-async def execute_payment_operation(session: AsyncSession, gateway: PaymentGateway, *, payment_id: UUID) -> Payment:
+async def execute_payment_operation(session: AsyncSession, gateway: PaymentGateway, *, payment: Payment) -> None:
     """Commit the intent, call the gateway and commit the result, until the payment needs no more calls.
 
     Any number of callers may run this at once: they send the same idempotency key, and one records the outcome.
+    The locks reload `payment` and its job, so the caller's objects are current afterwards.
     """
-    await session.flush()
-    payment = await session.get_one(Payment, payment_id, populate_existing=True)
     await session.commit()
     while (called_status := payment.status) in PENDING_PAYMENT_STATUSES:
         outcome = await send_payment_call(gateway, payment)
         job = None if payment.job_id is None else await lock_job(session, job_id=payment.job_id)
-        payment = await lock_payment(session, payment_id=payment_id)
+        payment = await lock_payment(session, payment_id=payment.id)
         if payment.status == called_status:
             record_payment_outcome(payment, outcome)
             if called_status != PaymentStatus.VOIDING:
                 await apply_payment_outcome(session, payment=payment, job=job)
         await session.commit()
-    return payment
 
 
 async def apply_payment_outcome(session: AsyncSession, *, payment: Payment, job: Job | None) -> None:

@@ -23,7 +23,8 @@ TASK_NAMES: dict[type[GatewayIntent], str] = {
 
 async def process_payment(context: AppContext, payment_id: str) -> None:
     async with context.open_session() as session:
-        await execute_payment_operation(session, context.gateways.payment, payment_id=UUID(payment_id))
+        payment = await session.get_one(Payment, UUID(payment_id))
+        await execute_payment_operation(session, context.gateways.payment, payment=payment)
 
 
 async def process_refund(context: AppContext, refund_id: str) -> None:
