@@ -417,7 +417,11 @@ def upgrade() -> None:
     op.create_index("ix_jobs_customer_id_created_at", "jobs", ["customer_id", "created_at", "id"], unique=False)
     op.create_index("ix_jobs_driver_id_created_at", "jobs", ["driver_id", "created_at", "id"], unique=False)
     op.create_index(
-        "ix_jobs_end_time", "jobs", [sa.literal_column("coalesce(delivered_at, cancelled_at)")], unique=False
+        "ix_jobs_end_time",
+        "jobs",
+        [sa.literal_column("coalesce(delivered_at, cancelled_at)")],
+        unique=False,
+        postgresql_include=["delivered_at", "cancelled_at", "charge_cents", "tip_cents"],
     )
     op.create_index(
         "ix_jobs_item_description_trigrams",

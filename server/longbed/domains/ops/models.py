@@ -35,5 +35,8 @@ Quote.metadata.tables[Quote.__tablename__].append_constraint(
         postgresql_ops={"stop_labels": "gin_trgm_ops"},
     )
 )
-Index("ix_jobs_end_time", JOB_END_TIME)
+# The included columns let the daily figures read the index alone.
+Index(
+    "ix_jobs_end_time", JOB_END_TIME, postgresql_include=["delivered_at", "cancelled_at", "charge_cents", "tip_cents"]
+)
 Index("ix_jobs_payment_failed_created_at", Job.created_at, Job.id, postgresql_where=IS_PAYMENT_FAILED)

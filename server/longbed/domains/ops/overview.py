@@ -1,8 +1,10 @@
 """What is happening now, and what needs an agent."""
 
+from datetime import datetime
 from typing import Any
+from uuid import UUID
 
-from sqlalchemy import Select, func, null, select
+from sqlalchemy import ColumnElement, Integer, Select, SQLColumnExpression, Text, cast, func, literal, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from longbed.core.clock import get_current_time
@@ -22,42 +24,86 @@ from longbed.domains.users.models import User
 LIVE_STATUSES = OPEN_STATUSES - {JobStatus.SCHEDULED}
 MAX_ATTENTION_ITEMS = 3
 
-# Each selects an id, a person's name, a description, an amount, and the time from which the item has waited.
-SELECT_UNMATCHED_JOBS = (
-    select(Job.id, User.display_name, Job.item_description, null(), Job.status_changed_at)
-    .join(User, User.id == Job.customer_id)
-    .where(Job.status == JobStatus.UNMATCHED)
-    .order_by(Job.status_changed_at)
-)
-SELECT_FAILED_PAYMENTS = (
-    select(Job.id, User.display_name, Job.item_description, Job.charge_cents, Job.status_changed_at)
-    .join(User, User.id == Job.customer_id)
-    .where(IS_PAYMENT_FAILED)
-    .order_by(Job.status_changed_at)
-)
-SELECT_FAILED_PAYOUTS = (
-    select(Payout.id, User.display_name, null(), Payout.amount_cents, Payout.created_at)
-    .join(Payout.driver)
-    .where(Payout.status == PayoutStatus.FAILED)
-    .order_by(Payout.created_at)
-)
-SELECT_WAITING_THREADS = (
-    select(Thread.id, User.display_name, Thread.last_message_preview, null(), Thread.status_changed_at)
-    .join(Thread.user)
-    .where(Thread.status == ThreadStatus.WAITING)
-    .order_by(Thread.status_changed_at)
+# The order in which the console shows the groups.
+ATTENTION_ORDER = (
+    AttentionKind.UNMATCHED_JOB,
+    AttentionKind.STALE_DRIVER,
+    AttentionKind.WAITING_THREAD,
+    AttentionKind.FAILED_PAYMENT,
+    AttentionKind.FAILED_PAYOUT,
 )
 
 
-async def load_attention_group(
-    session: AsyncSession, kind: AttentionKind, statement: Select[*tuple[Any, ...]]
-) -> AttentionGroup:
-    rows = (await session.execute(statement.add_columns(func.count().over()).limit(MAX_ATTENTION_ITEMS))).all()
-    items = [
-        AttentionItem(id=item_id, person_name=name, description=description, amount_cents=amount_cents, since=since)
-        for item_id, name, description, amount_cents, since, _ in rows
-    ]
-    return AttentionGroup(kind=kind, total_count=rows[0][-1] if rows else 0, items=items)
+def select_oldest_items(
+    kind: AttentionKind,
+    *,
+    item_id: SQLColumnExpression[UUID],
+    user_id: SQLColumnExpression[UUID],
+    since: SQLColumnExpression[datetime],
+    condition: ColumnElement[bool],
+    description: SQLColumnExpression[str] | None = None,
+    amount_cents: SQLColumnExpression[int | None] | None = None,
+) -> Select[*tuple[Any, ...]]:
+    """Select the fields of the items that have waited longest, each with its kind and the kind's total count."""
+    return (
+        select(
+            literal(kind.value).label("kind"),
+            item_id.label("id"),
+            User.display_name.label("person_name"),
+            cast(description, Text).label("description"),
+            cast(amount_cents, Integer).label("amount_cents"),
+            since.label("since"),
+            func.count().over().label("total_count"),
+        )
+        .where(User.id == user_id, condition)
+        .order_by(since)
+        .limit(MAX_ATTENTION_ITEMS)
+    )
+
+
+SELECT_ATTENTION_ITEMS = union_all(
+    select_oldest_items(
+        AttentionKind.UNMATCHED_JOB,
+        item_id=Job.id,
+        user_id=Job.customer_id,
+        since=Job.status_changed_at,
+        condition=Job.status == JobStatus.UNMATCHED,
+        description=Job.item_description,
+    ),
+    select_oldest_items(
+        AttentionKind.WAITING_THREAD,
+        item_id=Thread.id,
+        user_id=Thread.user_id,
+        since=Thread.status_changed_at,
+        condition=Thread.status == ThreadStatus.WAITING,
+        description=Thread.last_message_preview,
+    ),
+    select_oldest_items(
+        AttentionKind.FAILED_PAYMENT,
+        item_id=Job.id,
+        user_id=Job.customer_id,
+        since=Job.status_changed_at,
+        condition=IS_PAYMENT_FAILED,
+        description=Job.item_description,
+        amount_cents=Job.charge_cents,
+    ),
+    select_oldest_items(
+        AttentionKind.FAILED_PAYOUT,
+        item_id=Payout.id,
+        user_id=Payout.driver_id,
+        since=Payout.created_at,
+        condition=Payout.status == PayoutStatus.FAILED,
+        amount_cents=Payout.amount_cents,
+    ),
+).order_by("since")
+
+
+async def load_attention_groups(session: AsyncSession) -> dict[AttentionKind, AttentionGroup]:
+    groups: dict[AttentionKind, AttentionGroup] = {}
+    for row in await session.execute(SELECT_ATTENTION_ITEMS):
+        empty_group = AttentionGroup(kind=row.kind, total_count=row.total_count, items=[])
+        groups.setdefault(empty_group.kind, empty_group).items.append(AttentionItem.model_validate(row))
+    return groups
 
 
 def build_stale_driver_group(drivers: list[LiveDriver]) -> AttentionGroup:
@@ -98,15 +144,10 @@ async def list_live_drivers(session: AsyncSession, settings: Settings) -> list[L
 async def build_overview(session: AsyncSession, settings: Settings) -> OpsOverview:
     drivers = await list_live_drivers(session, settings)
     jobs = await session.scalars(select(Job).where(match_statuses(LIVE_STATUSES)).order_by(Job.created_at))
-    groups = [
-        await load_attention_group(session, AttentionKind.UNMATCHED_JOB, SELECT_UNMATCHED_JOBS),
-        build_stale_driver_group(drivers),
-        await load_attention_group(session, AttentionKind.WAITING_THREAD, SELECT_WAITING_THREADS),
-        await load_attention_group(session, AttentionKind.FAILED_PAYMENT, SELECT_FAILED_PAYMENTS),
-        await load_attention_group(session, AttentionKind.FAILED_PAYOUT, SELECT_FAILED_PAYOUTS),
-    ]
+    groups = await load_attention_groups(session)
+    groups[AttentionKind.STALE_DRIVER] = build_stale_driver_group(drivers)
     return OpsOverview(
         drivers=drivers,
         jobs=await build_ops_job_summaries(session, jobs.all()),
-        attention=[group for group in groups if group.items],
+        attention=[groups[kind] for kind in ATTENTION_ORDER if kind in groups and groups[kind].items],
     )

@@ -1,8 +1,8 @@
 import re
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, CompoundSelect, SQLColumnExpression, false, func, or_, select, union
+from sqlalchemy import ARRAY, ColumnElement, SQLColumnExpression, Uuid, any_, false, func, literal, or_, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from longbed.domains.drivers.models import DriverProfile
@@ -29,25 +29,33 @@ def match_substring(column: SQLColumnExpression[str | None], text: str) -> Colum
     return column.istartswith(text, autoescape=True) | column.icontains(f" {text}", autoescape=True)
 
 
-def select_matching_user_ids(text: str) -> CompoundSelect[UUID]:
-    """Select the users whose name, email, phone or plate contains `text`, however a phone or plate is punctuated."""
+def match_any_id(column: SQLColumnExpression[UUID | None], ids: Sequence[UUID]) -> ColumnElement[bool]:
+    """Send `ids` as one array, so that one prepared statement serves any number of them."""
+    return column == any_(literal(ids, ARRAY(Uuid)))
+
+
+async def list_matching_user_ids(session: AsyncSession, text: str) -> Sequence[UUID]:
+    """Return the users whose name, email, phone or plate contains `text`, however a phone or plate is punctuated."""
     conditions = [match_substring(User.display_name, text), match_substring(User.email, text)]
     digits = re.sub(r"\D", "", text)
     if PHONE_FRAGMENT_PATTERN.fullmatch(text) and len(digits) >= MIN_PHONE_DIGIT_COUNT:
         conditions.append(match_substring(User.phone, digits))
     bare_plate = func.regexp_replace(DriverProfile.plate, PLATE_SEPARATOR_PATTERN, "", "g")
     bare_text = re.sub(PLATE_SEPARATOR_PATTERN, "", text) or text
-    return union(
+    statement = union(
         select(User.id).where(or_(*conditions)),
         select(DriverProfile.user_id).where(bare_plate.icontains(bare_text, autoescape=True)),
     )
+    return (await session.scalars(statement)).all()
 
 
-async def search_people(session: AsyncSession, *, text: str, limit: int) -> list[PersonMatch]:
+async def list_person_matches(session: AsyncSession, *, user_ids: Sequence[UUID], limit: int) -> list[PersonMatch]:
+    if not user_ids:
+        return []
     rows = await session.execute(
         select(User.id, User.display_name, User.email, User.phone, DriverProfile.plate)
         .outerjoin(DriverProfile, DriverProfile.user_id == User.id)
-        .where(User.id.in_(select_matching_user_ids(text)), User.deleted_at.is_(None))
+        .where(match_any_id(User.id, user_ids), User.deleted_at.is_(None))
         .order_by(DriverProfile.plate.is_(None), User.display_name, User.id)
         .limit(limit)
     )
@@ -55,5 +63,8 @@ async def search_people(session: AsyncSession, *, text: str, limit: int) -> list
 
 
 async def load_people(session: AsyncSession, user_ids: Iterable[UUID | None]) -> dict[UUID | None, Person]:
-    users = await session.scalars(select(User).where(User.id.in_(set(user_ids) - {None})))
+    distinct_ids = [user_id for user_id in set(user_ids) if user_id is not None]
+    if not distinct_ids:
+        return {}
+    users = await session.scalars(select(User).where(match_any_id(User.id, distinct_ids)))
     return {user.id: Person.model_validate(user) for user in users}

@@ -7,11 +7,8 @@ from longbed.api.dependencies import Context, CurrentAgent, Session
 from longbed.core.schemas import Page, QueryText
 from longbed.domains.jobs.service import get_job
 from longbed.domains.ops.job_details import build_ops_job
-from longbed.domains.ops.job_search import search_jobs
-from longbed.domains.ops.people import search_people
+from longbed.domains.ops.job_search import search_jobs, search_records
 from longbed.domains.ops.schemas import MAX_SEARCH_LENGTH, OpsJob, OpsJobQuery, OpsJobSummary, SearchResults
-
-SEARCH_RESULT_LIMIT = 5
 
 router = APIRouter(tags=["ops"])
 
@@ -33,9 +30,4 @@ async def search_ops_records(
     q: Annotated[QueryText, Query(max_length=MAX_SEARCH_LENGTH)], session: Session, agent: CurrentAgent
 ) -> SearchResults:
     """Return the first few jobs and people that match `q`."""
-    text = " ".join(q.split())
-    if not text:
-        return SearchResults(jobs=[], people=[])
-    job_page = await search_jobs(session, OpsJobQuery(q=text, limit=SEARCH_RESULT_LIMIT))
-    people = await search_people(session, text=text, limit=SEARCH_RESULT_LIMIT)
-    return SearchResults(jobs=job_page.items, people=people)
+    return await search_records(session, query_text=q)
