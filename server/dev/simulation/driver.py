@@ -61,7 +61,7 @@ class SimulatedDriver:
         state = await self.send_ping()
         if state.job is not None:
             await self.run_leg(state.job)
-        elif should_be_online and not state.is_online:
+        elif state.other_session is not None or (should_be_online and not state.is_online):
             await self.post_json("/driver/online", dict(self.position))
         elif state.is_online and not should_be_online:
             await self.post_json("/driver/offline")

@@ -55,6 +55,11 @@ async def get_current_driver(principal: CurrentPrincipal) -> User:
     return require_role(principal.user, Role.DRIVER)
 
 
+async def get_driver_principal(principal: CurrentPrincipal) -> Principal:
+    require_role(principal.user, Role.DRIVER)
+    return principal
+
+
 async def get_current_agent(principal: CurrentPrincipal) -> User:
     return require_role(principal.user, Role.OPS)
 
@@ -62,4 +67,5 @@ async def get_current_agent(principal: CurrentPrincipal) -> User:
 CurrentUser = Annotated[User, Depends(get_current_user)]
 # The driver role outlasts a suspension; operations that need an approved driver check the profile.
 CurrentDriver = Annotated[User, Depends(get_current_driver)]
+DriverPrincipal = Annotated[Principal, Depends(get_driver_principal)]
 CurrentAgent = Annotated[User, Depends(get_current_agent)]

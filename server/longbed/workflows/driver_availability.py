@@ -1,7 +1,5 @@
 """Going Online and Offline, and the state that a driver's phone keeps in step with."""
 
-from uuid import UUID
-
 from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
@@ -10,6 +8,7 @@ from longbed.core.clock import get_current_time
 from longbed.core.errors import ConflictError, ForbiddenError
 from longbed.core.geo import Coordinate
 from longbed.core.settings import Settings
+from longbed.domains.auth.sessions import Principal
 from longbed.domains.drivers.models import DriverStatus
 from longbed.domains.jobs.models import Job, match_statuses
 from longbed.domains.jobs.service import find_active_job, get_job
@@ -25,7 +24,7 @@ from longbed.domains.tracking.presence import set_offline, set_online
 from longbed.workflows.driver_eligibility import suspend_if_uninsured
 
 SELECT_DRIVER_STATE = (
-    select(DriverPresence.is_online, Job, Offer)
+    select(DriverPresence.is_online, DriverPresence.auth_session_id, Job, Offer)
     .select_from(DriverPresence)
     .outerjoin(Job, (Job.driver_id == DriverPresence.driver_id) & match_statuses(ACTIVE_STATUSES))
     .outerjoin(Offer, (Offer.driver_id == DriverPresence.driver_id) & IS_OFFER_PENDING)
@@ -42,27 +41,38 @@ class JobInProgressError(ConflictError):
     code = "job_in_progress"
 
 
-async def bring_driver_online(session: AsyncSession, *, driver_id: UUID, position: Coordinate) -> None:
+async def bring_driver_online(session: AsyncSession, *, principal: Principal, position: Coordinate) -> None:
+    """Go Online, or take over from another session. A driver who was suspended during a job may still finish it."""
+    driver_id = principal.user.id
     profile = await lock_driver_profile(session, driver_id=driver_id)
     await suspend_if_uninsured(session, driver_id=driver_id)
-    if profile.status != DriverStatus.APPROVED:
+    if profile.status != DriverStatus.APPROVED and await find_active_job(session, driver_id=driver_id) is None:
         raise DriverNotApprovedError(f"a driver with status={profile.status} cannot go Online")
-    await set_online(session, driver_id=driver_id, position=position)
+    await set_online(session, principal=principal, position=position)
 
 
-async def take_driver_offline(session: AsyncSession, *, driver_id: UUID) -> None:
+async def take_driver_offline(session: AsyncSession, *, principal: Principal) -> None:
+    """Do nothing unless the driver last went Online in the session of `principal`."""
+    driver_id = principal.user.id
     await lock_driver_profile(session, driver_id=driver_id)
+    presence = await session.get(DriverPresence, driver_id)
+    if presence is None or presence.auth_session_id != principal.auth_session_id:
+        return
     active_job = await find_active_job(session, driver_id=driver_id)
     if active_job is not None:
         raise JobInProgressError(f"the driver is working on job_id={active_job.id}")
     await set_offline(session, driver_id=driver_id)
 
 
-async def build_driver_state(session: AsyncSession, settings: Settings, *, driver_id: UUID) -> DriverState:
+async def build_driver_state(session: AsyncSession, settings: Settings, *, principal: Principal) -> DriverState:
+    driver_id = principal.user.id
     row = (await session.execute(SELECT_DRIVER_STATE, {"driver_id": driver_id})).first()
-    is_online, job, offer = row or (False, None, None)
-    state = DriverState(is_online=is_online, offer=None, job=None, unread_message_count=0)
-    if job is not None:
+    is_online, auth_session_id, job, offer = row or (False, None, None, None)
+    state = DriverState(is_online=is_online, other_session=None, offer=None, job=None, unread_message_count=0)
+    if is_online and auth_session_id != principal.auth_session_id:
+        state.is_online = False
+        state.other_session = "online" if job is None else "on_job"
+    elif job is not None:
         state.job = await build_job_response(session, settings, job, viewer_id=driver_id)
         state.unread_message_count = await count_unread_job_messages(session, job_id=job.id, user_id=driver_id)
     elif is_online and offer is not None and offer.expires_at > get_current_time():

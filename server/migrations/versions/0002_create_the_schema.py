@@ -118,6 +118,7 @@ def upgrade() -> None:
         "driver_presences",
         sa.Column("driver_id", sa.Uuid(), nullable=False),
         sa.Column("is_online", sa.Boolean(), nullable=False),
+        sa.Column("auth_session_id", sa.Uuid(), nullable=False),
         sa.Column("lat", sa.Double(), nullable=False),
         sa.Column("lng", sa.Double(), nullable=False),
         sa.Column("heading", sa.Double(), nullable=True),

@@ -2,7 +2,7 @@ from dataclasses import dataclass
 from datetime import date
 from uuid import UUID, uuid4
 
-from longbed.domains.auth.sessions import create_session_token
+from longbed.domains.auth.sessions import authenticate_token, create_session_token
 from longbed.domains.drivers.models import BackgroundCheck, DriverProfile, DriverStatus
 from longbed.domains.tracking.presence import set_online
 from longbed.domains.users.models import Role, User
@@ -33,6 +33,16 @@ async def create_customer(context, **overrides):
         return Account(user, await create_session_token(session, context.settings, user=user))
 
 
+async def create_second_session(context, account):
+    async with context.open_session() as session:
+        return Account(account.user, await create_session_token(session, context.settings, user=account.user))
+
+
+async def get_principal(context, account):
+    async with context.open_session() as session:
+        return await authenticate_token(session, context.settings, token=account.token)
+
+
 async def create_agent(context):
     return await create_customer(context, display_name="Olive Park", roles=[Role.CUSTOMER, Role.OPS])
 
@@ -55,7 +65,7 @@ async def create_driver(context, *, position=PICKUP, **profile_overrides):
     async with context.open_session() as session:
         session.add(DriverProfile(user_id=driver.id, service_area_id=area.id, **profile_values | profile_overrides))
         if position is not None:
-            await set_online(session, driver_id=driver.id, position=position)
+            await set_online(session, principal=await get_principal(context, driver), position=position)
     return driver
 
 

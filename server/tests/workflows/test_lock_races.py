@@ -11,7 +11,7 @@ from tests.factories.jobs import create_assigned_job, create_delivered_job, send
 from tests.factories.locks import start_blocked_task
 from tests.factories.money import pay_out_earnings
 from tests.factories.photos import upload_job_photo
-from tests.factories.users import create_driver
+from tests.factories.users import create_driver, get_principal
 
 
 async def test_arrival_at_pickup_during_start_job_is_not_arrival_at_dropoff(client, context):
@@ -21,7 +21,7 @@ async def test_arrival_at_pickup_during_start_job_is_not_arrival_at_dropoff(clie
 
     async with context.open_session() as session:
         ping = Ping(**dict(PICKUP), recorded_at=get_current_time())
-        await record_pings(session, context, driver_id=driver.id, pings=[ping])
+        await record_pings(session, context, principal=await get_principal(context, driver), pings=[ping])
         start_task = await start_blocked_task(context, send_step(client, haul, "start"))
 
     assert (await start_task).json()["job"]["hasDriverArrived"] is False

@@ -12,7 +12,6 @@ from longbed.domains.jobs.models import Job
 from longbed.domains.ledger.models import LedgerEntry
 from longbed.domains.payments.models import Payment, PaymentStatus, Refund, RefundStatus
 from longbed.domains.payouts.models import Payout, PayoutStatus
-from longbed.domains.tracking.presence import set_online
 from longbed.worker.tasks.payouts import run_payouts
 from tests.factories import jobs, money
 from tests.factories.areas import PICKUP
@@ -64,8 +63,7 @@ class MoneyWalk:
         return self.random.choice(self.hauls[-RECENT_HAUL_COUNT:])
 
     async def book_haul(self, fare_cents):
-        async with self.context.open_session() as session:
-            await set_online(session, driver_id=self.driver.id, position=PICKUP)
+        (await self.client.post("/driver/online", json=dict(PICKUP), headers=self.driver.headers)).raise_for_status()
         options = await money.build_card_options(self.context, self.random.choice(CARD_NUMBERS))
         haul = await jobs.book_job(self.client, self.context, price_cents=fare_cents, **options)
         return jobs.Haul(haul.job_id, haul.customer, self.driver)

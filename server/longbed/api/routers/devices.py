@@ -24,10 +24,10 @@ async def register_device(body: RegisterDeviceRequest, context: Context, user: C
 
 @router.post("/auth/sign-out", status_code=204)
 async def sign_out(body: SignOutRequest, session: Session, principal: CurrentPrincipal) -> None:
-    """Revoke this session. A driver goes Offline, and so cannot sign out during a job."""
+    """Revoke this session. A driver who is Online in it goes Offline, and so cannot sign out during a job."""
     user = principal.user
     if Role.DRIVER in user.roles:
-        await take_driver_offline(session, driver_id=user.id)
+        await take_driver_offline(session, principal=principal)
     await revoke_sessions(session, user_id=user.id, auth_session_id=principal.auth_session_id)
     if body.device_token:
         enqueue_device_removal(session, user_id=user.id, token=body.device_token)

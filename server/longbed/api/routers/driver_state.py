@@ -1,6 +1,6 @@
 from fastapi import APIRouter
 
-from longbed.api.dependencies import Context, CurrentDriver, Session
+from longbed.api.dependencies import Context, DriverPrincipal, Session
 from longbed.core.geo import Coordinate
 from longbed.domains.matching.schemas import DriverState
 from longbed.domains.tracking.pings import record_pings
@@ -11,24 +11,26 @@ router = APIRouter(tags=["driver state"])
 
 
 @router.get("/driver/state")
-async def get_driver_state(session: Session, context: Context, driver: CurrentDriver) -> DriverState:
-    return await build_driver_state(session, context.settings, driver_id=driver.id)
+async def get_driver_state(session: Session, context: Context, principal: DriverPrincipal) -> DriverState:
+    return await build_driver_state(session, context.settings, principal=principal)
 
 
 @router.post("/driver/online")
-async def go_online(body: Coordinate, session: Session, context: Context, driver: CurrentDriver) -> DriverState:
-    await bring_driver_online(session, driver_id=driver.id, position=body)
-    return await build_driver_state(session, context.settings, driver_id=driver.id)
+async def go_online(body: Coordinate, session: Session, context: Context, principal: DriverPrincipal) -> DriverState:
+    await bring_driver_online(session, principal=principal, position=body)
+    return await build_driver_state(session, context.settings, principal=principal)
 
 
 @router.post("/driver/offline")
-async def go_offline(session: Session, context: Context, driver: CurrentDriver) -> DriverState:
-    await take_driver_offline(session, driver_id=driver.id)
-    return await build_driver_state(session, context.settings, driver_id=driver.id)
+async def go_offline(session: Session, context: Context, principal: DriverPrincipal) -> DriverState:
+    await take_driver_offline(session, principal=principal)
+    return await build_driver_state(session, context.settings, principal=principal)
 
 
 @router.post("/driver/pings")
-async def send_pings(body: PingBatchRequest, session: Session, context: Context, driver: CurrentDriver) -> DriverState:
+async def send_pings(
+    body: PingBatchRequest, session: Session, context: Context, principal: DriverPrincipal
+) -> DriverState:
     """Record positions from the background task. The response tells it of offers and changes without a socket."""
-    await record_pings(session, context, driver_id=driver.id, pings=body.pings)
-    return await build_driver_state(session, context.settings, driver_id=driver.id)
+    await record_pings(session, context, principal=principal, pings=body.pings)
+    return await build_driver_state(session, context.settings, principal=principal)

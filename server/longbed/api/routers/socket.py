@@ -90,7 +90,7 @@ async def handle_message(
 ) -> ServerEvent | None:
     try:
         await rate_limiter.count_message()
-        return await handle_client_event(context, user=principal.user, event=CLIENT_EVENT_ADAPTER.validate_json(text))
+        return await handle_client_event(context, principal=principal, event=CLIENT_EVENT_ADAPTER.validate_json(text))
     except ValidationError as error:
         return SocketErrorEvent(code=InvalidRequestError.code, message=error.errors()[0]["msg"])
     except AppError as error:

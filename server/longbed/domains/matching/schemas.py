@@ -65,7 +65,10 @@ class OfferExpiredEvent(ApiModel):
 class DriverState(ApiModel):
     """What a driver's phone needs at launch, on resume and from each background ping."""
 
+    # Whether the driver is Online in the requesting session.
     is_online: bool
+    # What the driver is doing in another session. While it is set, the offer and the job belong to that session.
+    other_session: Literal["online", "on_job"] | None
     offer: OfferResponse | None
     job: JobResponse | None
     unread_message_count: int

@@ -14,6 +14,8 @@ class DriverPresence(Base):
 
     driver_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
     is_online: Mapped[bool]
+    # The session that last went Online, and the only one whose pings and Go Offline count. It may have expired since.
+    auth_session_id: Mapped[UUID]
     lat: Mapped[float]
     lng: Mapped[float]
     heading: Mapped[float | None]

@@ -2,7 +2,6 @@
 
 from collections.abc import Sequence
 from datetime import timedelta
-from uuid import UUID
 
 from sqlalchemy import bindparam, exists, select, update
 from sqlalchemy.dialects.postgresql import insert
@@ -12,6 +11,7 @@ from longbed.core.clock import get_current_time
 from longbed.core.context import AppContext
 from longbed.core.geo import Coordinate
 from longbed.core.outbox import publish_event
+from longbed.domains.auth.sessions import Principal
 from longbed.domains.jobs.models import Job, match_statuses
 from longbed.domains.jobs.states import ACTIVE_STATUSES
 from longbed.domains.tracking.eta import refresh_progress
@@ -32,6 +32,7 @@ MOVED_DRIVER = (
     .where(
         DriverPresence.driver_id == bindparam("ping_driver_id"),
         DriverPresence.is_online,
+        DriverPresence.auth_session_id == bindparam("ping_auth_session_id"),
         DriverPresence.recorded_at <= bindparam("ping_recorded_at"),
         # A NULL ping_job_id matches no row here, so a ping without a job is accepted.
         ~exists().where(ACTIVE_JOB.c.id != bindparam("ping_job_id")),
@@ -64,27 +65,30 @@ APPLY_PING = (
 )
 
 
-async def record_pings(session: AsyncSession, context: AppContext, *, driver_id: UUID, pings: Sequence[Ping]) -> None:
+async def record_pings(
+    session: AsyncSession, context: AppContext, *, principal: Principal, pings: Sequence[Ping]
+) -> None:
+    """Apply `pings`. They change nothing unless the driver last went Online in the session of `principal`."""
     latest_time = get_current_time() + MAX_PING_LEAD
     valid_pings = [ping for ping in pings if ping.recorded_at <= latest_time]
     if not valid_pings:
         return
     newest_ping = max(valid_pings, key=lambda ping: ping.recorded_at)
-    is_shown = await apply_ping(session, context, driver_id=driver_id, ping=newest_ping)
+    is_shown = await apply_ping(session, context, principal=principal, ping=newest_ping)
     buffered_pings = [ping for ping in valid_pings if not (is_shown and ping is newest_ping)]
-    await extend_tracks(session, driver_id=driver_id, pings=buffered_pings)
+    await extend_tracks(session, principal=principal, pings=buffered_pings)
 
 
-async def apply_ping(session: AsyncSession, context: AppContext, *, driver_id: UUID, ping: Ping) -> bool:
+async def apply_ping(session: AsyncSession, context: AppContext, *, principal: Principal, ping: Ping) -> bool:
     """Move the driver to `ping`, and return whether a customer was shown it."""
+    driver_id = principal.user.id
     now = get_current_time()
     # A time slightly ahead of the server would make the next valid pings look old.
     position = DriverPosition(lat=ping.lat, lng=ping.lng, heading=ping.heading, recorded_at=min(ping.recorded_at, now))
-    parameters = {f"ping_{name}": value for name, value in position}
+    values = dict(position, driver_id=driver_id, auth_session_id=principal.auth_session_id, job_id=ping.job_id)
+    parameters = {f"ping_{name}": value for name, value in values.items()}
     connection = await session.connection()
-    result = await connection.execute(
-        APPLY_PING, parameters | {"ping_driver_id": driver_id, "ping_job_id": ping.job_id, "now": now}
-    )
+    result = await connection.execute(APPLY_PING, parameters | {"now": now})
     active_job = result.first()
     if active_job is None:
         return False
@@ -105,14 +109,17 @@ async def apply_ping(session: AsyncSession, context: AppContext, *, driver_id: U
     return True
 
 
-async def extend_tracks(session: AsyncSession, *, driver_id: UUID, pings: Sequence[Ping]) -> None:
+async def extend_tracks(session: AsyncSession, *, principal: Principal, pings: Sequence[Ping]) -> None:
     """Store the pings that were recorded during one of the driver's jobs, even if that job has ended since."""
     job_ids = {ping.job_id for ping in pings} - {None}
     if not job_ids:
         return
+    driver_id = principal.user.id
     periods = await session.execute(
-        select(Job.id, Job.assigned_at, Job.delivered_at, Job.cancelled_at).where(
-            Job.id.in_(job_ids), Job.driver_id == driver_id
+        select(Job.id, Job.assigned_at, Job.delivered_at, Job.cancelled_at)
+        .join(DriverPresence, DriverPresence.driver_id == Job.driver_id)
+        .where(
+            Job.id.in_(job_ids), Job.driver_id == driver_id, DriverPresence.auth_session_id == principal.auth_session_id
         )
     )
     latest_time = get_current_time() + MAX_PING_LEAD
