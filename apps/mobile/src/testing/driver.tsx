@@ -54,6 +54,7 @@ export function buildOffer(overrides: Partial<OfferResponse> = {}): OfferRespons
 export function mockDriverServer(initialState: Partial<DriverState> = {}) {
   const server = {
     isOnline: Boolean(initialState.job ?? initialState.offer),
+    otherSession: null,
     offer: null,
     job: null,
     unreadMessageCount: 0,
@@ -87,7 +88,7 @@ export function mockDriverServer(initialState: Partial<DriverState> = {}) {
   httpMock.onGet('/driver/earnings').reply(200, buildEarnings());
   httpMock.onGet('/driver/state').reply(replyWithState());
   httpMock.onPost('/driver/pings').reply(replyWithState());
-  httpMock.onPost('/driver/online').reply(replyWithState({ isOnline: true }));
+  httpMock.onPost('/driver/online').reply(replyWithState({ isOnline: true, otherSession: null }));
   httpMock.onPost('/driver/offline').reply(replyWithState({ isOnline: false }));
   httpMock.onGet('/jobs/job-1').reply(whenReachable(() => (server.job ? [200, server.job] : [404])));
   httpMock.onPost('/jobs/job-1/start').reply(replyToStep('loaded'));

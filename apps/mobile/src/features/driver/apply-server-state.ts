@@ -17,11 +17,23 @@ async function fetchJobEnding(driver: DriverStore, jobId: string): Promise<void>
   }
 }
 
+/** The offer and the job under way move to the other session. Entries that are already queued are still sent. */
+function applyOtherSession({ store }: DriverStore, otherSession: DriverState['otherSession']): void {
+  store.setState((state) => ({
+    isOnline: false,
+    otherSession,
+    offerPhase: 'dismissed',
+    assignment: selectActiveJob(state) ? null : state.assignment,
+  }));
+}
+
 export async function applyServerState(driver: DriverStore, serverState: DriverState): Promise<void> {
-  const { offer, job, unreadMessageCount } = serverState;
+  const { otherSession, offer, job, unreadMessageCount } = serverState;
+  if (otherSession) return applyOtherSession(driver, otherSession);
+
   const isOnline = !driver.store.getState().hasPendingOffline && (serverState.isOnline || job !== null);
   if (job) driver.assignJob(job);
-  driver.store.setState({ isOnline, unreadMessageCount });
+  driver.store.setState({ isOnline, otherSession, unreadMessageCount });
 
   const pendingOffer = selectPendingOffer(driver.store.getState());
   if (offer) {

@@ -66,7 +66,10 @@ const describeSupersededStep: Describe = ({ supersededStep }, previousState) => 
 
 const describeForcedOffline: Describe = (state, previousState) => {
   if (state.isOnline || !previousState.isOnline) return null;
-  return { id: 'offline', title: 'You’re Offline', body: 'You won’t get offers. Tap to go back Online.', path: '' };
+  const wording = state.otherSession
+    ? { title: 'You switched to another phone', body: 'This one has stopped sharing your location.' }
+    : { title: 'You’re Offline', body: 'You won’t get offers. Tap to go back Online.' };
+  return { id: 'offline', path: '', ...wording };
 };
 
 const describers = [

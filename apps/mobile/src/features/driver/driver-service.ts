@@ -114,7 +114,7 @@ export const getDriverService = createUserScope((adapters, userId) => {
     }
   }
 
-  /** Rejects, leaving the driver Offline, when the server or the location service refuses. */
+  /** Also takes over from another phone. Rejects, leaving the driver Offline, when the server or the location service refuses. */
   async function goOnline({ lat, lng }: Coordinate): Promise<void> {
     await fetchConfig();
     await offlineRequest?.catch(reportDefect);
@@ -122,8 +122,9 @@ export const getDriverService = createUserScope((adapters, userId) => {
     const { hasPendingOffline } = driver.store.getState();
     driver.commitChange({ hasPendingOffline: false });
     try {
-      await postOnline({ body: { lat, lng } });
-      driver.commitChange({ isOnline: true, wasPermissionRevoked: false });
+      const { data } = await postOnline({ body: { lat, lng } });
+      driver.commitChange({ wasPermissionRevoked: false });
+      await applyServerState(driver, data);
       await reconcileTracking();
     } catch (error) {
       // The request may have arrived although its response did not.

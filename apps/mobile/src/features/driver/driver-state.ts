@@ -1,4 +1,4 @@
-import type { ClientConfig, JobResponse, OfferResponse } from '@longbed/api-client';
+import type { ClientConfig, DriverState, JobResponse, OfferResponse } from '@longbed/api-client';
 
 export type StopKind = 'pickup' | 'dropoff';
 
@@ -15,7 +15,7 @@ export type Assignment = {
 };
 
 /** A queued step that reached the server after the job was cancelled or reassigned. */
-export type SupersededStep = { jobId: string; supportThreadId: string };
+type SupersededStep = { jobId: string; supportThreadId: string };
 
 /** What the phone knows of a driver's day. Screens and the background task both read it. */
 export type LocalDriverState = {
@@ -23,7 +23,10 @@ export type LocalDriverState = {
   /** Counts local changes that make the response of an earlier request stale. */
   revision: number;
   config: ClientConfig | null;
+  /** Whether the driver is Online on this phone. */
   isOnline: boolean;
+  /** What the driver is doing on another phone. */
+  otherSession: DriverState['otherSession'];
   /** Go Offline has stopped the tracking, and the server does not know yet. */
   hasPendingOffline: boolean;
   /** The last request for the server's state failed, so this state may be stale. */
@@ -41,6 +44,7 @@ export const initialDriverState: LocalDriverState = {
   revision: 0,
   config: null,
   isOnline: false,
+  otherSession: null,
   hasPendingOffline: false,
   hasFailedSync: false,
   wasPermissionRevoked: false,

@@ -16,9 +16,16 @@ import {
 
 /** An offer is left out, since it expires within seconds; so are the stops of a job that is over. */
 function selectStoredState(state: LocalDriverState): Partial<LocalDriverState> {
-  const { config, isOnline, hasPendingOffline, wasPermissionRevoked, supersededStep, unreadMessageCount } = state;
-  const assignment = selectActiveJob(state) || !state.assignment?.isDismissed ? state.assignment : null;
-  return { config, isOnline, hasPendingOffline, wasPermissionRevoked, supersededStep, unreadMessageCount, assignment };
+  return {
+    config: state.config,
+    isOnline: state.isOnline,
+    otherSession: state.otherSession,
+    hasPendingOffline: state.hasPendingOffline,
+    wasPermissionRevoked: state.wasPermissionRevoked,
+    supersededStep: state.supersededStep,
+    unreadMessageCount: state.unreadMessageCount,
+    assignment: selectActiveJob(state) || !state.assignment?.isDismissed ? state.assignment : null,
+  };
 }
 
 /** Returns a driver's durable state and the changes to it. Nothing may write to it before `hydration` resolves. */

@@ -240,3 +240,13 @@ it('keeps the updates running while the keychain is locked', async () => {
   expect(await adapters.backgroundLocation.hasStartedUpdates()).toBe(true);
   expect(getSentSeconds()).toEqual([[10]]);
 });
+
+it('stops the updates and says so when another phone takes over the job', async () => {
+  const { adapters, server } = await setUpHeadlessDriver({ job: buildDriverJob() });
+  Object.assign(server, { isOnline: false, otherSession: 'on_job', job: null });
+
+  await runTaskAt(adapters, 0);
+
+  expect(await adapters.backgroundLocation.hasStartedUpdates()).toBe(false);
+  expect(getNotifications(adapters)).toMatchObject([{ title: 'You switched to another phone' }]);
+});

@@ -21,7 +21,7 @@ const cancellationMessages: Partial<Record<CancellationCause, string>> = {
 
 function describeEnding(job: JobResponse, isReleased: boolean) {
   if (isReleased) {
-    const message = 'This haul is no longer yours, so there’s no need to go to the pickup.';
+    const message = 'This haul is no longer yours. We’re sending another driver.';
     return { icon: 'swap-horizontal', tone: 'warning', title: 'Haul reassigned', message } as const;
   }
   if (job.status === 'cancelled') {

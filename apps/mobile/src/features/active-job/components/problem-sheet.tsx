@@ -10,14 +10,19 @@ import type { StopKind } from '@/features/driver/driver-state';
 import { useDriverService } from '@/features/driver/hooks/use-driver';
 
 import { useJobExits } from '../hooks/use-job-exits';
-import { ReasonForm } from './reason-form';
+import { ReasonForm, type TypedReasonProps } from './reason-form';
 
 const WITHDRAWAL_REASONS = ['Truck trouble', 'I can’t get there in time', 'I can’t lift it safely'];
 const FAILED_PICKUP_REASONS = ['Nobody is here', 'The item doesn’t fit', 'I can’t get to the item'];
 
-type ProblemSheetProps = { job: JobResponse; stopKind: StopKind; config: ClientConfig; onClose: () => void };
+type ProblemSheetProps = TypedReasonProps & {
+  job: JobResponse;
+  stopKind: StopKind;
+  config: ClientConfig;
+  onClose: () => void;
+};
 
-export function ProblemSheet({ job, stopKind, config, onClose }: ProblemSheetProps) {
+export function ProblemSheet({ job, stopKind, config, onClose, ...typedReasonProps }: ProblemSheetProps) {
   const navigation = useNavigation();
   const { sync } = useDriverService();
   const { withdrawal, failedPickup } = useJobExits(job.id);
@@ -48,7 +53,7 @@ export function ProblemSheet({ job, stopKind, config, onClose }: ProblemSheetPro
     const { form, ...wording } = forms[openForm];
     return (
       <ModalSheet isVisible {...wording} onClose={onClose}>
-        <ReasonForm {...form} onCancel={onClose} />
+        <ReasonForm {...form} {...typedReasonProps} onCancel={onClose} />
       </ModalSheet>
     );
   }

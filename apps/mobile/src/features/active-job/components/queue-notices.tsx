@@ -1,26 +1,11 @@
 import { Banner, MapNotice, showActionSheet } from '@/components';
 import type { QueueEntry } from '@/features/offline-queue/entry-handlers';
-import { useIsQueueStalled, useOfflineQueue, useQueuedEntries } from '@/features/offline-queue/hooks/use-offline-queue';
+import { useOfflineQueue, useQueuedEntries } from '@/features/offline-queue/hooks/use-offline-queue';
 import { useConnectionState } from '@/realtime/hooks';
 
-import { describeEntries, JOB_ENTRY_KINDS } from '../job-progress';
+import { usePendingWork } from '../hooks/use-pending-work';
+import { JOB_ENTRY_KINDS } from '../job-progress';
 import { describeRefusal, findRefusedEntry } from '../refused-entries';
-
-/** Describes the job entries on their way to the server, or the lack of a signal. Null when there is nothing to say. */
-function usePendingWork() {
-  const entries = useQueuedEntries(JOB_ENTRY_KINDS);
-  const isStalled = useIsQueueStalled();
-  const isReconnecting = useConnectionState() === 'reconnecting';
-  // A refusal has its own banner, and blocks the entries after it.
-  if (entries.length === 0 || findRefusedEntry(entries)) return null;
-
-  const work = describeEntries(entries);
-  if (!isReconnecting && !isStalled) {
-    return { tone: 'info', icon: 'cloud-upload-outline', label: `Sending ${work}` } as const;
-  }
-  const label = isReconnecting ? `No signal. ${work} will send when you’re back.` : `Still trying to send ${work}`;
-  return { tone: 'warning', icon: 'cloud-offline-outline', label } as const;
-}
 
 /** Floats over the map of a job. */
 export function PendingWorkNotice() {

@@ -7,7 +7,9 @@ import { spacing } from '@/theme';
 const OTHER_REASON = 'Something else';
 const MAX_REASON_LENGTH = 500;
 
-type ReasonFormProps = {
+export type TypedReasonProps = { typedReason: string; onTypeReason: (text: string) => void };
+
+type ReasonFormProps = TypedReasonProps & {
   reasons: readonly string[];
   submitLabel: string;
   submission: { mutate: (reason: string) => void; isPending: boolean; error: unknown };
@@ -15,9 +17,8 @@ type ReasonFormProps = {
 };
 
 /** One tap for the usual reasons, and a field for any other. */
-export function ReasonForm({ reasons, submitLabel, submission, onCancel }: ReasonFormProps) {
-  const [selectedReason, setSelectedReason] = useState('');
-  const [typedReason, setTypedReason] = useState('');
+export function ReasonForm({ reasons, submitLabel, submission, typedReason, onTypeReason, onCancel }: ReasonFormProps) {
+  const [selectedReason, setSelectedReason] = useState(typedReason ? OTHER_REASON : '');
   const reason = selectedReason === OTHER_REASON ? typedReason.trim() : selectedReason;
 
   return (
@@ -39,7 +40,7 @@ export function ReasonForm({ reasons, submitLabel, submission, onCancel }: Reaso
         <Field
           label="What happened?"
           value={typedReason}
-          onChangeText={setTypedReason}
+          onChangeText={onTypeReason}
           maxLength={MAX_REASON_LENGTH}
           multiline
           autoFocus

@@ -2,10 +2,11 @@ import type { ClientConfig } from '@longbed/api-client';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { BackButton, Banner, Button, MapScreen, Row, Stack, StepProgress, Text } from '@/components';
+import { BackButton, Banner, Button, IconButton, MapScreen, Row, Stack, StepProgress, Text } from '@/components';
 import { useDevice, usePermission } from '@/device';
 import { SettingsBanner } from '@/features/driver/components/settings-banner';
 import { SlotBanner } from '@/features/driver/components/slot-banner';
+import { useIsShortScreen } from '@/features/driver/hooks/use-is-short-screen';
 import { PhotoStrip } from '@/features/photos/components/photo-strip';
 
 import { useHandoff } from '../hooks/use-handoff';
@@ -25,6 +26,10 @@ export function StopView({ progress, config }: { progress: JobInProgress; config
   const { openDirections } = useHandoff();
   const { status: locationStatus } = usePermission(useDevice().backgroundLocation.permission);
   const [isReportingProblem, setIsReportingProblem] = useState(false);
+  // It outlives the problem sheet, which a stray tap closes.
+  const [typedReason, setTypedReason] = useState('');
+  const isShortScreen = useIsShortScreen();
+  const reportAction = { label: 'Report a problem', onPress: () => setIsReportingProblem(true) };
   const wording = stopWordings[stopKind];
   const stepIndex = (stopKind === 'pickup' ? 0 : 2) + (work.hasArrived ? 1 : 0);
 
@@ -57,13 +62,13 @@ export function StopView({ progress, config }: { progress: JobInProgress; config
         )}
         topLeft={<BackButton />}
         topCenter={<PendingWorkNotice />}
+        topRight={isShortScreen ? <IconButton icon="flag-outline" {...reportAction} /> : undefined}
         sheetKey={JOB_STEP_LABELS[stepIndex]}
-        isMapOptional={work.hasArrived}
         expandedContent={<HaulDetails job={job} />}
         footer={
           <Stack gap="xs">
             {stepActions}
-            <Button label="Report a problem" variant="text" onPress={() => setIsReportingProblem(true)} />
+            {!isShortScreen && <Button variant="text" {...reportAction} />}
           </Stack>
         }
       >
@@ -105,7 +110,14 @@ export function StopView({ progress, config }: { progress: JobInProgress; config
         <StopContact job={job} stopKind={stopKind} />
       </MapScreen>
       {isReportingProblem && (
-        <ProblemSheet job={job} stopKind={stopKind} config={config} onClose={() => setIsReportingProblem(false)} />
+        <ProblemSheet
+          job={job}
+          stopKind={stopKind}
+          config={config}
+          typedReason={typedReason}
+          onTypeReason={setTypedReason}
+          onClose={() => setIsReportingProblem(false)}
+        />
       )}
     </>
   );

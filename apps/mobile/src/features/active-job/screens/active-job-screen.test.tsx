@@ -32,6 +32,13 @@ async function takePhoto() {
   await screen.findByRole('button', { name: 'View photo 1' });
 }
 
+async function typeWithdrawalReason(reason) {
+  await pressButton('Report a problem');
+  await pressButton(/Withdraw from this haul/);
+  fireEvent.press(screen.getByRole('radio', { name: 'Something else' }));
+  fireEvent.changeText(screen.getByLabelText('What happened?'), reason);
+}
+
 it('opens the maps app at the next stop', async () => {
   const { adapters } = await renderJob({ status: 'loaded' });
 
@@ -217,10 +224,7 @@ it('withdraws with a typed reason, and forgets the job’s addresses', async () 
   const { adapters } = await renderJob();
   httpMock.onPost('/jobs/job-1/withdraw').reply(204);
 
-  await pressButton('Report a problem');
-  await pressButton(/Withdraw from this haul/);
-  fireEvent.press(screen.getByRole('radio', { name: 'Something else' }));
-  fireEvent.changeText(screen.getByLabelText('What happened?'), ' Flat tire ');
+  await typeWithdrawalReason(' Flat tire ');
   await pressButton('Withdraw');
 
   await waitFor(() => expect(getCurrentRoute().name).toBe('Main'));
@@ -236,4 +240,25 @@ it('offers no way out of a loaded job but support', async () => {
   await pressButton(/Asked to carry a passenger/);
 
   expect(getCurrentRoute()).toEqual({ name: 'NewSupportThread', params: { jobId: 'job-1', topic: 'passenger' } });
+});
+
+it('keeps a typed reason when the sheet is closed and opened again', async () => {
+  await renderJob();
+  await typeWithdrawalReason('Flat tire');
+  await pressButton('Keep this haul');
+
+  await pressButton('Report a problem');
+  await pressButton(/Withdraw from this haul/);
+
+  expect(screen.getByLabelText('What happened?')).toHaveDisplayValue('Flat tire');
+});
+
+it('releases the wake lock when another phone takes over the job', async () => {
+  const { adapters, server } = await renderJob();
+  Object.assign(server, { isOnline: false, otherSession: 'on_job' });
+
+  await emitSocketEvent({ type: 'user.updated' });
+
+  await screen.findByText('This haul is on another phone');
+  expect(adapters.keepAwake.deactivate).toHaveBeenCalledTimes(1);
 });

@@ -10,6 +10,7 @@ import { useOfflineQueue } from '@/features/offline-queue/hooks/use-offline-queu
 import type { ScreenProps } from '@/navigation/routes';
 
 import { JobSummary } from '../components/job-summary';
+import { OtherPhoneView } from '../components/other-phone-view';
 import { StopView } from '../components/stop-view';
 import { useJobInProgress } from '../hooks/use-job-in-progress';
 
@@ -39,13 +40,16 @@ function LoadingView() {
 /** A job that the phone does not hold, such as an earlier one opened from a notification. */
 function FetchedJobView({ jobId }: { jobId: string }) {
   const { data: job, error, refetch } = useQuery(getJobOptions({ path: { job_id: jobId } }));
+  const hasJobOnOtherPhone = useDriverState(({ otherSession }) => otherSession === 'on_job');
+  const isReassigned = getErrorStatus(error) === 404;
 
   if (job && !isActiveStatus(job.status)) return <JobSummary job={job} isReleased={false} />;
+  if (hasJobOnOtherPhone && !isReassigned) return <OtherPhoneView />;
   // An active job is about to arrive with the driver's state.
   if (!error) return <LoadingView />;
   return (
     <Screen title="Your haul">
-      {getErrorStatus(error) === 404 ? (
+      {isReassigned ? (
         <EmptyState title="This haul is no longer yours" message="It was reassigned to another driver." />
       ) : (
         <ErrorState error={error} onRetry={refetch} />

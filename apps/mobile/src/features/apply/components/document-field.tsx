@@ -14,14 +14,14 @@ export function DocumentField({ upload, illustration }: DocumentFieldProps) {
 
   return (
     <Section title={upload.title}>
+      {/* On a small phone only the top of this field is above the fold. */}
+      <FieldMessage error={upload.error} />
       {upload.photos.length > 0 ? (
-        <>
-          <PhotoStrip photos={upload.photos} tileStyle={styles.photo} onRemove={upload.remove} onRetry={upload.retry} />
-          <FieldMessage error={upload.error} />
-        </>
+        <PhotoStrip photos={upload.photos} tileStyle={styles.photo} onRemove={upload.remove} onRetry={upload.retry} />
       ) : (
         <Pressable
           aria-label="Add a photo"
+          accessibilityHint={`${upload.title}. ${upload.hint}`}
           onPress={upload.add}
           style={[styles.frame, Boolean(upload.error) && styles.invalid]}
         >
@@ -30,13 +30,9 @@ export function DocumentField({ upload, illustration }: DocumentFieldProps) {
             <Icon name="camera-outline" />
             <Text variant="bodyStrong">Add a photo</Text>
           </Row>
-          {upload.error ? (
-            <FieldMessage error={upload.error} />
-          ) : (
-            <Text variant="caption" color="textSecondary" align="center">
-              {upload.hint}
-            </Text>
-          )}
+          <Text variant="caption" color="textSecondary" align="center">
+            {upload.hint}
+          </Text>
         </Pressable>
       )}
     </Section>

@@ -45,9 +45,9 @@ export function Introduction({ onStart }: { onStart: () => void }) {
                 </Text>
               </Stack>
             </GlowCard>
-            <Row gap="sm">
-              <StatTile value={`${driverSharePercent}%`} label="of each fare" />
-              <StatTile value="100%" label="of your tips" />
+            <Row gap="sm" align="stretch">
+              <StatTile value={`${driverSharePercent}%`} label="of fares" />
+              <StatTile value="100%" label="of tips" />
               <StatTile value="Tue, Fri" label="payouts" />
             </Row>
             <Section title="To drive, you need to">

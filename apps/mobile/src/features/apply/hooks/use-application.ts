@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { checkDriverAge, createDriverApplication, type DriverProfileResponse } from '@longbed/api-client';
 import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { getErrorCode, getErrorMessage } from '@/api/errors';
 import { useDevice } from '@/device';
@@ -35,8 +36,11 @@ export function useApplication(rejectedProfile: DriverProfileResponse | null) {
   async function validateStep(step: StepName): Promise<boolean> {
     // A touched field validates again as it is corrected.
     stepFields[step].forEach((name) => form.setValue(name, form.getValues(name), { shouldTouch: true }));
-    const hasPhoto = !stepPhotos[step] || stepPhotos[step].validate() !== undefined;
-    return (await form.trigger(stepFields[step], { shouldFocus: true })) && hasPhoto;
+    const hasPhoto = !stepPhotos[step] || stepPhotos[step].validatePhoto() !== undefined;
+    if (!(await form.trigger(stepFields[step], { shouldFocus: true }))) return false;
+    // The keyboard would hide the photo's error.
+    Keyboard.dismiss();
+    return hasPhoto;
   }
 
   async function submitApplication(): Promise<void> {
@@ -45,8 +49,8 @@ export function useApplication(rejectedProfile: DriverProfileResponse | null) {
       body: {
         ...values,
         truckYear: Number(values.truckYear),
-        truckPhotoId: truckPhoto.validate() ?? '',
-        insurancePhotoId: insurancePhoto.validate() ?? '',
+        truckPhotoId: truckPhoto.validatePhoto() ?? '',
+        insurancePhotoId: insurancePhoto.validatePhoto() ?? '',
         bankToken: await tokenizeBankAccount({ accountHolderName, routingNumber, accountNumber }),
         hasConsentedToBackgroundCheck: true,
         hasAcceptedDriverTerms: true,

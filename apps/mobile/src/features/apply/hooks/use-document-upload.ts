@@ -20,10 +20,10 @@ export function useDocumentUpload(purpose: keyof typeof documents) {
   }
 
   /** Returns the uploaded photo's id, or shows the error and returns undefined. */
-  function validate(): string | undefined {
+  function validatePhoto(): string | undefined {
     setIsValidated(true);
     return uploads.photoIds[0];
   }
 
-  return { ...uploads, ...documents[purpose], error: getError(), validate };
+  return { ...uploads, ...documents[purpose], error: getError(), validatePhoto };
 }

@@ -19,20 +19,20 @@ function isDateError(error: unknown): boolean {
 export function RenewInsuranceScreen() {
   const form = useForm({ resolver: zodResolver(insuranceSchema), defaultValues: { insuranceExpiresOn: '' } });
   const photo = useDocumentUpload('insurance');
-  const leave = useDiscardGuard(form.formState.isDirty || photo.photos.length > 0);
+  const leaveScreen = useDiscardGuard(form.formState.isDirty || photo.photos.length > 0);
   const renewInsurance = useMutation({
     ...renewInsuranceMutation(),
     onSuccess(profile) {
       storeDriverProfile(profile);
-      leave();
+      leaveScreen();
     },
     onError(error) {
       if (isDateError(error)) form.setError('insuranceExpiresOn', { message: getErrorMessage(error) });
     },
   });
 
-  function submit() {
-    const insurancePhotoId = photo.validate();
+  function submitForm() {
+    const insurancePhotoId = photo.validatePhoto();
     return form.handleSubmit((values) => {
       if (insurancePhotoId) renewInsurance.mutate({ body: { ...values, insurancePhotoId } });
     })();
@@ -43,8 +43,12 @@ export function RenewInsuranceScreen() {
       title="Update insurance"
       footer={
         <>
-          {!isDateError(renewInsurance.error) && <ErrorBanner error={renewInsurance.error} onRetry={submit} />}
-          <Button label="Send for review" isLoading={renewInsurance.isPending || photo.isUploading} onPress={submit} />
+          {!isDateError(renewInsurance.error) && <ErrorBanner error={renewInsurance.error} onRetry={submitForm} />}
+          <Button
+            label="Send for review"
+            isLoading={renewInsurance.isPending || photo.isUploading}
+            onPress={submitForm}
+          />
         </>
       }
     >

@@ -6,22 +6,22 @@ import { Row, Stack, StatusPill, Text, TruckIllustration } from '@/components';
 import { toDisplayPhotos } from '@/features/photos/local-photo';
 import { spacing } from '@/theme';
 
+import { useIsShortScreen } from '../hooks/use-is-short-screen';
 import { ItemThumbnail } from './item-thumbnail';
-
-const THUMBNAIL_SIZE = 72;
 
 type CargoSummaryProps = { cargo: Pick<OfferResponse, 'itemDescription' | 'sizeTier' | 'hasLiftingHelp' | 'photos'> };
 
 /** What is to be moved: its photos, description, size, and whether the driver lifts it alone. */
 export function CargoSummary({ cargo }: CargoSummaryProps) {
+  const thumbnailSize = useIsShortScreen() ? 52 : 72;
   const photos = toDisplayPhotos(cargo.photos.filter(({ purpose }) => purpose === 'item'));
 
   return (
     <Row gap="md">
       {photos.length > 0 ? (
-        <ItemThumbnail photos={photos} size={THUMBNAIL_SIZE} />
+        <ItemThumbnail photos={photos} size={thumbnailSize} />
       ) : (
-        <TruckIllustration load={cargo.sizeTier} width={THUMBNAIL_SIZE} />
+        <TruckIllustration load={cargo.sizeTier} width={thumbnailSize} />
       )}
       <Stack isFlexible gap="xs">
         <Text variant="bodyStrong">{cargo.itemDescription}</Text>

@@ -3,13 +3,17 @@ import { View } from 'react-native';
 import { Row, Text } from '@/components';
 import { createStyles, MIN_TARGET_SIZE, radius, spacing } from '@/theme';
 
-export function PresencePill({ isOnline }: { isOnline: boolean }) {
+import { useDriverState } from '../hooks/use-driver';
+
+export function PresencePill() {
   const styles = useStyles();
+  const isOnline = useDriverState((state) => state.isOnline);
+  const inactiveLabel = useDriverState(({ otherSession }) => (otherSession ? 'Other phone' : 'Offline'));
 
   return (
     <Row gap="sm" role="status" aria-live="polite" style={styles.pill}>
       <View style={[styles.dot, isOnline && styles.onlineDot]} />
-      <Text variant="bodyStrong">{isOnline ? 'Online' : 'Offline'}</Text>
+      <Text variant="bodyStrong">{isOnline ? 'Online' : inactiveLabel}</Text>
     </Row>
   );
 }

@@ -4,10 +4,8 @@ import { useDevice, usePermission } from '@/device';
 import { usePositionStore } from '@/features/location/hooks/use-position';
 
 import { explainLocationAccess } from '../components/location-explanation';
+import type { LocationProblem } from '../components/location-problem-banner';
 import { useDriverService, useDriverState } from './use-driver';
-
-/** Why the phone keeps the driver Offline. */
-export type LocationProblem = 'denied' | 'revoked' | 'no_fix';
 
 export function useGoOnline() {
   const { backgroundLocation, notifications, haptics, crashReporter } = useDevice();

@@ -7,7 +7,7 @@ import { buildFix, createTestAdapters } from '@/testing/adapters';
 import { buildDriverJob, mockDriverServer, renderDriverScreen, restartAdapters } from '@/testing/driver';
 import { buildError, getSentBodies, httpMock } from '@/testing/http';
 import { getCurrentRoute, pressButton } from '@/testing/render';
-import { getSentSocketEvents, openSocket } from '@/testing/socket';
+import { dropSocket, emitSocketEvent, getSentSocketEvents, openSocket } from '@/testing/socket';
 
 import { DriverHomeScreen } from './driver-home-screen';
 
@@ -207,4 +207,54 @@ it('refuses to sign out during a job', async () => {
   await pressButton('Sign out');
 
   expect(await screen.findByText('You can sign out once your haul is complete and sent.')).toBeOnTheScreen();
+});
+
+it('reports a lost signal once while work is queued', async () => {
+  const server = mockDriverServer({ isOnline: true });
+  const adapters = createTestAdapters();
+  const entry = { id: 'complete', kind: 'job_complete', groupId: 'job-1', payload: {}, errorCode: null };
+  await adapters.storage.setItem('offline-queue:driver-1', JSON.stringify([entry]));
+  httpMock.onPost('/jobs/job-1/complete').networkError();
+  await renderDriverScreen(DriverHomeScreen, adapters);
+  await screen.findByRole('button', { name: 'Go Offline' });
+  server.isReachable = false;
+
+  await dropSocket();
+
+  expect(screen.getByText(/^No signal/)).toHaveTextContent('No signal. Mark Complete will send when you’re back.');
+});
+
+describe('with a second phone', () => {
+  it('leaves the driver Online when this phone lacks the permission', async () => {
+    mockDriverServer({ otherSession: 'online' });
+    const adapters = createTestAdapters();
+    adapters.backgroundLocation.permission.status = 'denied';
+
+    await renderDriverScreen(DriverHomeScreen, adapters);
+
+    await screen.findByText('You’re Online on another phone');
+    expect(getSentBodies('/driver/offline')).toEqual([]);
+  });
+
+  it('stops the tracking when the other phone takes over', async () => {
+    const { adapters, server } = await renderOnlineDriver();
+    await waitForTracking(adapters, true);
+    Object.assign(server, { isOnline: false, otherSession: 'online' });
+
+    await emitSocketEvent({ type: 'user.updated' });
+
+    await screen.findByText('You’re Online on another phone');
+    await waitForTracking(adapters, false);
+  });
+
+  it('lets a suspended driver take over the job that they must finish', async () => {
+    const server = mockDriverServer({ otherSession: 'on_job' });
+    server.job = buildDriverJob();
+    httpMock.onGet('/driver-applications/me').reply(200, { profile: { status: 'suspended', suspensionCause: 'ops' } });
+    await renderDriverScreen(DriverHomeScreen);
+
+    await pressButton('Switch to this phone');
+
+    expect(await screen.findByRole('button', { name: 'Back to your haul' })).toBeOnTheScreen();
+  });
 });

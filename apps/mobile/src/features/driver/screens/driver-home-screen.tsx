@@ -8,9 +8,10 @@ import { stopWordings } from '@/features/active-job/stop-wordings';
 import { FailedPayoutBanner } from '@/features/earnings/components/failed-payout-banner';
 import { TodayEarnings } from '@/features/earnings/components/today-earnings';
 
-import { OfflineControls, OnlineControls } from '../components/availability-controls';
 import { DriverMap } from '../components/driver-map';
 import { InsuranceReminder } from '../components/insurance-reminder';
+import { OfflineControls } from '../components/offline-controls';
+import { OnlineControls } from '../components/online-controls';
 import { PresencePill } from '../components/presence-pill';
 import { useDriverState } from '../hooks/use-driver';
 
@@ -24,7 +25,7 @@ export function DriverHomeScreen() {
     <MapScreen
       renderMap={(padding) => <DriverMap padding={padding} />}
       topLeft={<MenuButton />}
-      topCenter={isLoaded && <PresencePill isOnline={isOnline} />}
+      topCenter={isLoaded && <PresencePill />}
       footer={isLoaded && (jobInProgress ? <JobShortcut {...jobInProgress} /> : controls)}
     >
       <SupersededStepBanner />

@@ -1,7 +1,7 @@
-import type { EarningsLine, EarningsTotals, LedgerKind } from '@longbed/api-client';
+import type { EarningsLine, LedgerKind } from '@longbed/api-client';
 import { formatMoney, formatSignedMoney, joinDetails } from '@longbed/shared';
 
-import { ListRow, Row, Stack, StatTile, Text, type IconName } from '@/components';
+import { ListRow, Stack, Text, type IconName } from '@/components';
 
 const kindWordings: Record<LedgerKind, { icon: IconName; note?: string }> = {
   fare_share: { icon: 'cube-outline' },
@@ -34,23 +34,6 @@ export function EarningsLines({ lines, formatEarnedAt }: EarningsLinesProps) {
           hasDivider={index < lines.length - 1}
         />
       ))}
-    </Stack>
-  );
-}
-
-export function TotalTiles({ totals }: { totals: EarningsTotals }) {
-  return (
-    <Stack gap="sm">
-      <Row gap="sm" align="stretch">
-        <StatTile value={String(totals.tripCount)} label={totals.tripCount === 1 ? 'Haul' : 'Hauls'} />
-        <StatTile value={formatMoney(totals.fareShareCents)} label="Fare share" />
-        <StatTile value={formatMoney(totals.tipCents)} label="Tips" />
-      </Row>
-      {totals.otherCents !== 0 && (
-        <Text variant="caption" color="textSecondary">
-          Cancellation fees and adjustments: {formatSignedMoney(totals.otherCents)}
-        </Text>
-      )}
     </Stack>
   );
 }

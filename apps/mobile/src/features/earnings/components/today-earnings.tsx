@@ -5,6 +5,7 @@ import { AmountCard, Banner, Row, Skeleton, Stack, StatTile } from '@/components
 import { radius } from '@/theme';
 
 import { useEarnings } from '../hooks/use-earnings';
+import { HaulCountTile } from './total-tiles';
 
 /** Driver Home's summary. It opens Earnings. */
 export function TodayEarnings() {
@@ -29,7 +30,7 @@ export function TodayEarnings() {
         onPress={() => navigation.navigate('Earnings')}
       />
       <Row gap="sm" align="stretch">
-        <StatTile value={String(data.today.tripCount)} label={data.today.tripCount === 1 ? 'Haul' : 'Hauls'} />
+        <HaulCountTile count={data.today.tripCount} />
         <StatTile value={formatMoney(data.today.tipCents)} label="Tips" />
         <StatTile value={formatWeekday(data.nextPayout.date)} label="Payout" />
       </Row>

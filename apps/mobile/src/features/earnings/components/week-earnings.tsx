@@ -1,14 +1,18 @@
 import { getEarningsWeekOptions, type EarningsDay, type EarningsWeek } from '@longbed/api-client';
-import { formatDate, formatDay, formatMoney, formatTime } from '@longbed/shared';
+import { formatDay, formatMoney, formatTime } from '@longbed/shared';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Card, IconButton, QueryState, Row, Section, SkeletonList, Stack, Text } from '@/components';
-import { spacing } from '@/theme';
+import { Card, ErrorBanner, Section, Skeleton, Stack, Text } from '@/components';
+import { radius, spacing } from '@/theme';
 
-import { EarningsLines, TotalTiles } from './earnings-lines';
+import { EarningsLines } from './earnings-lines';
+import { TotalTiles } from './total-tiles';
 import { WeekChart } from './week-chart';
+import { WeekHeader } from './week-header';
+
+const CHART_HEIGHT = 110;
 
 /** Returns the tapped day when it is in `week`; otherwise today, or the week's last day with earnings. */
 function findShownDay({ days, today }: EarningsWeek, tappedDate: string | undefined): EarningsDay | undefined {
@@ -19,54 +23,33 @@ function findShownDay({ days, today }: EarningsWeek, tappedDate: string | undefi
   );
 }
 
-function formatWeek({ days }: EarningsWeek): string {
-  return [days.at(0), days.at(-1)].map((day) => day && formatDate(day.date)).join(' – ');
-}
-
 export function WeekEarnings() {
   const [weeksAgo, setWeeksAgo] = useState(0);
   const [tappedDate, setTappedDate] = useState<string>();
   const weekQuery = useQuery({ ...getEarningsWeekOptions({ query: { weeksAgo } }), placeholderData: keepPreviousData });
+  const { data: week, isError, isPlaceholderData } = weekQuery;
+  const day = week && findShownDay(week, tappedDate);
+  const canGoEarlier = week ? week.hasEarlierEarnings && !isPlaceholderData : isError;
 
   return (
-    <QueryState query={weekQuery} skeleton={<SkeletonList rowCount={2} rowHeight={140} />}>
-      {(week) => {
-        const day = findShownDay(week, tappedDate);
-        return (
-          <>
-            <Card style={styles.chartCard}>
-              <Row>
-                <IconButton
-                  icon="chevron-back"
-                  label="Previous week"
-                  variant="plain"
-                  disabled={!week.hasEarlierEarnings || weekQuery.isPlaceholderData}
-                  onPress={() => setWeeksAgo(weeksAgo + 1)}
-                />
-                <Stack isFlexible align="center">
-                  <Text variant="caption" color="textSecondary">
-                    {formatWeek(week)}
-                  </Text>
-                  <Text variant="title" isTabular>
-                    {formatMoney(week.totals.totalCents)}
-                  </Text>
-                </Stack>
-                <IconButton
-                  icon="chevron-forward"
-                  label="Next week"
-                  variant="plain"
-                  disabled={weeksAgo === 0}
-                  onPress={() => setWeeksAgo(weeksAgo - 1)}
-                />
-              </Row>
-              <WeekChart days={week.days} selectedDate={day?.date} onSelect={setTappedDate} />
-            </Card>
-            <TotalTiles totals={week.totals} />
-            {day && <DayEarnings day={day} isToday={day.date === week.today} />}
-          </>
-        );
-      }}
-    </QueryState>
+    <Stack gap="lg" aria-busy={isPlaceholderData} style={isPlaceholderData && styles.stale}>
+      <Card style={styles.chartCard}>
+        <WeekHeader week={week} weeksAgo={weeksAgo} canGoEarlier={canGoEarlier} onChange={setWeeksAgo} />
+        {week ? (
+          <WeekChart days={week.days} selectedDate={day?.date} onSelect={setTappedDate} />
+        ) : (
+          <View style={styles.placeholder}>
+            {isError && !weekQuery.isFetching ? (
+              <ErrorBanner error={weekQuery.error} onRetry={weekQuery.refetch} />
+            ) : (
+              <Skeleton height={CHART_HEIGHT} borderRadius={radius.control} />
+            )}
+          </View>
+        )}
+      </Card>
+      {week && <TotalTiles totals={week.totals} />}
+      {day && <DayEarnings day={day} isToday={day.date === week.today} />}
+    </Stack>
   );
 }
 
@@ -90,4 +73,6 @@ function DayEarnings({ day, isToday }: { day: EarningsDay; isToday: boolean }) {
 
 const styles = StyleSheet.create({
   chartCard: { gap: spacing.md, paddingHorizontal: spacing.xs, paddingVertical: spacing.md },
+  placeholder: { paddingHorizontal: spacing.sm },
+  stale: { opacity: 0.6 },
 });

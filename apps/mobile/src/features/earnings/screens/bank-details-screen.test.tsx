@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { fillFields } from '@/testing/form-actions';
 import { getSentBodies, httpMock } from '@/testing/http';
-import { buildEarnings, fillFields, mockTokenization } from '@/testing/payments';
+import { buildEarnings, mockTokenization } from '@/testing/payments';
 import { pressButton, renderScreen } from '@/testing/render';
 
 import { BankDetailsScreen } from './bank-details-screen';

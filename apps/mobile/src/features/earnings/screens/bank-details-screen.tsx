@@ -19,12 +19,12 @@ import {
 import { tokenizeBankAccount } from '@/features/payments/tokenization';
 import { useDiscardGuard } from '@/navigation/use-discard-guard';
 
-import { BankDetailsFields } from '../components/bank-details-fields';
 import { bankDetailsSchema, EMPTY_BANK_DETAILS, type BankDetails } from '../bank-details-schema';
-import { refreshEarnings } from '../earnings-cache';
+import { BankDetailsFields } from '../components/bank-details-fields';
 import { FailedPayoutBanner } from '../components/failed-payout-banner';
-import { formatAccount } from '../payout-wording';
+import { refreshEarnings } from '../earnings-cache';
 import { useEarnings } from '../hooks/use-earnings';
+import { formatAccount } from '../payout-wording';
 
 async function saveBankDetails(details: BankDetails) {
   const { data: account } = await updatePayoutAccount({ body: { token: await tokenizeBankAccount(details) } });

@@ -7,6 +7,8 @@ import { getCurrentRoute, pressButton, renderScreen } from '@/testing/render';
 
 import { EarningsScreen } from './earnings-screen';
 
+const WEEK_PATH = /^\/driver\/earnings\/week/;
+
 const tripLine: EarningsLine = {
   id: 'entry-1',
   jobId: 'job-1',
@@ -30,8 +32,9 @@ function buildWeek(mondayDay: number): EarningsWeek {
 
 function renderEarnings(earnings = buildEarnings()) {
   httpMock.onGet('/driver/earnings').reply(200, earnings);
-  httpMock.onGet(/^\/driver\/earnings\/week/).replyOnce(200, buildWeek(11));
-  httpMock.onGet(/^\/driver\/earnings\/week.*/).reply(200, buildWeek(4));
+  httpMock
+    .onGet(WEEK_PATH)
+    .reply(({ url, params }) => [200, buildWeek(url.endsWith('weeksAgo=1') || params?.weeksAgo === 1 ? 4 : 11)]);
   httpMock.onGet(/^\/driver\/payouts/).reply(200, { items: [], nextCursor: null });
   renderScreen(EarningsScreen, { routes: ['BankDetails'] });
 }
@@ -60,6 +63,7 @@ it('lists the hauls of the tapped day', async () => {
 
 it('goes back as far as the first week with earnings', async () => {
   renderEarnings();
+  await screen.findByText('Jan 11 – Jan 17');
 
   await pressButton('Previous week');
 
@@ -73,4 +77,31 @@ it('leads from a failed payout to the bank details', async () => {
   await pressButton('Update');
 
   expect(getCurrentRoute().name).toBe('BankDetails');
+});
+
+describe('a week that fails to load', () => {
+  async function openFailedWeek() {
+    renderEarnings();
+    await screen.findByText('Jan 11 – Jan 17');
+    httpMock.onGet(WEEK_PATH).networkError();
+    await pressButton('Previous week');
+    await screen.findByRole('button', { name: 'Retry' });
+  }
+
+  it('keeps the arrow back to the current week', async () => {
+    await openFailedWeek();
+
+    await pressButton('Next week');
+
+    expect(await screen.findByText('Jan 11 – Jan 17')).toBeOnTheScreen();
+  });
+
+  it('loads on Retry', async () => {
+    await openFailedWeek();
+    httpMock.onGet(WEEK_PATH).reply(200, buildWeek(4));
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText('Jan 4 – Jan 10')).toBeOnTheScreen();
+  });
 });

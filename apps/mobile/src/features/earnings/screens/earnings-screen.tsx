@@ -3,12 +3,12 @@ import { formatDay, formatMoney, joinDetails } from '@longbed/shared';
 import { AmountCard, QueryState, Screen, SkeletonList } from '@/components';
 import type { ScreenProps } from '@/navigation/routes';
 
+import { FailedPayoutBanner } from '../components/failed-payout-banner';
 import { PayoutList } from '../components/payout-list';
 import { WeekEarnings } from '../components/week-earnings';
 import { refreshEarnings } from '../earnings-cache';
-import { FailedPayoutBanner } from '../components/failed-payout-banner';
-import { describeDestination } from '../payout-wording';
 import { useEarnings } from '../hooks/use-earnings';
+import { describeDestination } from '../payout-wording';
 
 export function EarningsScreen({ navigation }: ScreenProps<'Earnings'>) {
   return (

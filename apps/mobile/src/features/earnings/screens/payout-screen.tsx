@@ -5,9 +5,10 @@ import { useQuery } from '@tanstack/react-query';
 import { AmountCard, QueryState, Screen, Section, SkeletonList, StatusPill } from '@/components';
 import type { ScreenProps } from '@/navigation/routes';
 
-import { EarningsLines, TotalTiles } from '../components/earnings-lines';
-import { refreshEarnings } from '../earnings-cache';
+import { EarningsLines } from '../components/earnings-lines';
 import { FailedPayoutBanner } from '../components/failed-payout-banner';
+import { TotalTiles } from '../components/total-tiles';
+import { refreshEarnings } from '../earnings-cache';
 import { describeDestination, payoutPills } from '../payout-wording';
 
 export function PayoutScreen({ route }: ScreenProps<'Payout'>) {

@@ -6,21 +6,20 @@ import Svg, { Circle } from 'react-native-svg';
 import { Text } from '@/components';
 import { useTheme } from '@/theme';
 
-const SIZE = 68;
 const STROKE_WIDTH = 6;
-const RADIUS = (SIZE - STROKE_WIDTH) / 2;
-const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 const URGENT_SECONDS = 5;
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
-type CountdownRingProps = { remainingSeconds: number; totalSeconds: number };
+type CountdownRingProps = { remainingSeconds: number; totalSeconds: number; size: number };
 
-export function CountdownRing({ remainingSeconds, totalSeconds }: CountdownRingProps) {
+export function CountdownRing({ remainingSeconds, totalSeconds, size }: CountdownRingProps) {
   const { colors } = useTheme();
+  const radius = (size - STROKE_WIDTH) / 2;
+  const circumference = 2 * Math.PI * radius;
   const remainingShare = useSharedValue(remainingSeconds / totalSeconds);
-  const arcProps = useAnimatedProps(() => ({ strokeDashoffset: CIRCUMFERENCE * (1 - remainingShare.get()) }));
-  const circle = { cx: SIZE / 2, cy: SIZE / 2, r: RADIUS, fill: 'none', strokeWidth: STROKE_WIDTH };
+  const arcProps = useAnimatedProps(() => ({ strokeDashoffset: circumference * (1 - remainingShare.get()) }));
+  const circle = { cx: size / 2, cy: size / 2, r: radius, fill: 'none', strokeWidth: STROKE_WIDTH };
 
   useEffect(() => {
     const nextShare = Math.max(0, remainingSeconds - 1) / totalSeconds;
@@ -28,14 +27,19 @@ export function CountdownRing({ remainingSeconds, totalSeconds }: CountdownRingP
   }, [remainingSeconds, remainingShare, totalSeconds]);
 
   return (
-    <View accessible role="timer" aria-label={`${remainingSeconds} seconds left`} style={styles.ring}>
-      <Svg width={SIZE} height={SIZE} style={styles.arc}>
+    <View
+      accessible
+      role="timer"
+      aria-label={`${remainingSeconds} seconds left`}
+      style={[styles.ring, { width: size, height: size }]}
+    >
+      <Svg width={size} height={size} style={styles.arc}>
         <Circle {...circle} stroke={colors.borderStrong} />
         <AnimatedCircle
           {...circle}
           stroke={remainingSeconds <= URGENT_SECONDS ? colors.danger : colors.accent}
           strokeLinecap="round"
-          strokeDasharray={CIRCUMFERENCE}
+          strokeDasharray={circumference}
           animatedProps={arcProps}
         />
       </Svg>
@@ -47,7 +51,7 @@ export function CountdownRing({ remainingSeconds, totalSeconds }: CountdownRingP
 }
 
 const styles = StyleSheet.create({
-  ring: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
+  ring: { alignItems: 'center', justifyContent: 'center' },
   arc: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
   seconds: { fontSize: 22 },
 });

@@ -38,7 +38,7 @@ export function OfferOverlay() {
 function OfferScreen({ offer, phase }: { offer: OfferResponse; phase: Exclude<OfferPhase, 'dismissed'> }) {
   const { haptics } = useDevice();
   const { closeOffer } = useDriverService();
-  const { acceptance, decline } = useOfferResponse(offer);
+  const { acceptance, declineOffer } = useOfferResponse(offer);
   const remainingSeconds = useCountdown(offer.expiresAt);
   const { id, payCents } = offer;
   // The server decides whether an Accept in flight was in time.
@@ -75,7 +75,13 @@ function OfferScreen({ offer, phase }: { offer: OfferResponse; phase: Exclude<Of
       <>
         <ErrorBanner error={acceptance.error} onRetry={() => acceptance.mutate()} />
         <Row gap="sm">
-          <Button label="Decline" variant="outline" size="large" disabled={acceptance.isPending} onPress={decline} />
+          <Button
+            label="Decline"
+            variant="outline"
+            size="large"
+            disabled={acceptance.isPending}
+            onPress={declineOffer}
+          />
           <Button
             label="Accept"
             size="large"

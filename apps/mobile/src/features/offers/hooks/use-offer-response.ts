@@ -27,11 +27,11 @@ export function useOfferResponse(offer: OfferResponse) {
     },
   });
 
-  function decline() {
+  function declineOffer() {
     driver.closeOffer(offer.id, 'dismissed');
     // A decline that never arrives has the same effect once the offer expires.
     respondToOffer({ path, body: { response: 'decline' } }).catch(() => {});
   }
 
-  return { acceptance, decline };
+  return { acceptance, declineOffer };
 }
