@@ -8,10 +8,12 @@ import {
   fillPayoutStep,
   fillPersonStep,
   fillTruckFields,
+  getField,
   getRelativeDate,
   pressButton,
 } from '../support/account-app';
 import { captureLoadStates, captureWhenShown } from '../support/account-screenshots';
+import { captureWithKeyboard } from '../support/keyboard';
 
 test('the application form', async ({ openApp }) => {
   const phone = await openApp(await createUser('customer'), { path: '/apply' });
@@ -30,6 +32,7 @@ test('the application form', async ({ openApp }) => {
   await captureWhenShown(page, 'apply/truck-errors', 'Add a photo to continue.');
 
   await fillTruckFields(page);
+  await captureWithKeyboard(getField(page, 'Plate'), 'apply/truck-keyboard');
   await addPhoto(page);
   await captureWhenShown(page, 'apply/truck', 'Step 2 of 4');
 
@@ -46,6 +49,7 @@ test('the application form', async ({ openApp }) => {
 
   await fillPayoutStep(page);
   await captureWhenShown(page, 'apply/payouts', 'Step 4 of 4');
+  await captureWithKeyboard(getField(page, 'Account number'), 'apply/payouts-keyboard');
 
   await pressButton(page, 'Submit application');
   await captureWhenShown(page, 'apply/submitted', 'We’re reviewing your application');
@@ -66,7 +70,13 @@ test('the decisions about a driver', async ({ openApp }) => {
   await pressButton(page, 'Update insurance');
   await captureWhenShown(page, 'apply/renewal', 'Send for review');
 
+  await page.route('**/photos', (route) => route.abort());
   await fillInsuranceStep(page);
+  await captureWhenShown(page, 'apply/renewal-upload-failed', /The photo didn’t upload/);
+
+  await page.unrouteAll();
+  await pressButton(page, 'Remove photo 1');
+  await addPhoto(page);
   await pressButton(page, 'Send for review');
   await captureWhenShown(page, 'apply/renewal-pending', 'We’re reviewing your new card');
 

@@ -1,6 +1,8 @@
 import { bookJob, captureScreen, createJobInStatus, createUser, expect, test } from '../support';
+import { approveApplicant, createApplicant, getRelativeDate } from '../support/account-app';
+import { captureWhenShown } from '../support/account-screenshots';
 import { getButton } from '../support/booking-app';
-import { openActiveJob, tapGoOnline } from '../support/driver-app';
+import { createSecondSession, openActiveJob, tapGoOnline } from '../support/driver-app';
 
 const EARNINGS_URL = '**/driver/earnings*';
 
@@ -74,4 +76,24 @@ test('earlier job while it loads and after a failure', async ({ openApp }) => {
   await page.reload();
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'driver/job-error');
+});
+
+test('driver home with expiring insurance, and without a signal', async ({ openApp }) => {
+  const driver = await createApplicant({ insuranceExpiresOn: getRelativeDate({ days: 9 }) });
+  await approveApplicant(await createUser('ops'), driver);
+  const user = (await driver.http.get('/me')).data;
+  const phone = await openApp({ ...driver, user }, { mode: 'driver' });
+  await captureWhenShown(phone.page, 'driver/home-insurance-expiring', /Your insurance expires/);
+
+  await phone.setDevice({ isConnected: false });
+  await captureWhenShown(phone.page, 'driver/home-offline-no-signal', /^No signal/);
+});
+
+test('a job on two phones', async ({ openApp }) => {
+  const { driver, page: firstPage } = await openActiveJob(openApp, 'loaded');
+  const { page: secondPage } = await openApp(await createSecondSession(driver));
+  await captureWhenShown(secondPage, 'driver/home-other-phone', 'Your haul is on another phone');
+
+  await getButton(secondPage, 'Switch to this phone').click();
+  await captureWhenShown(firstPage, 'driver/job-other-phone', 'This haul is on another phone');
 });

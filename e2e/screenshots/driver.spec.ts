@@ -2,6 +2,7 @@ import { bookJob, captureScreen, createUser, expect, fastForwardJob, getJob, tes
 import { getButton } from '../support/booking-app';
 import { finishStop, getStep, openActiveJob, takeJobPhotos, tapGoOnline } from '../support/driver-app';
 import { getFutureSlot } from '../support/job-screen';
+import { captureWithKeyboard } from '../support/keyboard';
 
 const COUCH = { itemDescription: 'Three-seat couch', sizeTier: 'large', itemPhotoCount: 1, hasLiftingHelp: true };
 const LONG_JOB = {
@@ -110,6 +111,7 @@ test('active job', async ({ openApp }) => {
 
   await getButton(page, 'I’m here').click();
   await takeJobPhotos(phone, 2);
+  await captureScreen(page, 'driver/job-deliver');
   await getButton(page, 'Mark Complete').click();
   await expect(getButton(page, 'Complete anyway')).toBeVisible();
   await captureScreen(page, 'driver/job-far-from-address');
@@ -133,12 +135,15 @@ test('active job with long text and problems', async ({ openApp }) => {
   await page.getByRole('button', { name: /Withdraw from this haul/ }).click();
   await page.getByRole('radio', { name: 'Something else' }).click();
   await captureScreen(page, 'driver/job-withdraw');
+  await captureWithKeyboard(page.getByLabel('What happened?'), 'driver/job-withdraw-keyboard');
   await getButton(page, 'Keep this haul').click();
 
   await page.route('**/jobs/*/photos', (route) =>
     route.fulfill({ status: 422, json: { code: 'invalid_photo' }, headers: { 'Access-Control-Allow-Origin': '*' } }),
   );
   await phone.moveTo(job.pickup);
+  await expect(getStep(phone, 'Load')).toBeVisible();
+  await captureScreen(page, 'driver/job-load-long-text');
   await takeJobPhotos(phone);
   await expect(getButton(page, 'Fix')).toBeVisible();
   await captureScreen(page, 'driver/job-photo-refused');

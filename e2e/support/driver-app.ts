@@ -1,11 +1,16 @@
 import type { Coordinate } from '@longbed/shared';
 import { expect } from '@playwright/test';
 
-import { createJobInStatus, offsetNorth, type JobOptions, type TestUser } from './api';
+import { createJobInStatus, createUser, offsetNorth, type JobOptions, type TestUser } from './api';
 import { getButton } from './booking-app';
 import type { Phone, PhoneOptions } from './phone';
 
 type OpenApp = (user: TestUser, options?: PhoneOptions) => Promise<Phone>;
+
+/** Signs `driver` in again, as on another phone. */
+export function createSecondSession(driver: TestUser): Promise<TestUser> {
+  return createUser('driver', { email: driver.user.email });
+}
 
 export async function tapGoOnline({ page }: Phone) {
   await getButton(page, 'Go Online').click();

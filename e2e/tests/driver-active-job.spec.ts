@@ -1,7 +1,7 @@
 import { createUser, expect, fastForwardJob, getJob, test, waitForJobStatus } from '../support';
 import { getButton } from '../support/booking-app';
 import { finishStop, getStep, openActiveJob, takeJobPhotos } from '../support/driver-app';
-import { getGatewayTotals } from '../support/job-screen';
+import { getGatewayTotals } from '../support/money-app';
 
 async function getOpsJob(jobId) {
   const agent = await createUser('ops');
