@@ -12,10 +12,15 @@ import { Text } from './text';
 import { useBottomPadding } from './use-bottom-padding';
 import { useMeasuredHeight } from './use-measured-height';
 
+/** The height kept visible below the caret: the rest of its field and two lines of error. */
+const CARET_CLEARANCE = 64;
+
 type TitleBarProps = {
   /** Without a title the screen has no title bar and no Back button. */
   title?: string;
   subtitle?: string;
+  /** Applies to the title and to the subtitle. */
+  maxTitleLineCount?: number;
   onBack?: () => void;
   headerRight?: ReactNode;
 };
@@ -69,18 +74,18 @@ export function Screen({
   );
 }
 
-function TitleBar({ title, subtitle, onBack, headerRight }: TitleBarProps) {
+function TitleBar({ title, subtitle, maxTitleLineCount = 2, onBack, headerRight }: TitleBarProps) {
   const styles = useStyles();
 
   return (
     <Row gap="xs" style={styles.titleBar}>
       <BackButton variant="plain" onPress={onBack} />
       <Stack isFlexible>
-        <Text variant="heading" role="heading" numberOfLines={2}>
+        <Text variant="heading" role="heading" numberOfLines={maxTitleLineCount}>
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+          <Text variant="caption" color="textSecondary" numberOfLines={maxTitleLineCount}>
             {subtitle}
           </Text>
         )}
@@ -95,6 +100,8 @@ function ScrollingBody({ children, footer, onRefresh }: BodyProps) {
   const { colors } = useTheme();
   const bottomPadding = useBottomPadding();
   const [footerHeight, measureFooter] = useMeasuredHeight();
+  const [viewportHeight, measureViewport] = useMeasuredHeight();
+  const [contentHeight, setContentHeight] = useState(0);
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function refreshContent() {
@@ -109,13 +116,15 @@ function ScrollingBody({ children, footer, onRefresh }: BodyProps) {
   return (
     <>
       <KeyboardAwareScrollView
-        bottomOffset={footerHeight + spacing.xl}
+        bottomOffset={footerHeight + CARET_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         refreshControl={
           onRefresh && (
             <RefreshControl refreshing={isRefreshing} onRefresh={refreshContent} tintColor={colors.textSecondary} />
           )
         }
+        onLayout={measureViewport}
+        onContentSizeChange={(_width, height) => setContentHeight(Math.floor(height))}
         style={styles.body}
         contentContainerStyle={[styles.content, { paddingBottom: footer ? spacing.lg : bottomPadding }]}
       >
@@ -123,7 +132,15 @@ function ScrollingBody({ children, footer, onRefresh }: BodyProps) {
       </KeyboardAwareScrollView>
       {footer && (
         <KeyboardStickyView offset={{ opened: bottomPadding - spacing.md }}>
-          <View onLayout={measureFooter} style={[styles.footer, styles.stickyFooter, { paddingBottom: bottomPadding }]}>
+          <View
+            onLayout={measureFooter}
+            style={[
+              styles.footer,
+              styles.stickyFooter,
+              contentHeight > viewportHeight && styles.footerEdge,
+              { paddingBottom: bottomPadding },
+            ]}
+          >
             {footer}
           </View>
         </KeyboardStickyView>
@@ -158,4 +175,5 @@ const useStyles = createStyles(({ colors }) => ({
     paddingTop: spacing.md,
   },
   stickyFooter: { backgroundColor: colors.background },
+  footerEdge: { boxShadow: `0 -1px 0 ${colors.borderStrong}` },
 }));

@@ -6,7 +6,7 @@ import { toDisplayPhotos, type DisplayPhoto } from '@/features/photos/local-phot
 
 import type { OutgoingMessage } from './chat-message-handler';
 
-export type ChatMessage = {
+type ChatMessage = {
   id: string;
   isOwn: boolean;
   senderName: string;

@@ -1,12 +1,12 @@
 import type { JobStatusEvent, MessageNewEvent } from '@longbed/api-client';
-import { useEffect } from 'react';
 
 import { invalidateOperations, queryClient } from '@/api/query-client';
 import { useDevice } from '@/device';
 import { useSocketEvent } from '@/realtime/hooks';
 import { useCurrentUser } from '@/session/session-store';
+import { useSignOutHandler } from '@/session/sign-out';
 
-import { clearChatDrafts } from '../draft-store';
+import { useChatDraftStore } from '../hooks/use-chat-draft-store';
 import { getMessagesOptions, storeMessage } from '../message-cache';
 
 /** A job's change can replace its driver, which starts a new chat. */
@@ -18,10 +18,11 @@ async function refreshJobChat({ jobId }: JobStatusEvent): Promise<void> {
   ]);
 }
 
-/** Keeps conversations, support threads and unread counts current. */
+/** Keeps conversations, support threads and unread counts current, and discards the drafts at sign-out. */
 export function ChatSync() {
   const { haptics, appState } = useDevice();
   const userId = useCurrentUser().id;
+  const draftStore = useChatDraftStore();
 
   async function receiveMessage(event: MessageNewEvent) {
     await storeMessage(event, event.message);
@@ -33,7 +34,7 @@ export function ChatSync() {
   useSocketEvent('message.new', receiveMessage);
   useSocketEvent('job.status', refreshJobChat);
   useSocketEvent('thread.updated', () => invalidateOperations('listSupportThreads', 'getSupportThread'));
-  useEffect(() => clearChatDrafts, []);
+  useSignOutHandler({ onSignOut: draftStore.discardAllDrafts });
 
   return null;
 }

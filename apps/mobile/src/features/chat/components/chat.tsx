@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
-import { Chip, ChipRow, EmptyState, ErrorBanner, QueryState, showErrorToast, Skeleton, Stack } from '@/components';
+import { EmptyState, ErrorBanner, QueryState, Skeleton, Stack } from '@/components';
 import { useTheme } from '@/theme';
 
 import type { ChatRow } from '../chat-rows';
@@ -19,6 +19,8 @@ type ChatProps = {
   recipientId?: string;
   emptyMessage?: string;
   quickReplies?: readonly string[];
+  /** Scrolls with the messages, above the first one. */
+  listHeader?: ReactNode;
   /** Shown above the composer. */
   notice?: ReactNode;
   isReadOnly?: boolean;
@@ -30,6 +32,7 @@ export function Chat({
   recipientId,
   emptyMessage,
   quickReplies = [],
+  listHeader,
   notice,
   isReadOnly = false,
 }: ChatProps) {
@@ -67,7 +70,12 @@ export function Chat({
             renderItem={({ item }) => <MessageRow row={item} />}
             maintainVisibleContentPosition={STICK_TO_BOTTOM}
             onStartReached={loadEarlierMessages}
-            ListHeaderComponent={query.isFetchingNextPage ? <ActivityIndicator color={colors.textSecondary} /> : null}
+            ListHeaderComponent={
+              <>
+                {listHeader}
+                {query.isFetchingNextPage && <ActivityIndicator color={colors.textSecondary} />}
+              </>
+            }
             showsVerticalScrollIndicator={false}
             keyboardDismissMode="interactive"
             keyboardShouldPersistTaps="handled"
@@ -92,14 +100,9 @@ export function Chat({
         )}
       </View>
       {notice}
-      {!isReadOnly && quickReplies.length > 0 && (
-        <ChipRow>
-          {quickReplies.map((body) => (
-            <Chip key={body} label={body} onPress={() => sendMessage({ body, photos: [] }).catch(showErrorToast)} />
-          ))}
-        </ChipRow>
+      {!isReadOnly && (
+        <Composer conversationKey={getConversationKey(conversation)} quickReplies={quickReplies} onSend={sendMessage} />
       )}
-      {!isReadOnly && <Composer conversationKey={getConversationKey(conversation)} onSend={sendMessage} />}
     </Stack>
   );
 }

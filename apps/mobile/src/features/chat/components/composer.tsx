@@ -1,16 +1,17 @@
 import { zSendMessageRequest } from '@longbed/api-client';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { TextInput, useWindowDimensions } from 'react-native';
+import { useStore } from 'zustand';
 
-import { IconButton, Row, showToast, Stack } from '@/components';
+import { Chip, ChipRow, IconButton, Row, showToast, Stack } from '@/components';
 import { useDevice } from '@/device';
 import { PhotoStrip } from '@/features/photos/components/photo-strip';
 import { usePhotoPicker } from '@/features/photos/hooks/use-photo-picker';
-import { MAX_PHOTO_COUNT, type LocalPhoto } from '@/features/photos/local-photo';
+import { MAX_PHOTO_COUNT } from '@/features/photos/local-photo';
 import { createStyles, fonts, MAX_FONT_SCALE, MIN_TARGET_SIZE, spacing, useTheme } from '@/theme';
 
-import { setChatDraft, useChatDrafts } from '../draft-store';
-import type { MessageContent } from '../hooks/use-conversation';
+import type { MessageContent } from '../draft-store';
+import { useChatDraftStore } from '../hooks/use-chat-draft-store';
 
 export const MAX_MESSAGE_LENGTH = zSendMessageRequest.shape.body.maxLength ?? undefined;
 
@@ -22,47 +23,64 @@ function useSingleLineHeight(): number {
   return MIN_TARGET_SIZE + Math.ceil(LINE_HEIGHT * (fontScale - 1));
 }
 
-type ComposerProps = { conversationKey: string; onSend: (content: MessageContent) => Promise<void> };
+function showSaveError(): void {
+  showToast('We couldn’t save your message. Free up some space and try again.', 'danger');
+}
 
-export function Composer({ conversationKey, onSend }: ComposerProps) {
+function isBlank({ body, photos }: MessageContent): boolean {
+  return body.trim() === '' && photos.length === 0;
+}
+
+type ComposerProps = {
+  conversationKey: string;
+  /** Offered while the draft is blank. */
+  quickReplies: readonly string[];
+  onSend: (content: MessageContent) => Promise<void>;
+};
+
+export function Composer({ conversationKey, quickReplies, onSend }: ComposerProps) {
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const { files } = useDevice();
   const pickPhotos = usePhotoPicker();
-  const text = useChatDrafts((drafts) => drafts[conversationKey] ?? '');
-  const [photos, setPhotos] = useState<LocalPhoto[]>([]);
+  const draftStore = useChatDraftStore();
+  const { body, photos } = useStore(draftStore, () => draftStore.getDraft(conversationKey));
+  const isDraftBlank = isBlank({ body, photos });
   const [isFocused, setIsFocused] = useState(false);
   // iOS keeps a multiline input at its last height after the text is cleared.
   const emptyStyle = { height: useSingleLineHeight() };
 
   async function addPhotos() {
     const pickedPhotos = await pickPhotos({ title: 'Send a photo', maxCount: MAX_PHOTO_COUNT - photos.length });
-    setPhotos((current) => [...current, ...pickedPhotos]);
+    draftStore.updateDraft(conversationKey, { photos: [...photos, ...pickedPhotos] });
   }
 
   function removePhoto(photoId: string) {
     photos.filter(({ id }) => id === photoId).forEach(({ uri }) => void files.remove(uri));
-    setPhotos((current) => current.filter(({ id }) => id !== photoId));
+    draftStore.updateDraft(conversationKey, { photos: photos.filter(({ id }) => id !== photoId) });
   }
 
   async function submitMessage() {
-    // Cleared first, so that a second tap has nothing to send.
-    setChatDraft(conversationKey, '');
-    setPhotos([]);
+    // Taken first, so that a second tap has nothing to send.
+    const draft = draftStore.takeDraft(conversationKey);
+    if (isBlank(draft)) return;
     try {
-      await onSend({ body: text.trim(), photos });
+      await onSend({ ...draft, body: draft.body.trim() });
     } catch {
-      setChatDraft(conversationKey, text);
-      setPhotos(photos);
-      showToast('We couldn’t save your message. Free up some space and try again.', 'danger');
+      draftStore.updateDraft(conversationKey, draft);
+      showSaveError();
     }
   }
 
-  const removeUnsentPhotos = useEffectEvent(() => photos.forEach(({ uri }) => void files.remove(uri)));
-  useEffect(() => () => removeUnsentPhotos(), []);
-
   return (
-    <Stack gap="md">
+    <Stack gap="sm">
+      {isDraftBlank && quickReplies.length > 0 && (
+        <ChipRow>
+          {quickReplies.map((reply) => (
+            <Chip key={reply} label={reply} onPress={() => onSend({ body: reply, photos: [] }).catch(showSaveError)} />
+          ))}
+        </ChipRow>
+      )}
       {photos.length > 0 && <PhotoStrip photos={photos} onRemove={removePhoto} />}
       <Row gap="sm" align="flex-end">
         <IconButton
@@ -75,22 +93,22 @@ export function Composer({ conversationKey, onSend }: ComposerProps) {
           aria-label="Message"
           placeholder="Message"
           multiline
-          value={text}
+          value={body}
           maxLength={MAX_MESSAGE_LENGTH}
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.accent}
           keyboardAppearance={scheme}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          onChangeText={(changedText) => setChatDraft(conversationKey, changedText)}
+          onChangeText={(text) => draftStore.updateDraft(conversationKey, { body: text })}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          style={[styles.input, text === '' && emptyStyle, isFocused && styles.focusedInput]}
+          style={[styles.input, body === '' && emptyStyle, isFocused && styles.focusedInput]}
         />
         <IconButton
           icon="arrow-up"
           label="Send"
-          variant="accent"
-          disabled={text.trim() === '' && photos.length === 0}
+          variant={isDraftBlank ? 'filled' : 'accent'}
+          disabled={isDraftBlank}
           onPress={submitMessage}
         />
       </Row>

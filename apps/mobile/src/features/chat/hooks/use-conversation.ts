@@ -4,14 +4,12 @@ import { useMemo } from 'react';
 import { getServerNow } from '@/api/server-clock';
 import { useDevice } from '@/device';
 import { useOfflineQueue, useQueuedEntries } from '@/features/offline-queue/hooks/use-offline-queue';
-import type { LocalPhoto } from '@/features/photos/local-photo';
 import { useCurrentUser } from '@/session/session-store';
 
 import { buildChatRows } from '../chat-rows';
+import type { MessageContent } from '../draft-store';
 import { getConversationKey, getMessagesOptions, type Conversation } from '../message-cache';
 import { useMarkRead } from './use-mark-read';
-
-export type MessageContent = { body: string; photos: LocalPhoto[] };
 
 /** A conversation's rows, and a send that goes through the offline queue. */
 export function useConversation(conversation: Conversation, recipientId?: string) {

@@ -2,6 +2,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createTestAdapters } from '@/testing/adapters';
 import { buildUser } from '@/testing/builders';
+import { restartAdapters } from '@/testing/driver';
+import { addPhoto } from '@/testing/form-actions';
 import { buildError, getSentBodies, httpMock } from '@/testing/http';
 import { buildMessage } from '@/testing/message-builders';
 import { renderScreen } from '@/testing/render';
@@ -122,6 +124,31 @@ it('restores the typed text when the device cannot store the message', async () 
   await sendText('Thanks');
 
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('Thanks');
+});
+
+it('keeps the typed text and an attached photo after leaving the chat', async () => {
+  const adapters = createTestAdapters();
+  await renderChat({ adapters });
+  fireEvent.changeText(screen.getByLabelText('Message'), 'This door');
+  await addPhoto();
+  screen.unmount();
+
+  await renderChat({ adapters });
+
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('This door');
+  expect(screen.getByLabelText('View photo 1')).toBeOnTheScreen();
+  expect(adapters.files.persistedUris.size).toBe(1);
+});
+
+it('keeps an attached photo across a restart', async () => {
+  const adapters = createTestAdapters();
+  await renderChat({ adapters });
+  await addPhoto();
+  screen.unmount();
+
+  await renderChat({ adapters: restartAdapters(adapters) });
+
+  expect(await screen.findByLabelText('View photo 1')).toBeOnTheScreen();
 });
 
 it('marks a message that arrived in the background as read only on resume', async () => {

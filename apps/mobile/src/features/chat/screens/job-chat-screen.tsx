@@ -56,6 +56,7 @@ export function JobChatScreen({ navigation, route }: ScreenProps<'JobChat'>) {
       title={query.data?.counterpartFirstName || 'Chat'}
       subtitle={query.data?.itemDescription}
       headerRight={<IconButton icon="help-buoy-outline" label="Contact support" onPress={openSupport} />}
+      maxTitleLineCount={1}
       isScrollable={false}
     >
       <QueryState query={query} skeleton={<ChatSkeleton />}>
