@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 
 import { createJobInStatus, createUser, expect, test } from '../support';
-import { getField, pressButton } from '../support/account-app';
+import { createSupportThread, getField, pressButton } from '../support/account-app';
 import { enterSentCode } from '../support/sign-in';
 
 test('a user changes their name', async ({ openApp }) => {
@@ -28,9 +28,10 @@ test('a user links a phone number by code', async ({ openApp }) => {
 
 test('deleting the account signs out, refuses the old token and leaves no name on the phone', async ({ openApp }) => {
   const { customer } = await createJobInStatus('paid');
-  const { page } = await openApp(customer, { path: '/profile' });
+  const { page } = await openApp(customer);
 
-  await pressButton(page, /Delete account/);
+  await pressButton(page, 'Open menu');
+  await pressButton(page, 'Delete account');
   await pressButton(page, 'Delete my account');
   await pressButton(page, 'Delete for good');
 
@@ -48,4 +49,18 @@ test('deletion is refused, with the reason, during a haul', async ({ openApp }) 
 
   await expect(page.getByText(/Finish or cancel it first/)).toBeVisible();
   await expect(page.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
+});
+
+test('deleting the account elsewhere removes this phone’s unsent message', async ({ openApp }) => {
+  const customer = await createUser('customer');
+  const threadId = await createSupportThread(customer, { body: 'Hello' });
+  const { page } = await openApp(customer, { path: `/support/${threadId}` });
+  const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));
+  await getField(page, 'Message').fill('The gate code is 4821');
+  await expect.poll(readStorage).toContain('gate code');
+
+  await customer.http.delete('/me');
+
+  await expect(page.getByLabel('Phone or email')).toBeVisible();
+  await expect.poll(readStorage).not.toMatch(new RegExp(`gate code|${customer.user.id}`));
 });

@@ -4,10 +4,11 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { ErrorBoundary, useErrorBoundary, type FallbackProps } from 'react-error-boundary';
 
+import { getCodeMessage } from '@/api/errors';
 import { queryClient } from '@/api/query-client';
 import { QUERY_CACHE_STORAGE_KEY } from '@/api/query-persistence';
 import { AppProviders } from '@/app-providers';
-import { EmptyState, Screen } from '@/components';
+import { EmptyState, Screen, showToast } from '@/components';
 import { useDevice, type DeviceAdapters } from '@/device';
 import { RootNavigator } from '@/navigation/root-navigator';
 import { initializeServices } from '@/services';
@@ -36,6 +37,7 @@ function AppContent() {
   const { showBoundary } = useErrorBoundary();
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const sessionStatus = useSessionStore((state) => state.status);
+  const isAccountDeleted = useSessionStore((state) => state.isAccountDeleted);
   const isReady = sessionStatus !== 'restoring' && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
@@ -55,6 +57,10 @@ function AppContent() {
     retryRevocation();
     return adapters.connectivity.subscribe((isConnected) => isConnected && retryRevocation());
   }, [adapters, sessionStatus]);
+
+  useEffect(() => {
+    if (isAccountDeleted) showToast(getCodeMessage('account_deleted'), 'info');
+  }, [isAccountDeleted]);
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();

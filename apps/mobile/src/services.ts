@@ -3,6 +3,7 @@ import { queryClient } from '@/api/query-client';
 import { QUERY_CACHE_STORAGE_KEY } from '@/api/query-persistence';
 import { serverClockStore } from '@/api/server-clock';
 import type { DeviceAdapters } from '@/device';
+import { eraseUserData } from '@/session/erase-user-data';
 import { restoreSession, saveSession } from '@/session/session-storage';
 import { useSessionStore } from '@/session/session-store';
 
@@ -10,7 +11,8 @@ const CLOCK_OFFSET_STORAGE_KEY = 'server-clock-offset';
 
 const initializations = new WeakMap<DeviceAdapters, Promise<void>>();
 
-async function startServices({ apiUrl, storage, secureStorage, crashReporter }: DeviceAdapters): Promise<void> {
+async function startServices(adapters: DeviceAdapters): Promise<void> {
+  const { apiUrl, storage, secureStorage, crashReporter } = adapters;
   configureApiClient(apiUrl);
   serverClockStore.setState({ offsetMs: Number(await storage.getItem(CLOCK_OFFSET_STORAGE_KEY)) });
   await restoreSession(secureStorage);
@@ -18,12 +20,14 @@ async function startServices({ apiUrl, storage, secureStorage, crashReporter }: 
   serverClockStore.subscribe(({ offsetMs }) => {
     storage.setItem(CLOCK_OFFSET_STORAGE_KEY, String(offsetMs)).catch(crashReporter.recordError);
   });
-  useSessionStore.subscribe(({ status }) => {
-    saveSession(secureStorage).catch(crashReporter.recordError);
+  useSessionStore.subscribe(async ({ status, user, isAccountDeleted }) => {
     if (status === 'signed_out') {
       queryClient.clear();
       storage.removeItem(QUERY_CACHE_STORAGE_KEY).catch(crashReporter.recordError);
     }
+    // The token is removed last, so an erasure that a kill interrupts runs again at the next launch.
+    if (isAccountDeleted && user) await eraseUserData(adapters, user.id).catch(crashReporter.recordError);
+    await saveSession(secureStorage).catch(crashReporter.recordError);
   });
 }
 

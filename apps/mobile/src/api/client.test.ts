@@ -24,6 +24,7 @@ it('sends the token with a 10 s timeout', async () => {
 
 it.each([
   { code: 'unauthenticated', expectedStatus: 'signed_out' },
+  { code: 'account_deleted', expectedStatus: 'signed_out' },
   { code: 'wrong_code', expectedStatus: 'signed_in' },
 ])('leaves the session $expectedStatus after a 401 with code $code', async ({ code, expectedStatus }) => {
   httpMock.onGet('/me').reply(401, buildError(code));

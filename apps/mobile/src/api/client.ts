@@ -1,7 +1,7 @@
 import { client } from '@longbed/api-client';
 import { isAxiosError, type AxiosResponse } from 'axios';
 
-import { expireSession, useSessionStore } from '@/session/session-store';
+import { endDeletedSession, expireSession, useSessionStore } from '@/session/session-store';
 
 import { getErrorCode } from './errors';
 import { recordServerTime } from './server-clock';
@@ -24,7 +24,9 @@ function handleFailure(error: unknown): never {
     readServerTime(error.response);
     // A late response to an earlier session's request must not end the current session.
     const usedCurrentToken = error.config?.headers.Authorization === getAuthorization();
-    if (getErrorCode(error) === 'unauthenticated' && usedCurrentToken) expireSession();
+    const code = usedCurrentToken ? getErrorCode(error) : undefined;
+    if (code === 'unauthenticated') expireSession();
+    if (code === 'account_deleted') endDeletedSession();
   }
   throw error;
 }

@@ -5,6 +5,7 @@ const NO_ROUTE_MESSAGE = 'We can’t find a road between these stops. Move a pin
 /** The user's words for each `code` of the server's error responses. */
 export const errorMessages: Record<string, string> = {
   // Any request
+  account_deleted: 'Your account is deleted.',
   conflict: 'This changed a moment ago. Take another look and try again.',
   forbidden: 'Your account can’t do that.',
   invalid_request: 'Something you entered isn’t valid. Check it and try again.',
@@ -52,6 +53,7 @@ export const errorMessages: Record<string, string> = {
   unsendable: 'This couldn’t be sent from your phone.',
 
   // Payments
+  driver_account_deleted: 'Your driver has left Longbed, so they can’t receive a tip.',
   job_not_delivered: 'You can rate and tip once your haul is delivered.',
   payment_declined: 'That card was declined. Try another one.',
   payment_method_in_use: 'This card is paying for a haul. You can remove it when that haul ends.',
@@ -72,6 +74,7 @@ export const errorMessages: Record<string, string> = {
   damage_window_closed: 'This haul ended over 14 days ago. Choose General help and we’ll see what we can do.',
   deletion_blocked_by_job: 'You have a haul that’s booked or under way. Finish or cancel it first.',
   deletion_blocked_by_charge: 'A charge for one of your hauls is still open. Settle it first.',
+  deletion_blocked_by_payout: 'We still owe you a payout, and it’s on its way. Try again later.',
   driver_state_changed: 'Your driver record changed a moment ago. Go back to see it.',
   identifier_in_use: 'That already belongs to another Longbed account.',
   insurance_expired: 'This card has expired. Use one that’s still valid.',

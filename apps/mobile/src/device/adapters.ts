@@ -29,8 +29,8 @@ export type DeviceAdapters = {
   files: FilesAdapter;
   /** The keychain. A read can reject while the phone is locked, which does not mean that the value is gone. */
   secureStorage: StorageAdapter;
-  /** Holds 6 MB in all on Android, so it is for metadata and never for photos. */
-  storage: StorageAdapter;
+  /** Holds 6 MB in all on Android, so it is for metadata and never for photos. A user's keys end in `:<userId>`. */
+  storage: StorageAdapter & { getAllKeys: () => Promise<readonly string[]> };
   connectivity: ConnectivityAdapter;
   appState: AppStateAdapter;
   keepAwake: KeepAwakeAdapter;

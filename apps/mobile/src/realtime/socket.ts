@@ -2,7 +2,7 @@ import type { ClientEvent, ServerEvent } from '@longbed/api-client';
 import { createSocketClient, type SocketClient } from '@longbed/shared';
 
 import type { DeviceAdapters, Unsubscribe } from '@/device';
-import { expireSession } from '@/session/session-store';
+import { endRefusedSession } from '@/session/refused-token';
 
 import { useConnectionStore } from './connection-store';
 
@@ -34,7 +34,7 @@ export function connectSocket({ apiUrl, appState, connectivity }: DeviceAdapters
     onEvent: dispatchEvent,
     onResync: () => dispatchEvent({ type: 'resync' }),
     onStateChange: (state) => useConnectionStore.setState({ state }),
-    onUnauthorized: expireSession,
+    onUnauthorized: () => void endRefusedSession(token),
   });
   const unsubscribeFromAppState = appState.subscribe((isForeground) => isForeground && client.resume());
   const unsubscribeFromConnectivity = connectivity.subscribe(client.resume);

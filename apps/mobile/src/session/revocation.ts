@@ -1,8 +1,9 @@
 import { signOut } from '@longbed/api-client';
 
-import { getErrorStatus, isRetryableError } from '@/api/errors';
+import { getErrorCode, getErrorStatus, isRetryableError } from '@/api/errors';
 import type { DeviceAdapters } from '@/device';
 
+import { eraseUserData } from './erase-user-data';
 import { useSessionStore } from './session-store';
 import { isSignedInAs } from './user-scope';
 
@@ -30,7 +31,8 @@ export async function revokeSession({ notifications, secureStorage }: DeviceAdap
 }
 
 /** Revokes the token of an offline sign-out. The token stays stored until the server answers. */
-export async function sendPendingRevocation({ notifications, secureStorage }: DeviceAdapters): Promise<void> {
+export async function sendPendingRevocation(adapters: DeviceAdapters): Promise<void> {
+  const { notifications, secureStorage } = adapters;
   const json = await secureStorage.getItem(PENDING_REVOCATION_STORAGE_KEY);
   if (json === null) return;
 
@@ -41,6 +43,7 @@ export async function sendPendingRevocation({ notifications, secureStorage }: De
     await signOut({ headers: { Authorization: `Bearer ${token}` }, body: { deviceToken: deviceToken?.token } });
   } catch (error) {
     if (isRetryableError(error)) return;
+    if (getErrorCode(error) === 'account_deleted') await eraseUserData(adapters, userId);
   }
   await secureStorage.removeItem(PENDING_REVOCATION_STORAGE_KEY);
 }

@@ -4,7 +4,7 @@ import type { StorageAdapter } from '@/device';
 
 import { endSession, startSession, useSessionStore, type AppMode } from './session-store';
 
-export const SESSION_STORAGE_KEY = 'session';
+const SESSION_STORAGE_KEY = 'session';
 
 /** The user is stored with the token, so that the app starts without a connection. */
 type StoredSession = SessionResponse & { mode: AppMode };

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 
 export type AppMode = 'customer' | 'driver';
 
-export type SessionState = {
+type SessionState = {
   status: 'restoring' | 'signed_out' | 'signed_in';
   token: string | null;
   /** Outlives the session, so that screens which are still unmounting can read it. */
@@ -11,6 +11,8 @@ export type SessionState = {
   mode: AppMode;
   /** True when the server ended the last session, rather than the user. */
   hasExpired: boolean;
+  /** True when the last session ended because the account of `user` was deleted, on any device. */
+  isAccountDeleted: boolean;
 };
 
 export const useSessionStore = create<SessionState>(() => ({
@@ -19,6 +21,7 @@ export const useSessionStore = create<SessionState>(() => ({
   user: null,
   mode: 'customer',
   hasExpired: false,
+  isAccountDeleted: false,
 }));
 
 export function isDriver(user: UserResponse): boolean {
@@ -29,7 +32,7 @@ export function startSession(
   { token, user }: SessionResponse,
   mode: AppMode = isDriver(user) ? 'driver' : 'customer',
 ): void {
-  useSessionStore.setState({ status: 'signed_in', token, user, mode, hasExpired: false });
+  useSessionStore.setState({ status: 'signed_in', token, user, mode, hasExpired: false, isAccountDeleted: false });
 }
 
 /** Forgets the session on this device, without calling the server. */
@@ -41,6 +44,10 @@ export function expireSession(): void {
   if (useSessionStore.getState().status === 'signed_in') {
     useSessionStore.setState({ status: 'signed_out', token: null, hasExpired: true });
   }
+}
+
+export function endDeletedSession(): void {
+  useSessionStore.setState({ status: 'signed_out', token: null, hasExpired: false, isAccountDeleted: true });
 }
 
 /** Replaces the signed-in user's details. A late response about another user is ignored. */

@@ -49,6 +49,7 @@ function createStorage() {
   const values = new Map<string, string>();
   return {
     values,
+    getAllKeys: async () => [...values.keys()],
     getItem: jest.fn(async (key: string) => values.get(key) ?? null),
     setItem: jest.fn(async (key: string, value: string) => void values.set(key, value)),
     removeItem: jest.fn(async (key: string) => void values.delete(key)),

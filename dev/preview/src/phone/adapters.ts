@@ -1,4 +1,4 @@
-import type { DeviceAdapters, StorageAdapter } from '@/device';
+import type { DeviceAdapters } from '@/device';
 
 import { API_URL, PHONE_ID } from '../config';
 import type { Handoff } from '../device-state';
@@ -12,9 +12,13 @@ import { drawPicture } from './pictures';
 
 const { getState, setState } = useDeviceStore;
 
-function createStorage(name: string): StorageAdapter {
+function createStorage(name: string): DeviceAdapters['storage'] {
   const prefix = `${PHONE_ID}:${name}:`;
   return {
+    getAllKeys: async () =>
+      Object.keys(localStorage)
+        .filter((key) => key.startsWith(prefix))
+        .map((key) => key.slice(prefix.length)),
     getItem: async (key) => localStorage.getItem(prefix + key),
     setItem: async (key, value) => localStorage.setItem(prefix + key, value),
     removeItem: async (key) => localStorage.removeItem(prefix + key),

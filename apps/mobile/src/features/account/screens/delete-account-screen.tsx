@@ -1,7 +1,7 @@
-import { deleteAccount, getDeletionPreviewOptions, type DeletionPreview } from '@longbed/api-client';
+import { deleteAccountMutation, getDeletionPreviewOptions, type DeletionPreview } from '@longbed/api-client';
 import { formatMoney } from '@longbed/shared';
+import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { Image } from 'expo-image';
 
 import { getCodeMessage } from '@/api/errors';
 import {
@@ -15,13 +15,11 @@ import {
   Row,
   Screen,
   Section,
-  showToast,
   SkeletonList,
   Stack,
   Text,
 } from '@/components';
-import { useOfflineQueue } from '@/features/offline-queue/hooks/use-offline-queue';
-import { signOutAfter } from '@/session/sign-out';
+import { endDeletedSession } from '@/session/session-store';
 
 const REMOVED_ITEMS = [
   'Your name, phone number and email address',
@@ -30,13 +28,10 @@ const REMOVED_ITEMS = [
   'Your driver application and documents, if you applied',
 ];
 
-function listKeptItems({ owedCents }: DeletionPreview): string[] {
-  return [
-    'The amounts and dates of hauls and payouts, without your name',
-    'Photos of recent hauls, until the 14 days for a damage report are over',
-    ...(owedCents > 0 ? [`The ${formatMoney(owedCents)} you’ve earned, which goes out in your next payout`] : []),
-  ];
-}
+const KEPT_ITEMS = [
+  'The amounts and dates of hauls and payouts, without your name',
+  'Photos of recent hauls, until the 14 days for a damage report are over',
+];
 
 type ItemListProps = { title: string; items: string[]; isRemoved?: boolean };
 
@@ -62,17 +57,27 @@ function ItemList({ title, items, isRemoved = false }: ItemListProps) {
   );
 }
 
+function BlockerBanner({ blocker, hasFailedPayout }: DeletionPreview) {
+  const navigation = useNavigation();
+
+  return hasFailedPayout ? (
+    <Banner
+      tone="warning"
+      title="Not just yet"
+      message="A payout to you failed. Fix your bank details first."
+      action={{ label: 'Fix', onPress: () => navigation.navigate('BankDetails') }}
+    />
+  ) : (
+    <Banner tone="warning" title="Not just yet" message={getCodeMessage(blocker ?? undefined)} />
+  );
+}
+
 export function DeleteAccountScreen() {
-  const queue = useOfflineQueue();
   const query = useQuery({ ...getDeletionPreviewOptions(), meta: { isTransient: true } });
   const blocker = query.data?.blocker;
   const deletion = useMutation({
-    async mutationFn() {
-      await signOutAfter(() => deleteAccount());
-      showToast('Your account is deleted.');
-      // A sign-out keeps both: the unsent writes with their photos, and every photo that the app has shown.
-      await Promise.all([queue.discard(() => true), Image.clearDiskCache()]);
-    },
+    ...deleteAccountMutation(),
+    onSuccess: endDeletedSession,
     onError: () => query.refetch(),
   });
 
@@ -84,7 +89,7 @@ export function DeleteAccountScreen() {
       cancelLabel: 'Keep my account',
       isDestructive: true,
     });
-    if (isConfirmed) deletion.mutate();
+    if (isConfirmed) deletion.mutate({});
   }
 
   return (
@@ -93,11 +98,7 @@ export function DeleteAccountScreen() {
       footer={
         query.data && (
           <>
-            {blocker ? (
-              <Banner tone="warning" title="Not just yet" message={getCodeMessage(blocker)} />
-            ) : (
-              <ErrorBanner error={deletion.error} onRetry={() => deletion.mutate()} />
-            )}
+            {blocker ? <BlockerBanner {...query.data} /> : <ErrorBanner error={deletion.error} />}
             <Button
               label="Delete my account"
               variant="danger"
@@ -110,17 +111,17 @@ export function DeleteAccountScreen() {
       }
     >
       <QueryState query={query} skeleton={<SkeletonList rowCount={2} rowHeight={200} />}>
-        {(preview) => (
+        {({ owedCents }) => (
           <>
             <Text color="textSecondary">This signs you out on every device, and it can’t be undone.</Text>
-            {preview.hasFailedPayout && (
+            {owedCents > 0 && !blocker && (
               <Banner
-                tone="warning"
-                message="A payout to your bank failed. Fix your bank details first, or that money can’t reach you."
+                icon="wallet-outline"
+                message={`We send the ${formatMoney(owedCents)} you’ve earned to your bank first.`}
               />
             )}
             <ItemList title="What goes" items={REMOVED_ITEMS} isRemoved />
-            <ItemList title="What stays" items={listKeptItems(preview)} />
+            <ItemList title="What stays" items={KEPT_ITEMS} />
           </>
         )}
       </QueryState>
