@@ -5,7 +5,7 @@ import { App } from '@/app';
 import { createTestAdapters } from '@/testing/adapters';
 import { buildUser } from '@/testing/builders';
 import { buildError, getSentBodies, httpMock } from '@/testing/http';
-import '@/testing/render';
+import { getCurrentRoute, pressButton } from '@/testing/render';
 import { dropSocket } from '@/testing/socket';
 
 jest.mock('expo-linking', () => ({ createURL: () => 'longbed://' }));
@@ -17,7 +17,7 @@ function createSignedInAdapters(user = buildUser()) {
 }
 
 async function openDrawer() {
-  fireEvent.press(await screen.findByRole('button', { name: 'Open menu' }));
+  await pressButton('Open menu');
 }
 
 async function signOut() {
@@ -157,4 +157,16 @@ it.each([
 
   await screen.findByText('View profile');
   expect(screen.queryAllByRole('radio', { name: 'Driver' })).toHaveLength(expectedSwitchCount);
+});
+
+it.each([
+  { link: 'Terms', expectedRoute: 'Terms' },
+  { link: 'Delete account', expectedRoute: 'DeleteAccount' },
+])('opens $link from the menu', async ({ link, expectedRoute }) => {
+  render(<App adapters={createSignedInAdapters()} />);
+  await openDrawer();
+
+  await pressButton(link);
+
+  expect(getCurrentRoute().name).toBe(expectedRoute);
 });

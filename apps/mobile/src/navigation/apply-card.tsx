@@ -10,19 +10,20 @@ export function ApplyCard({ onPress }: { onPress: () => void }) {
   const isNarrow = useIsNarrow();
 
   return (
-    <GlowCard onPress={onPress} style={styles.card}>
+    <GlowCard onPress={onPress} style={[styles.card, !isNarrow && styles.illustratedCard]}>
       {!isNarrow && <TruckIllustration width={110} />}
-      <Text variant="heading" style={styles.title}>
+      <Text variant="heading" style={!isNarrow && styles.title}>
         Apply to Drive
       </Text>
       <Text variant="caption" color="textSecondary">
-        Keep {config ? `${config.driverSharePercent}%` : 'most'} of each fare and every tip.
+        Keep {config ? `${config.driverSharePercent}%` : 'most'} of fares and all tips.
       </Text>
     </GlowCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { marginTop: spacing.sm, paddingTop: spacing.sm },
+  card: { marginTop: spacing.sm },
+  illustratedCard: { paddingTop: 0 },
   title: { marginTop: spacing.xs },
 });

@@ -2,7 +2,7 @@ import { getToneTint } from '@longbed/shared';
 import type { ReactNode } from 'react';
 
 import { Icon, Pressable, Text, type IconName } from '@/components';
-import { createStyles, fonts, radius, spacing } from '@/theme';
+import { createStyles, fonts, MIN_TARGET_SIZE, radius, spacing } from '@/theme';
 
 type DrawerRowProps = {
   label: string;
@@ -30,7 +30,7 @@ export function DrawerRow({ label, icon, isActive = false, trailing, ...pressabl
 
 const useStyles = createStyles(({ colors }) => ({
   row: {
-    minHeight: 48,
+    minHeight: MIN_TARGET_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

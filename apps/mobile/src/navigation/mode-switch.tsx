@@ -1,4 +1,4 @@
-import { Icon, Pressable, Row, Text } from '@/components';
+import { Icon, Pressable, Row, Text, useIsNarrow } from '@/components';
 import type { AppMode } from '@/session/session-store';
 import { createStyles, MIN_TARGET_SIZE, radius, spacing } from '@/theme';
 
@@ -9,6 +9,7 @@ const modeOptions = [
 
 export function ModeSwitch({ mode, onChange }: { mode: AppMode; onChange: (mode: AppMode) => void }) {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
 
   return (
     <Row role="radiogroup" aria-label="Mode" style={styles.track}>
@@ -23,7 +24,7 @@ export function ModeSwitch({ mode, onChange }: { mode: AppMode; onChange: (mode:
             onPress={() => onChange(option.mode)}
             style={[styles.option, isSelected && styles.selected]}
           >
-            <Icon name={option.icon} size={16} color={color} />
+            {!isNarrow && <Icon name={option.icon} size={16} color={color} />}
             <Text variant="captionStrong" color={color}>
               {option.label}
             </Text>

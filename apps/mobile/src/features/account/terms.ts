@@ -45,7 +45,7 @@ export function buildTerms({ cancellationFeeCents, driverSharePercent }: ClientC
       },
       {
         title: 'Deleting your account',
-        text: 'You can delete it from your profile. Amounts and dates stay for accounting.',
+        text: 'You can delete it from the menu. Amounts and dates stay for accounting.',
       },
     ],
     'Data credits': [
