@@ -28,12 +28,12 @@ export type CameraAdapter = {
 export type PhotosAdapter = {
   /** Opens the system picker, which needs no permission. Resolves to an empty list when dismissed. */
   pickFromLibrary: (maxCount: number) => Promise<DeviceImage[]>;
-  /** Re-encodes to a JPEG within `MAX_PHOTO_SIDE_PIXELS` and `MAX_PHOTO_BYTES`, in a cache that the system purges. */
+  /** Replaces a cached image with a cached JPEG within `MAX_PHOTO_SIDE_PIXELS` and `MAX_PHOTO_BYTES`. */
   compress: (image: DeviceImage) => Promise<DeviceImage>;
 };
 
 export type FilesAdapter = {
-  /** Copies a cached file to storage that survives a restart, and returns the copy's URI. */
+  /** Moves a cached file to storage that survives a restart, and returns its new URI. */
   persist: (uri: string) => Promise<string>;
   /** Returns where a persisted file is now, for display. A stored URI goes stale when iOS updates the app. */
   resolveUri: (uri: string) => string;

@@ -7,16 +7,20 @@ jest.mock('expo-crypto', () => ({ randomUUID: () => jest.requireActual('node:cry
 async function persistCachedPhoto() {
   const cachedFile = new File(Paths.cache, 'photo.jpg');
   cachedFile.write('jpeg');
-  const uri = await files.persist(cachedFile.uri);
-  cachedFile.delete();
-  return uri;
+  return files.persist(cachedFile.uri);
 }
 
-it('keeps a persisted photo after the cache is purged', async () => {
+it('persists a photo in the documents directory', async () => {
   const uri = await persistCachedPhoto();
 
   expect(uri.startsWith(Paths.document.uri)).toBe(true);
   expect(await new File(uri).text()).toBe('jpeg');
+});
+
+it('leaves no copy of a persisted photo in the cache', async () => {
+  await persistCachedPhoto();
+
+  expect(new File(Paths.cache, 'photo.jpg').exists).toBe(false);
 });
 
 it('uploads a photo whose URI is from before the documents directory moved', async () => {

@@ -16,9 +16,9 @@ export const files: FilesAdapter = {
   async persist(uri) {
     const directory = getPhotoDirectory();
     directory.create({ idempotent: true });
-    const copy = new File(directory, `${randomUUID()}.jpg`);
-    await new File(uri).copy(copy);
-    return copy.uri;
+    const destination = new File(directory, `${randomUUID()}.jpg`);
+    await new File(uri).move(destination);
+    return destination.uri;
   },
 
   resolveUri: (uri) => getPersistedFile(uri).uri,

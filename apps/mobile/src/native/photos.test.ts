@@ -8,9 +8,10 @@ jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },
 }));
+const mockDeleteFile = jest.fn();
 // A saved file's URI ends in its byte count.
 jest.mock('expo-file-system', () => ({
-  File: jest.fn((uri) => ({ size: Number(uri.split('/').at(-1)), delete: () => {} })),
+  File: jest.fn((uri) => ({ size: Number(uri.split('/').at(-1)), delete: () => mockDeleteFile(uri) })),
 }));
 
 const SOURCE = { uri: 'file:///cache/source.heic', width: 1, height: 1 };
@@ -40,6 +41,15 @@ it.each([
   mockDecodedImage(size);
 
   expect(await photos.compress(SOURCE)).toMatchObject(expected);
+});
+
+it('deletes the full-size source', async () => {
+  mockDecodedImage({ width: 4032, height: 3024 });
+  mockDeleteFile.mockClear();
+
+  await photos.compress(SOURCE);
+
+  expect(mockDeleteFile.mock.calls).toEqual([['file:///cache/source.heic']]);
 });
 
 it('lowers the quality until the file is within 1 MB', async () => {

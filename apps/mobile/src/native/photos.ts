@@ -48,6 +48,8 @@ export const photos: PhotosAdapter = {
       return await saveWithinByteLimit(image);
     } finally {
       image.release();
+      // The camera and the picker write their own copy to the cache, with the photo's location in its EXIF data.
+      new File(uri).delete();
     }
   },
 };
