@@ -97,3 +97,15 @@ test('a reply reopens a closed support thread', async ({ openApp }) => {
 
   await expect(page.getByText('Open', { exact: true })).toBeVisible();
 });
+
+test('the error of an empty support message is in view on the smallest phone', async ({ openApp }) => {
+  const { customer, job } = await createJobInStatus('paid');
+  const { page } = await openApp(customer, { path: `/jobs/${job.id}/chat` });
+  await page.setViewportSize({ width: 320, height: 640 });
+  await pressButton(page, 'Contact support');
+  await pressButton(page, /Damaged item/);
+
+  await pressButton(page, 'Send message');
+
+  await expect(page.getByText('Tell us what happened.')).toBeInViewport({ ratio: 1 });
+});

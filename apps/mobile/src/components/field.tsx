@@ -39,10 +39,13 @@ export function Field({
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  // Focus scrolls only the caret into view, so an error below a tall input would stay hidden.
+  const isErrorAbove = Boolean(inputProps.multiline);
 
   return (
     <View style={[styles.field, style]}>
       {!isLabelHidden && <Text variant="label">{label}</Text>}
+      {isErrorAbove && <FieldMessage error={error} />}
       <FieldBox isFocused={isFocused} isInvalid={Boolean(error)}>
         {icon && (
           <View style={styles.icon}>
@@ -77,7 +80,7 @@ export function Field({
         )}
         {trailing && <View style={styles.trailing}>{trailing}</View>}
       </FieldBox>
-      <FieldMessage error={error} hint={hint} />
+      <FieldMessage error={isErrorAbove ? undefined : error} hint={hint} />
     </View>
   );
 }

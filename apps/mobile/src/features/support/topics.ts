@@ -16,7 +16,7 @@ export const topics: Record<SupportTopic, { title: string; icon: IconName }> = {
 };
 
 export const topicHints: Record<SelectableTopic, string> = {
-  general: 'A person reads every message and answers here.',
+  general: 'Ask us anything. We answer here in the app.',
   payment: 'Tell us which charge or payout you mean.',
   driving: 'Ask about your application, your insurance or your hauls.',
   damage: 'Report damage within 14 days of delivery. We compare your photos with those from pickup and delivery.',

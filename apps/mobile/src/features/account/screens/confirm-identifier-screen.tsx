@@ -30,18 +30,18 @@ export function ConfirmIdentifierScreen({ navigation, route }: ScreenProps<'Conf
     if (nextCode.length === CODE_LENGTH) link.mutate({ body: { identifier, code: nextCode } });
   }
 
-  const submit = () => changeCode(code);
+  const submitCode = () => changeCode(code);
 
   return (
     <Screen
       title="Enter your code"
       subtitle={`Sent to ${formatIdentifier(identifier)}`}
       footer={
-        <Button label="Confirm" disabled={code.length < CODE_LENGTH} isLoading={link.isPending} onPress={submit} />
+        <Button label="Confirm" disabled={code.length < CODE_LENGTH} isLoading={link.isPending} onPress={submitCode} />
       }
     >
       <CodeInput value={code} error={getInputErrorMessage(link.error)} onChange={changeCode} />
-      <ServiceErrorBanner error={link.error} onRetry={submit} />
+      <ServiceErrorBanner error={link.error} onRetry={submitCode} />
       <ResendButton identifier={identifier} resendDelayS={resendDelayS} onResent={() => changeCode('')} />
     </Screen>
   );

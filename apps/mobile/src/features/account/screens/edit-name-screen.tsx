@@ -11,18 +11,27 @@ import { setCurrentUser, useCurrentUser } from '@/session/session-store';
 export function EditNameScreen() {
   const { displayName } = useCurrentUser();
   const form = useForm({ resolver: zodResolver(displayNameFormSchema), defaultValues: { displayName } });
-  const leave = useDiscardGuard(form.formState.isDirty);
+  const leaveScreen = useDiscardGuard(form.formState.isDirty);
   const rename = useMutation({
     ...updateMeMutation(),
     onSuccess(user) {
       setCurrentUser(user);
-      leave();
+      leaveScreen();
     },
   });
-  const submit = form.handleSubmit((body) => rename.mutate({ body }));
+  const submitForm = form.handleSubmit((body) => rename.mutate({ body }));
 
   return (
-    <Screen title="Name" footer={<Button label="Save" isLoading={rename.isPending} onPress={submit} />}>
+    <Screen
+      title="Name"
+      hasOfflineBanner={false}
+      footer={
+        <>
+          <ErrorBanner error={rename.error} onRetry={submitForm} />
+          <Button label="Save" isLoading={rename.isPending} onPress={submitForm} />
+        </>
+      }
+    >
       <FormField
         control={form.control}
         name="displayName"
@@ -31,9 +40,8 @@ export function EditNameScreen() {
         autoFocus
         autoComplete="name"
         maxLength={MAX_DISPLAY_NAME_LENGTH}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
-      <ErrorBanner error={rename.error} onRetry={submit} />
     </Screen>
   );
 }

@@ -12,8 +12,20 @@ import type { ScreenProps } from '@/navigation/routes';
 import { useCurrentUser } from '@/session/session-store';
 
 const channels = {
-  phone: { label: 'Phone number', inputMode: 'tel', autoComplete: 'tel', error: 'Enter a US phone number.' },
-  email: { label: 'Email address', inputMode: 'email', autoComplete: 'email', error: 'Enter an email address.' },
+  phone: {
+    label: 'Phone number',
+    placeholder: '(202) 555-0142',
+    inputMode: 'tel',
+    autoComplete: 'tel',
+    error: 'Enter a US phone number.',
+  },
+  email: {
+    label: 'Email address',
+    placeholder: 'you@example.com',
+    inputMode: 'email',
+    autoComplete: 'email',
+    error: 'Enter an email address.',
+  },
 } as const;
 
 function createFormSchema(channel: keyof typeof channels) {
@@ -24,11 +36,11 @@ function createFormSchema(channel: keyof typeof channels) {
 
 export function LinkIdentifierScreen({ navigation, route }: ScreenProps<'LinkIdentifier'>) {
   const { channel } = route.params;
-  const { label, inputMode, autoComplete } = channels[channel];
+  const { label, placeholder, inputMode, autoComplete } = channels[channel];
   const currentIdentifier = useCurrentUser()[channel];
   const form = useForm({ resolver: zodResolver(createFormSchema(channel)), defaultValues: { identifier: '' } });
   const requestCode = useMutation(requestCodeMutation());
-  const submit = form.handleSubmit((body) => {
+  const submitForm = form.handleSubmit((body) => {
     if (requestCode.isPending) return;
     requestCode.mutate(
       { body },
@@ -40,7 +52,16 @@ export function LinkIdentifierScreen({ navigation, route }: ScreenProps<'LinkIde
   });
 
   return (
-    <Screen title={label} footer={<Button label="Send code" isLoading={requestCode.isPending} onPress={submit} />}>
+    <Screen
+      title={label}
+      hasOfflineBanner={false}
+      footer={
+        <>
+          <ServiceErrorBanner error={requestCode.error} onRetry={submitForm} />
+          <Button label="Send code" isLoading={requestCode.isPending} onPress={submitForm} />
+        </>
+      }
+    >
       <Text color="textSecondary">
         We’ll send a code to make sure it’s yours.{' '}
         {currentIdentifier ? `It replaces ${formatIdentifier(currentIdentifier)}.` : 'Then you can sign in with it.'}
@@ -49,6 +70,7 @@ export function LinkIdentifierScreen({ navigation, route }: ScreenProps<'LinkIde
         control={form.control}
         name="identifier"
         label={label}
+        placeholder={placeholder}
         inputMode={inputMode}
         autoComplete={autoComplete}
         autoCapitalize="none"
@@ -56,9 +78,8 @@ export function LinkIdentifierScreen({ navigation, route }: ScreenProps<'LinkIde
         autoFocus
         error={getInputErrorMessage(requestCode.error)}
         onChangeText={() => requestCode.isError && requestCode.reset()}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
-      <ServiceErrorBanner error={requestCode.error} onRetry={submit} />
     </Screen>
   );
 }

@@ -16,11 +16,11 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
   return (
     <Screen title="Profile">
       <Stack gap="xs" align="center" style={styles.hero}>
-        <Avatar name={user.displayName} size={80} />
+        <Avatar name={user.displayName} size={72} />
         <Text variant="title" align="center" style={styles.name}>
           {user.displayName}
         </Text>
-        <Text variant="caption" color="textSecondary">
+        <Text variant="caption" color="textSecondary" align="center">
           With Longbed since {formatMonth(user.createdAt)}
         </Text>
       </Stack>
@@ -77,6 +77,6 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
 
 const styles = StyleSheet.create({
   hero: { paddingVertical: spacing.sm },
-  name: { maxWidth: '100%', marginTop: spacing.sm },
+  name: { maxWidth: '100%', marginTop: spacing.sm, fontSize: 20, lineHeight: 26 },
   rows: { paddingVertical: spacing.xs },
 });

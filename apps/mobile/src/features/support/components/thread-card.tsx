@@ -1,7 +1,7 @@
 import type { SupportThreadSummary } from '@longbed/api-client';
 import { formatDate } from '@longbed/shared';
 
-import { Card, CountBadge, IconTile, Row, Stack, StatusPill, Text } from '@/components';
+import { Card, CountBadge, IconTile, Row, Stack, StatusPill, Text, useIsNarrow } from '@/components';
 
 import { threadStatusPills, topics } from '../topics';
 
@@ -9,6 +9,7 @@ type ThreadCardProps = { thread: SupportThreadSummary; unreadCount: number; onPr
 
 export function ThreadCard({ thread, unreadCount, onPress }: ThreadCardProps) {
   const { title, icon } = topics[thread.topic];
+  const isNarrow = useIsNarrow();
   const isUnread = unreadCount > 0;
 
   return (
@@ -17,7 +18,7 @@ export function ThreadCard({ thread, unreadCount, onPress }: ThreadCardProps) {
       accessibilityLabel={isUnread ? `${title}, ${thread.lastMessagePreview}, ${unreadCount} unread` : undefined}
     >
       <Row gap="md" align="flex-start">
-        <IconTile name={icon} tone={isUnread ? 'accent' : undefined} />
+        {!isNarrow && <IconTile name={icon} tone={isUnread ? 'accent' : undefined} />}
         <Stack isFlexible>
           <Text variant="bodyStrong" numberOfLines={2}>
             {title}

@@ -2,13 +2,11 @@ import type { SupportThreadResponse } from '@longbed/api-client';
 import { formatDate } from '@longbed/shared';
 import { StyleSheet } from 'react-native';
 
-import { Card, ItemCard, ListRow, Stack, StatusPill } from '@/components';
-import { PhotoStrip } from '@/features/photos/components/photo-strip';
-import { toDisplayPhotos } from '@/features/photos/local-photo';
+import { Card, ItemCard, ListRow, StatusPill } from '@/components';
 
 import { threadStatusPills, topics } from '../topics';
 
-/** What the thread is about. A damage report also shows the haul's pickup and delivery photos. */
+/** What the thread is about. */
 export function ThreadHeader({ thread: { job, topic, status, createdAt } }: { thread: SupportThreadResponse }) {
   const { title, icon } = topics[topic];
   const statusPill = <StatusPill {...threadStatusPills[status]} />;
@@ -21,23 +19,14 @@ export function ThreadHeader({ thread: { job, topic, status, createdAt } }: { th
     );
   }
 
-  const proofPhotos = job.photos.filter(({ purpose }) => purpose !== 'item');
   return (
-    <Stack gap="sm">
-      <ItemCard
-        sizeTier={job.sizeTier}
-        title={job.itemDescription}
-        subtitle={formatDate(job.createdAt)}
-        trailing={statusPill}
-      />
-      {topic === 'damage' && proofPhotos.length > 0 && (
-        <PhotoStrip label="Pickup and delivery photos" photos={toDisplayPhotos(proofPhotos)} tileStyle={styles.photo} />
-      )}
-    </Stack>
+    <ItemCard
+      sizeTier={job.sizeTier}
+      title={job.itemDescription}
+      subtitle={formatDate(job.createdAt)}
+      trailing={statusPill}
+    />
   );
 }
 
-const styles = StyleSheet.create({
-  topicCard: { paddingVertical: 0 },
-  photo: { width: 56, height: 56, flexShrink: 1 },
-});
+const styles = StyleSheet.create({ topicCard: { paddingVertical: 0 } });

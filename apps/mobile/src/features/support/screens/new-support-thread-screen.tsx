@@ -7,9 +7,21 @@ import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
-import { getErrorCode, getErrorMessage } from '@/api/errors';
+import { isRetryableError } from '@/api/errors';
 import { invalidateOperations, queryClient } from '@/api/query-client';
-import { Button, Chip, ErrorBanner, FieldMessage, FormField, ItemCard, Row, Screen, Section } from '@/components';
+import {
+  Banner,
+  Button,
+  Chip,
+  ErrorBanner,
+  FieldMessage,
+  FormField,
+  ItemCard,
+  Row,
+  Screen,
+  Section,
+  useIsNarrow,
+} from '@/components';
 import { useDevice } from '@/device';
 import { MAX_MESSAGE_LENGTH } from '@/features/chat/components/composer';
 import { PhotoStrip } from '@/features/photos/components/photo-strip';
@@ -18,7 +30,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { useDiscardGuard } from '@/navigation/use-discard-guard';
 import { spacing } from '@/theme';
 
-import { ACCOUNT_TOPICS, JOB_TOPICS, topicHints, topics } from '../topics';
+import { ACCOUNT_TOPICS, JOB_TOPICS, topicHints, topics, type SelectableTopic } from '../topics';
 
 const formSchema = z.object({ body: z.string().trim().min(1, 'Tell us what happened.') });
 
@@ -30,6 +42,7 @@ function LinkedJobCard({ jobId }: { jobId: string }) {
 export function NewSupportThreadScreen({ navigation, route }: ScreenProps<'NewSupportThread'>) {
   const { jobId, topic: requestedTopic } = route.params ?? {};
   const { createUuid } = useDevice();
+  const isNarrow = useIsNarrow();
   const offeredTopics = jobId ? JOB_TOPICS : ACCOUNT_TOPICS;
   const [topic, setTopic] = useState(offeredTopics.find((offered) => offered === requestedTopic) ?? 'general');
   const uploads = usePhotoUploads({ purpose: 'message', title: 'Add a photo' });
@@ -45,7 +58,6 @@ export function NewSupportThreadScreen({ navigation, route }: ScreenProps<'NewSu
     },
   });
   const threadId = createThread.data?.id;
-  const isTopicError = getErrorCode(createThread.error)?.startsWith('damage_') ?? false;
 
   useDiscardGuard((formState.isDirty || uploads.photos.length > 0) && !threadId);
 
@@ -54,7 +66,13 @@ export function NewSupportThreadScreen({ navigation, route }: ScreenProps<'NewSu
     if (threadId) navigation.replace('SupportThread', { threadId });
   }, [navigation, threadId]);
 
-  const submit = handleSubmit(({ body }) => {
+  function selectTopic(selectedTopic: SelectableTopic) {
+    setTopic(selectedTopic);
+    // The error may be about the previous topic.
+    if (createThread.isError && selectedTopic !== topic) createThread.reset();
+  }
+
+  const submitForm = handleSubmit(({ body }) => {
     const content = { body, topic, jobId, photoIds: uploads.photoIds };
     // An unchanged retry keeps its id, so a lost response opens no second thread.
     const { id: previousId, ...previousContent } = createThread.variables?.body ?? {};
@@ -68,12 +86,19 @@ export function NewSupportThreadScreen({ navigation, route }: ScreenProps<'NewSu
       subtitle="A person answers every message"
       footer={
         <>
-          {!isTopicError && <ErrorBanner error={createThread.error} onRetry={submit} />}
+          {uploads.hasFailed ? (
+            <Banner tone="danger" message="A photo didn’t upload. Retry it or remove it." />
+          ) : (
+            <ErrorBanner
+              error={createThread.error}
+              onRetry={isRetryableError(createThread.error) ? submitForm : undefined}
+            />
+          )}
           <Button
             label="Send message"
             disabled={uploads.hasFailed}
             isLoading={createThread.isPending || uploads.isUploading}
-            onPress={submit}
+            onPress={submitForm}
           />
         </>
       }
@@ -85,16 +110,13 @@ export function NewSupportThreadScreen({ navigation, route }: ScreenProps<'NewSu
             <Chip
               key={offered}
               label={topics[offered].title}
-              icon={topics[offered].icon}
+              icon={isNarrow ? undefined : topics[offered].icon}
               isSelected={offered === topic}
-              onPress={() => setTopic(offered)}
+              onPress={() => selectTopic(offered)}
             />
           ))}
         </Row>
-        <FieldMessage
-          error={isTopicError && topic === 'damage' ? getErrorMessage(createThread.error) : undefined}
-          hint={topicHints[topic]}
-        />
+        <FieldMessage hint={topicHints[topic]} />
       </Section>
       <FormField
         control={control}
@@ -111,7 +133,6 @@ export function NewSupportThreadScreen({ navigation, route }: ScreenProps<'NewSu
         onRemove={uploads.remove}
         onRetry={uploads.retry}
       />
-      {uploads.hasFailed && <FieldMessage error="A photo didn’t upload. Retry it or remove it." />}
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import { Banner, QueryState, Screen } from '@/components';
 import { Chat, ChatSkeleton } from '@/features/chat/components/chat';
 import type { ScreenProps } from '@/navigation/routes';
 
+import { ProofPhotos } from '../components/proof-photos';
 import { ThreadHeader } from '../components/thread-header';
 import { topics } from '../topics';
 
@@ -24,12 +25,13 @@ export function SupportThreadScreen({ route }: ScreenProps<'SupportThread'>) {
       isScrollable={false}
     >
       <QueryState query={query} skeleton={<ChatSkeleton />}>
-        {({ status }) => (
+        {(thread) => (
           <Chat
             conversation={{ channel: 'support', channelId: threadId }}
             emptyMessage="Tell us what happened."
+            listHeader={<ProofPhotos thread={thread} />}
             notice={
-              status === 'closed' && (
+              thread.status === 'closed' && (
                 <Banner tone="neutral" message="This conversation is closed. Reply to reopen it." />
               )
             }
