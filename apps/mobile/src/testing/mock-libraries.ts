@@ -18,3 +18,18 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...jest.requireActual('@gorhom/bottom-sheet/mock') }));
+
+/** React Native exports that these libraries still read. The same warning from any other caller is printed. */
+const LIBRARY_DEPRECATIONS = [
+  { exportName: 'SafeAreaView', library: '@gluestack-ui/toast' },
+  { exportName: 'InteractionManager', library: 'react-native-drawer-layout' },
+];
+const printWarning = console.warn;
+console.warn = (...values: unknown[]) => {
+  const { stack = '' } = new Error();
+  const isLibraryDeprecation = LIBRARY_DEPRECATIONS.some(
+    ({ exportName, library }) =>
+      String(values[0]).startsWith(`${exportName} has been deprecated`) && stack.includes(library),
+  );
+  if (!isLibraryDeprecation) printWarning(...values);
+};

@@ -4,8 +4,7 @@ import './socket';
 import type { UserResponse } from '@longbed/api-client';
 import { NavigationContainer, useRoute } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { notifyManager } from '@tanstack/react-query';
-import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import type { ComponentType, ReactElement } from 'react';
 import { NativeModules, Text } from 'react-native';
 
@@ -39,12 +38,9 @@ queryClient.setDefaultOptions({
   mutations: { ...defaultOptions.mutations, gcTime: Infinity },
 });
 
-// React Query notifies components from a timer, which is outside the act scope of the test's own steps.
-notifyManager.setNotifyFunction((notify) => act(notify));
-
-// The preset ends a native animation, such as a toast's, from a timer too.
+// The preset ends a native animation, such as a toast's, from a timer. This ends it within the step that starts it.
 NativeModules.NativeAnimatedModule.startAnimatingNode.mockImplementation((_id, _nodeTag, _config, onEnd) =>
-  act(() => onEnd({ finished: true })),
+  onEnd({ finished: true }),
 );
 
 function StubScreen() {
@@ -96,7 +92,6 @@ export function getCurrentRoute() {
 }
 
 afterEach(() => {
-  cleanup();
   act(dismissOverlays);
   queryClient.clear();
   useSessionStore.setState(useSessionStore.getInitialState());
