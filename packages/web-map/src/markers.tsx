@@ -10,7 +10,7 @@ const MARKER_LABELS: Record<MarkerKind, string> = {
   truck: 'Truck marker',
 };
 
-const MARKER_Z_INDEXES: Record<MarkerKind, number> = { user: 1, truck: 2, dropoff: 3, pickup: 3 };
+const MARKER_Z_INDEXES: Record<MarkerKind, number> = { user: 1, dropoff: 2, pickup: 2, truck: 3 };
 
 type SceneMarkerProps = { kind: MarkerKind; position: Coordinate; heading?: number; colors: ColorTokens };
 

@@ -22,19 +22,19 @@ const MARKERS = {
   },
   truck: {
     label: 'Truck marker',
-    zIndex: 2,
+    zIndex: 3,
     dark: require('../../../assets/markers/truck.png'),
     light: require('../../../assets/markers/truck.png'),
   },
   pickup: {
     label: 'Pickup marker',
-    zIndex: 3,
+    zIndex: 2,
     dark: require('../../../assets/markers/pickup-dark.png'),
     light: require('../../../assets/markers/pickup-light.png'),
   },
   dropoff: {
     label: 'Drop-off marker',
-    zIndex: 3,
+    zIndex: 2,
     dark: require('../../../assets/markers/dropoff-dark.png'),
     light: require('../../../assets/markers/dropoff-light.png'),
   },
