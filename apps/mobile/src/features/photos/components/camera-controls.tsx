@@ -73,7 +73,7 @@ export function ReviewControls({ photoCount, onRetake, onAddAnother, onDone }: R
 
 const useStyles = createStyles(({ colors }) => ({
   controls: { minHeight: 116, paddingHorizontal: spacing.lg },
-  choice: { flex: 1 },
+  choice: { flex: 1, paddingHorizontal: spacing.xs },
   thumbnail: { width: 52, height: 52, overflow: 'hidden', borderRadius: radius.control },
   count: { position: 'absolute', top: -spacing.sm, right: -spacing.sm },
   shutterRing: {

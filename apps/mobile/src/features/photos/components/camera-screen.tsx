@@ -72,7 +72,7 @@ export function CameraScreen({ title, hint, maxCount = MAX_PHOTO_COUNT, onClose 
           <PermissionState
             icon="camera-outline"
             title="Camera access is off"
-            message="Longbed needs the camera for this photo. Allow it in Settings, then come back."
+            message="Allow the camera in Settings, then come back to take this photo."
           />
         </View>
       )}

@@ -2,24 +2,35 @@ import { Image, type ImageProps } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components';
+import { Icon, Text } from '@/components';
 import { useDevice } from '@/device';
-import { motion } from '@/theme';
+import { motion, spacing } from '@/theme';
 
 import type { DisplayPhoto } from '../local-photo';
 
-type PhotoImageProps = { photo: DisplayPhoto; contentFit?: ImageProps['contentFit'] };
+type PhotoImageProps = {
+  photo: DisplayPhoto;
+  contentFit?: ImageProps['contentFit'];
+  /** Shown below the placeholder when the photo fails to load. */
+  errorMessage?: string;
+};
 
 /** Fills its parent. The cache key is the photo's id, because a signed URL changes. */
-export function PhotoImage({ photo, contentFit = 'cover' }: PhotoImageProps) {
+export function PhotoImage({ photo, contentFit = 'cover', errorMessage }: PhotoImageProps) {
   const { files } = useDevice();
   const [failedUri, setFailedUri] = useState<string>();
+  const hasFailed = failedUri === photo.uri;
   // A stored local URI may date from before an app update moved the documents directory.
   const uri = photo.uri.startsWith('file:') ? files.resolveUri(photo.uri) : photo.uri;
 
   return (
     <View style={styles.frame}>
-      {failedUri === photo.uri && <Icon name="image-outline" size={24} color="textSecondary" />}
+      {hasFailed && <Icon name="image-outline" size={errorMessage ? 40 : 24} color="textSecondary" />}
+      {hasFailed && errorMessage && (
+        <Text color="textSecondary" align="center">
+          {errorMessage}
+        </Text>
+      )}
       <Image
         source={{ uri, cacheKey: photo.id }}
         alt=""
@@ -33,5 +44,5 @@ export function PhotoImage({ photo, contentFit = 'cover' }: PhotoImageProps) {
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  frame: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
 });

@@ -1,10 +1,11 @@
+import { colorTokens } from '@longbed/shared';
 import { useRef, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 
 import { presentOverlay, Pressable, Row, useMeasuredHeight } from '@/components';
-import { createStyles, radius, spacing } from '@/theme';
+import { radius, spacing } from '@/theme';
 
 import type { DisplayPhoto } from '../local-photo';
 import { DarkScreen } from './dark-screen';
@@ -23,7 +24,6 @@ export function showPhotoViewer(photos: DisplayPhoto[], initialIndex: number): P
 }
 
 function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps) {
-  const styles = useStyles();
   const { width } = useWindowDimensions();
   const [height, measurePager] = useMeasuredHeight();
   const galleryRef = useRef<GalleryRefType>(null);
@@ -44,7 +44,11 @@ function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps) {
             onIndexChange={setCurrentIndex}
             renderItem={(photo) => (
               <View style={{ width, height }}>
-                <PhotoImage photo={photo} contentFit="contain" />
+                <PhotoImage
+                  photo={photo}
+                  contentFit="contain"
+                  errorMessage={'This photo didn’t load.\nCheck your connection.'}
+                />
               </View>
             )}
           />
@@ -56,6 +60,7 @@ function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps) {
             <Pressable
               key={photo.id}
               aria-label={`Show photo ${index + 1}`}
+              aria-selected={index === currentIndex}
               onPress={() => galleryRef.current?.setIndex(index)}
               style={[styles.thumbnail, index === currentIndex && styles.currentThumbnail]}
             >
@@ -68,7 +73,7 @@ function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps) {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   pager: { flex: 1 },
   thumbnails: { flexWrap: 'wrap' },
   thumbnail: {
@@ -78,6 +83,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderWidth: 2,
     borderColor: 'transparent',
     borderRadius: radius.control,
+    backgroundColor: colorTokens.dark.subtle,
   },
-  currentThumbnail: { borderColor: colors.accent },
-}));
+  currentThumbnail: { borderColor: colorTokens.dark.accent },
+});

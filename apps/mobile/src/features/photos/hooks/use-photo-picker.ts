@@ -12,7 +12,7 @@ export function usePhotoPicker(): (options: CaptureOptions) => Promise<LocalPhot
     const photos = [];
     try {
       // One at a time, because a decoded photo can take over 100 MB.
-      for (const image of (await adapters.photos.pickFromLibrary(maxCount)).slice(0, maxCount)) {
+      for (const image of await adapters.photos.pickFromLibrary(maxCount)) {
         photos.push(await createLocalPhoto(adapters, image));
       }
     } catch (error) {

@@ -42,7 +42,7 @@ export function usePhotoUploads({
     [draftPhotos, progressById],
   );
 
-  async function upload(photo: DraftPhoto) {
+  async function uploadDraftPhoto(photo: DraftPhoto) {
     const setProgress = (progress: number | 'failed') =>
       setProgressById((current) => ({ ...current, [photo.id]: progress }));
     setProgress(0);
@@ -61,7 +61,7 @@ export function usePhotoUploads({
   }
 
   /** With a `maxCount` of 1, the new photo replaces the current one. */
-  async function add() {
+  async function addPhotos() {
     const isReplacing = maxCount === 1;
     const pickedPhotos = await pickPhotos({ ...captureOptions, maxCount: isReplacing ? 1 : maxCount - photos.length });
     if (pickedPhotos.length === 0) return;
@@ -69,11 +69,13 @@ export function usePhotoUploads({
     const newPhotos = pickedPhotos.map(({ id, uri }) => ({ id, uri, isUploaded: false }));
     if (isReplacing) removePhotos(draftPhotos);
     setDraftPhotos((current) => [...current, ...newPhotos]);
-    await Promise.all(newPhotos.map(upload));
+    await Promise.all(newPhotos.map(uploadDraftPhoto));
   }
 
   const reportChange = useEffectEvent((changedPhotos: DraftPhoto[]) => onChange?.(changedPhotos));
-  const resumeUploads = useEffectEvent(() => draftPhotos.filter(({ isUploaded }) => !isUploaded).forEach(upload));
+  const resumeUploads = useEffectEvent(() =>
+    draftPhotos.filter(({ isUploaded }) => !isUploaded).forEach(uploadDraftPhoto),
+  );
   const releaseFiles = useEffectEvent(() => {
     if (!onChange) removePhotos(draftPhotos);
   });
@@ -92,9 +94,8 @@ export function usePhotoUploads({
     photoIds: draftPhotos.filter(({ isUploaded }) => isUploaded).map(({ id }) => id),
     isUploading: photos.some(({ progress }) => progress !== undefined),
     hasFailed: photos.some(({ hasFailed }) => hasFailed),
-    add,
-    retry: (photoId: string) => draftPhotos.filter(({ id }) => id === photoId).forEach(upload),
+    add: addPhotos,
+    retry: (photoId: string) => draftPhotos.filter(({ id }) => id === photoId).forEach(uploadDraftPhoto),
     remove: (photoId: string) => removePhotos(draftPhotos.filter(({ id }) => id === photoId)),
-    reset: () => removePhotos(draftPhotos),
   };
 }
