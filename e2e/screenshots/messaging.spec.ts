@@ -1,9 +1,34 @@
-import { captureScreen, createJobInStatus, createUser, expect, test, uploadPhoto } from '../support';
-import { createSupportThread, postMessage, pressButton, sendChatMessage } from '../support/account-app';
+import { randomUUID } from 'node:crypto';
+
+import {
+  bookJob,
+  captureScreen,
+  createJobInStatus,
+  createUser,
+  expect,
+  getApiUrl,
+  test,
+  uploadPhoto,
+} from '../support';
+import {
+  addPhoto,
+  createSupportThread,
+  getField,
+  postMessage,
+  pressButton,
+  sendChatMessage,
+} from '../support/account-app';
 import { captureLoadStates, captureWhenShown } from '../support/account-screenshots';
+import { setBankAccount } from '../support/money-app';
+
+/** What a keyboard leaves of the smallest phone. */
+const KEYBOARD_VIEWPORTS = [{ width: 320, height: 380 }];
 
 test('job chat', async ({ openApp }) => {
-  const { customer, driver, job } = await createJobInStatus('en_route_pickup');
+  const { customer, driver, job } = await createJobInStatus('en_route_pickup', {
+    customer: await createUser('customer', { displayName: 'Maximiliana-Alexandrina Okafor' }),
+    itemDescription: 'Solid oak six-drawer dresser with a detachable mirror, and two matching nightstands',
+  });
   const path = `/jobs/${job.id}`;
   const phone = await openApp(driver, { path: `${path}/chat` });
   await captureWhenShown(phone.page, 'chat/empty', 'No messages yet');
@@ -24,6 +49,22 @@ test('job chat', async ({ openApp }) => {
   await phone.setDevice({ isConnected: false });
   await sendChatMessage(phone.page, 'Got it, two minutes');
   await captureWhenShown(phone.page, 'chat/offline', 'Sends when you’re back online');
+
+  await phone.setDevice({ isConnected: true });
+  await addPhoto(phone.page);
+  await getField(phone.page, 'Message').fill('Is this the right door? There are two on this side of the building.');
+  await captureWhenShown(phone.page, 'chat/draft', 'Got it, two minutes');
+  await captureScreen(phone.page, 'chat/draft-keyboard-open', KEYBOARD_VIEWPORTS);
+});
+
+test('job chat without a driver or a haul', async ({ openApp }) => {
+  const customer = await createUser('customer');
+  const job = await bookJob(customer);
+  const { page } = await openApp(customer, { path: `/jobs/${job.id}/chat` });
+  await captureWhenShown(page, 'chat/no-driver', 'No driver yet');
+
+  await page.goto(`/jobs/${randomUUID()}/chat`);
+  await captureWhenShown(page, 'chat/not-found', /no longer on this haul/);
 });
 
 test('support', async ({ openApp }) => {
@@ -48,6 +89,10 @@ test('support', async ({ openApp }) => {
   await phone.setDevice({ isConnected: true });
 
   await pressButton(page, 'Back');
+  await phone.setDevice({ isConnected: false });
+  await captureWhenShown(page, 'support/list-offline', /You’re offline/);
+  await phone.setDevice({ isConnected: true });
+
   await pressButton(page, /Payments/);
   await captureWhenShown(page, 'support/closed', /Reply to reopen it/);
 
@@ -55,7 +100,24 @@ test('support', async ({ openApp }) => {
   await pressButton(page, 'Contact support');
   await pressButton(page, /Damaged item/);
   await pressButton(page, 'Send message');
-  await captureWhenShown(page, 'support/new-thread', 'Tell us what happened.');
+  await captureWhenShown(page, 'support/new-thread-invalid', 'Tell us what happened.');
+
+  await getField(page, 'Your message').fill(body);
+  await page.route(`${getApiUrl()}/support/threads`, (route) => route.abort());
+  await pressButton(page, 'Send message');
+  await captureWhenShown(page, 'support/new-thread-error', /We can’t reach Longbed/);
+});
+
+test('a new support thread', async ({ openApp }) => {
+  const { page } = await openApp(await createUser('customer'), { path: '/support' });
+  await pressButton(page, 'New conversation');
+  await captureWhenShown(page, 'support/new-thread', 'What is it about?');
+
+  await page.route(`${getApiUrl()}/photos`, (route) => route.abort());
+  await addPhoto(page);
+  await expect(page.getByRole('button', { name: 'Retry photo 1' })).toBeVisible();
+  await expect(page.getByText(/We can’t reach Longbed/)).toBeHidden();
+  await captureWhenShown(page, 'support/new-thread-upload-failed', /A photo didn’t upload/);
 });
 
 test('job chat while loading, without the camera, and after it ends', async ({ openApp }) => {
@@ -65,13 +127,15 @@ test('job chat while loading, without the camera, and after it ends', async ({ o
 
   await pressButton(page, 'Retry');
   await expect(page.getByText('No messages yet')).toBeVisible();
-  // What a keyboard leaves of the smallest phone.
-  await captureScreen(page, 'chat/keyboard-open', [{ width: 320, height: 380 }]);
+  await captureScreen(page, 'chat/keyboard-open', KEYBOARD_VIEWPORTS);
 
   await pressButton(page, 'Add a photo');
+  await captureWhenShown(page, 'chat/photo-source', 'Choose from library');
+
   await pressButton(page, /Take a photo/);
   await captureWhenShown(page, 'chat/camera-denied', 'Open Settings');
 
+  await setBankAccount(driver, '000123456789');
   await driver.http.delete('/me');
   await page.goto(`/jobs/${job.id}/chat`);
   await captureWhenShown(page, 'chat/ended', 'This chat has ended.');

@@ -9,7 +9,7 @@ export type Build = { workspace: string; sources: string[]; command: string[]; o
 
 export const PREVIEW_BUILD: Build = {
   workspace: 'dev/preview',
-  sources: ['dev/preview', 'apps/mobile/src'],
+  sources: ['dev/preview', 'apps/mobile/src', ':!apps/mobile/src/testing'],
   command: ['expo', 'export', '--platform', 'web', '--no-minify'],
   outputDirectory: path.join(ROOT_DIRECTORY, 'dev/preview/dist'),
 };

@@ -14,6 +14,11 @@
   outline: none;
 }
 
+/* A phone's multiline input grows with its text. */
+.phone textarea {
+  field-sizing: content;
+}
+
 .phone {
   color-scheme: light dark;
 }
