@@ -7,7 +7,7 @@ import { LOOPBACK_HOST, SetupError } from './services';
 
 const DEFAULT_PORTS = { api: 8000, preview: 8080, metro: 8081, console: 5173, smtp: 1025, inbox: 1080 };
 
-export type DevPorts = typeof DEFAULT_PORTS;
+type DevPorts = typeof DEFAULT_PORTS;
 
 export type DevOptions = {
   isServingLan: boolean;

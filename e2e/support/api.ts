@@ -120,7 +120,7 @@ export async function sendPing(driver: TestUser, { lat, lng }: Coordinate, jobId
   await driver.http.post('/driver/pings', { pings: [ping] });
 }
 
-export async function waitForOffer(driver: TestUser) {
+async function waitForOffer(driver: TestUser) {
   const getOffer = async () => (await driver.http.get('/driver/state')).data.offer;
   await expect.poll(getOffer).not.toBeNull();
   return getOffer();

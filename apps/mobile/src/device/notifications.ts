@@ -11,7 +11,7 @@ export type LocalNotification = {
   data: NotificationData;
 };
 
-export type DeviceToken = { token: string; platform: 'ios' | 'android' };
+type DeviceToken = { token: string; platform: 'ios' | 'android' };
 
 export type NotificationsAdapter = {
   permission: Permission;

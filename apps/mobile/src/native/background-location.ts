@@ -7,7 +7,7 @@ import type { BackgroundLocationAdapter } from '@/device';
 import { toLocationFix } from './location';
 import { createPermission } from './permission';
 
-export const LOCATION_TASK_NAME = 'driver-location';
+const LOCATION_TASK_NAME = 'driver-location';
 
 const UPDATE_OPTIONS: Location.LocationTaskOptions = {
   accuracy: Location.Accuracy.High,

@@ -2,7 +2,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 import type { KeepAwakeAdapter } from '@/device';
 
-export const KEEP_AWAKE_TAG = 'active-job';
+const KEEP_AWAKE_TAG = 'active-job';
 
 export const keepAwake: KeepAwakeAdapter = {
   activate: () => activateKeepAwakeAsync(KEEP_AWAKE_TAG),

@@ -1,5 +1,5 @@
 export { motion, radius, spacing } from '@longbed/shared';
-export { ColorSchemeContext, createStyles, useSystemColorScheme, useTheme, type Theme } from './theme';
+export { ColorSchemeContext, createStyles, useSystemColorScheme, useTheme } from './theme';
 export { fontAssets, fonts, MAX_FONT_SCALE, textStyles, type TextVariant } from './typography';
 
 /** The smallest side of anything that can be tapped, in points. */

@@ -2,7 +2,7 @@ import { colorTokens, type ColorScheme, type ColorTokens } from '@longbed/shared
 import { createContext, use } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 
-export type Theme = {
+type Theme = {
   scheme: ColorScheme;
   colors: ColorTokens;
   shadows: { floating: string; sheet: string };
