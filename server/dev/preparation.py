@@ -42,7 +42,7 @@ async def prepare_stack(settings: Settings, *, has_activity: bool) -> None:
     await check_redis(settings)
     async with open_context(settings, create_dev_gateways(settings)) as context:
         await ensure_dev_map(context)
-        for login in TEST_LOGINS:
-            await get_or_create_account(context, login)
         if has_activity:
             await seed_activity(context)
+        for login in TEST_LOGINS:
+            await get_or_create_account(context, login)

@@ -18,8 +18,8 @@ from dev.activity_seed.scenarios import Scenarios
 from longbed.api.app import create_routed_app
 from longbed.core.clock import get_current_time
 from longbed.core.context import AppContext
-from longbed.domains.jobs.models import Job
 from longbed.domains.ops.local_days import get_ops_timezone
+from longbed.domains.users.models import User
 from longbed.worker.tasks.payouts import run_payouts
 from tests.fakes.email import FakeEmailGateway
 from tests.fakes.publisher import RecordingPublisher
@@ -93,9 +93,9 @@ def build_schedule(scenarios: Scenarios, *, now: datetime) -> list[ScheduledScen
 
 
 async def seed_activity(context: AppContext) -> None:
-    """Do nothing when the database holds a job."""
+    """Do nothing when the database holds a user: their Online drivers, cards or edits would break the scenarios."""
     async with context.open_session() as session:
-        if await session.scalar(select(exists(Job))):
+        if await session.scalar(select(exists(User))):
             return
         now = get_current_time().astimezone(await get_ops_timezone(session))
 
