@@ -72,6 +72,24 @@ async def test_the_inbox_lists_the_longest_waiting_first_despite_follow_ups(clie
     assert await fetch_inbox_ids(client, agent, status="waiting") == [first_id, second_id]
 
 
+async def test_a_thread_is_assigned_to_another_agent(client, context, customer, agent):
+    colleague = await create_agent(context)
+    thread_id = await create_thread(client, customer)
+
+    await client.post(f"/ops/threads/{thread_id}/assign", json={"assigneeId": str(colleague.id)}, headers=agent.headers)
+
+    assert await fetch_inbox_ids(client, colleague, assignee="me") == [thread_id]
+
+
+@pytest.mark.usefixtures("customer")
+async def test_the_assignees_are_the_agents_who_are_no_party_to_the_thread(client, context, agent):
+    thread_id = await create_thread(client, await create_agent(context))
+
+    response = await client.get(f"/ops/threads/{thread_id}/assignees", headers=agent.headers)
+
+    assert [assignee["id"] for assignee in response.json()] == [str(agent.id)]
+
+
 async def test_only_an_agent_can_be_assigned(client, customer, agent):
     thread_id = await create_thread(client, customer)
 

@@ -22,6 +22,7 @@ from longbed.domains.messaging.schemas import (
     OpsThreadResponse,
     OpsThreadSummary,
     SendMessageRequest,
+    ThreadParticipant,
 )
 from longbed.domains.messaging.support import (
     build_thread_job,
@@ -68,11 +69,24 @@ async def build_ops_thread_response(session: AsyncSession, settings: Settings, t
     return OpsThreadResponse(**dict(OpsThreadSummary.model_validate(thread)), job=job)
 
 
+async def list_party_ids(session: AsyncSession, thread: Thread) -> list[UUID | None]:
+    """Return the ids of the thread's user and of its job's customer and driver."""
+    if thread.job_id is None:
+        return [thread.user_id]
+    job = await get_job(session, job_id=thread.job_id)
+    return [thread.user_id, job.customer_id, job.driver_id]
+
+
 async def forbid_own_thread(session: AsyncSession, *, agent: User, thread: Thread) -> None:
-    forbid_own_record(agent, thread.user_id)
-    if thread.job_id is not None:
-        job = await get_job(session, job_id=thread.job_id)
-        forbid_own_record(agent, job.customer_id, job.driver_id)
+    forbid_own_record(agent, *await list_party_ids(session, thread))
+
+
+async def list_assignable_agents(session: AsyncSession, thread: Thread) -> list[ThreadParticipant]:
+    party_ids = await list_party_ids(session, thread)
+    agents = await session.scalars(
+        select(User).where(User.roles.contains([Role.OPS]), User.deleted_at.is_(None)).order_by(User.display_name)
+    )
+    return [ThreadParticipant.model_validate(agent) for agent in agents if agent.id not in party_ids]
 
 
 async def lock_thread_for_agent(session: AsyncSession, *, thread_id: UUID, agent: User) -> Thread:
@@ -118,7 +132,14 @@ async def change_assignee(session: AsyncSession, *, thread_id: UUID, agent: User
             raise InvalidRequestError(f"assignee_id={assignee_id} is not an ops user")
         await forbid_own_thread(session, agent=assignee, thread=thread)
     thread.assignee = assignee
-    audit_thread_action(session, agent=agent, thread=thread, action="assign_thread")
+    record_audit_entry(
+        session,
+        actor=agent,
+        action="unassign_thread" if assignee is None else "assign_thread",
+        target_type="thread",
+        target_id=thread.id,
+        details={"assignee_id": None if assignee is None else str(assignee.id)},
+    )
     publish_thread_update(session, thread)
     return thread
 

@@ -7,6 +7,11 @@ from longbed.domains.ops.schemas import OpsJobSummary
 from longbed.domains.tracking.schemas import DriverPosition
 
 
+class OpsConfig(ApiModel):
+    # The IANA timezone of the console's days and times.
+    timezone: str
+
+
 class QueueCounts(ApiModel):
     unmatched_jobs: int
     applications: int

@@ -137,3 +137,9 @@ async def test_figures_give_median_time_to_match(client, context, clock, fetch_a
         await respond_to_offer(client, driver, await fetch_offer(client, driver))
 
     assert (await fetch_as_agent("/ops/figures"))["medianMatchS"] == 5
+
+
+async def test_config_names_the_service_areas_timezone(context, fetch_as_agent):
+    await create_driver(context)
+
+    assert await fetch_as_agent("/ops/config") == {"timezone": "America/New_York"}

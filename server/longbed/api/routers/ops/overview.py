@@ -2,10 +2,16 @@ from fastapi import APIRouter
 
 from longbed.api.dependencies import Context, CurrentAgent, Session
 from longbed.domains.ops.figures import compute_figures, count_queues
+from longbed.domains.ops.local_days import get_ops_timezone
 from longbed.domains.ops.overview import build_overview
-from longbed.domains.ops.overview_schemas import OpsFigures, OpsOverview, QueueCounts
+from longbed.domains.ops.overview_schemas import OpsConfig, OpsFigures, OpsOverview, QueueCounts
 
 router = APIRouter(prefix="/ops", tags=["ops"])
+
+
+@router.get("/config")
+async def get_ops_config(session: Session, agent: CurrentAgent) -> OpsConfig:
+    return OpsConfig(timezone=(await get_ops_timezone(session)).key)
 
 
 @router.get("/overview")

@@ -18,6 +18,7 @@ from longbed.domains.messaging.schemas import (
     OpsThreadResponse,
     OpsThreadSummary,
     SendMessageRequest,
+    ThreadParticipant,
 )
 from longbed.domains.messaging.support import load_thread
 
@@ -71,6 +72,12 @@ async def reply_to_thread(
     thread_id: UUID, body: SendMessageRequest, session: Session, context: Context, agent: CurrentAgent
 ) -> MessageResponse:
     return await inbox.reply_to_thread(session, context.settings, thread_id=thread_id, agent=agent, request=body)
+
+
+@router.get("/threads/{thread_id}/assignees")
+async def list_thread_assignees(thread_id: UUID, session: Session, agent: CurrentAgent) -> list[ThreadParticipant]:
+    """List the agents who may take the thread: all but its parties."""
+    return await inbox.list_assignable_agents(session, await load_thread(session, thread_id=thread_id))
 
 
 @router.post("/threads/{thread_id}/assign")
