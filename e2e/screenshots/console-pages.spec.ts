@@ -1,128 +1,85 @@
-import type { Page } from '@playwright/test';
-
 import {
   bookJob,
-  captureScreen,
-  completeJob,
   createJobInStatus,
   createUser,
   expect,
+  fastForwardJob,
   goOnline,
   offsetNorth,
-  startJob,
   test,
+  waitForJobStatus,
+  type JobOptions,
 } from '../support';
-import { postMessage, pressButton } from '../support/account-app';
-import {
-  createAgent,
-  createConsolePages,
-  EMPTY_RESPONSE,
-  LIST_PAGES,
-  shareJob,
-  SOUTHERN_BOUNDARY,
-  stubPageData,
-  UNAVAILABLE_RESPONSE,
-  uploadBoundary,
-  waitUntilLoaded,
-} from '../support/console';
+import { createApplicant, createSupportThread, postMessage } from '../support/account-app';
+import { createAgent, waitUntilLoaded } from '../support/console';
+import { createConsolePages, createRenewingDriver, fetchLatestPayoutId } from '../support/console-records';
+import { captureConsole, createLongNamedUsers, LONG_NAME } from '../support/console-screenshots';
+import { createUnpaidJob, PAYOUT_FAILING_ACCOUNT, runPayout, setBankAccount } from '../support/money-app';
 
-const DESKTOP_VIEWPORT = { width: 1440, height: 900 };
-const TABLET_VIEWPORT = { width: 820, height: 1100 };
+const LONG_JOB: JobOptions = {
+  itemDescription: 'Antique walnut armoire with mirrored doors, two drawers and a detachable crown, plus a floor lamp',
+  note: 'The freight elevator is behind the loading dock. Ask the front desk for the key, and mind the low pipe.',
+  sizeTier: 'extra_large',
+  stopDetails: {
+    label: '2700 Martin Luther King Junior Avenue Southeast, Saint Elizabeths East Campus',
+    unit: 'Penthouse 12B',
+    floor: 12,
+    hasElevator: true,
+    contactName: LONG_NAME,
+    contactPhone: '2025550177',
+  },
+};
 
-function captureConsole(page: Page, name: string, viewports = [DESKTOP_VIEWPORT]) {
-  return captureScreen(page, `console/${name}`, viewports);
+/** Creates a live job with long text and one of each record that needs attention. Returns their paths by name. */
+async function createProblemPages(agent) {
+  const unpaid = await createUnpaidJob();
+  await setBankAccount(unpaid.driver, PAYOUT_FAILING_ACCOUNT);
+  await runPayout(unpaid.driver, 'failed');
+  const reason = 'You accepted a haul and didn’t show up. Contact support to drive again.';
+  await agent.http.post(`/ops/drivers/${unpaid.driver.user.id}/suspend`, { reason });
+
+  const { customer, driver, job } = await createJobInStatus('en_route_pickup', {
+    ...LONG_JOB,
+    ...(await createLongNamedUsers()),
+  });
+  await postMessage(driver, `/jobs/${job.id}`, 'On my way. Is there somewhere to park?');
+  await postMessage(customer, `/jobs/${job.id}`, 'Yes, the alley is free.');
+  await fastForwardJob(job.id, 600);
+  const threadId = await createSupportThread(customer, { jobId: job.id, body: LONG_JOB.note });
+
+  const unmatchedJob = await bookJob(customer, { itemDescription: 'Gas grill' });
+  await fastForwardJob(unmatchedJob.id, 900);
+  await waitForJobStatus(customer, unmatchedJob.id, 'unmatched');
+  await goOnline(await createUser('driver', { displayName: 'Luis Ortega' }), offsetNorth(job.pickup, 5000));
+
+  const applicant = await createApplicant({
+    legalName: LONG_NAME,
+    truckMake: 'Chevrolet',
+    truckModel: 'Silverado 2500HD High Country',
+  });
+  await applicant.http.patch('/me', { displayName: LONG_NAME });
+  return {
+    'job-live': `/jobs/${job.id}`,
+    'job-unmatched': `/jobs/${unmatchedJob.id}`,
+    'job-payment-failed': `/jobs/${unpaid.job.id}`,
+    'thread-long-text': `/support/${threadId}`,
+    'application-long-text': `/applications/${applicant.user.id}`,
+    'driver-suspended': `/drivers/${unpaid.driver.user.id}`,
+    'driver-renewal': `/drivers/${(await createRenewingDriver()).driver.user.id}`,
+    'payout-failed': `/payouts/${await fetchLatestPayoutId(unpaid.driver)}`,
+  };
 }
 
 test('console pages', async ({ openConsole, consoleUrl }) => {
   const agent = await createAgent();
-  const { pages } = await createConsolePages(agent);
-  const { customer, driver, job } = await createJobInStatus('en_route_pickup', {
-    customer: await createUser('customer', { displayName: 'Alexandria Montgomery-Featherstonehaugh' }),
-    itemDescription:
-      'Antique walnut armoire with mirrored doors, two drawers and a detachable crown, plus a floor lamp',
-  });
-  await postMessage(driver, `/jobs/${job.id}`, 'On my way. Is there somewhere to park?');
-  await postMessage(customer, `/jobs/${job.id}`, 'Yes, the alley is free.');
-  await goOnline(await createUser('driver', { displayName: 'Luis Ortega' }), offsetNorth(job.pickup, 5000));
+  const pagePaths = (await createConsolePages(agent)).map(({ name, path }) => [name, path]);
+  const problemPaths = Object.entries(await createProblemPages(agent));
   const page = await openConsole(agent);
 
-  for (const { name, path } of [...pages, { name: 'live-job', path: `/jobs/${job.id}` }]) {
+  for (const [name, path] of [...pagePaths, ...problemPaths]) {
     await page.goto(consoleUrl + path);
     await waitUntilLoaded(page);
-    await captureConsole(page, name, [DESKTOP_VIEWPORT, TABLET_VIEWPORT]);
+    await expect(page.getByRole('alert')).toHaveCount(0);
+    await captureConsole(page, name, { isTall: ['overview', 'job', 'job-live'].includes(name) });
   }
-});
-
-test('console dialogs, search and boundary editor', async ({ openConsole, consoleUrl }) => {
-  const { job } = await createJobInStatus('paid');
-  const page = await openConsole(await createAgent(), `/jobs/${job.id}`);
-
-  await pressButton(page, 'Refund…');
-  await page.getByLabel('Amount').fill('20');
-  await page.keyboard.press('Enter');
-  await captureConsole(page, 'refund');
-  await pressButton(page, 'Go back');
-
-  await pressButton(page, 'Pickup photo 1');
-  await captureConsole(page, 'photo-viewer');
-  await pressButton(page, 'Close');
-
-  await page.getByRole('combobox', { name: /^Search/ }).fill('dana');
-  await expect(page.getByRole('option').nth(1)).toBeVisible();
-  await captureConsole(page, 'search');
-
-  await page.goto(`${consoleUrl}/service-areas`);
-  await pressButton(page, 'Edit boundary');
-  await waitUntilLoaded(page);
-  await captureConsole(page, 'boundary-editor');
-  await uploadBoundary(page, JSON.stringify(SOUTHERN_BOUNDARY));
-  await expect(page.getByRole('button', { name: 'Save boundary…' })).toBeEnabled();
-  await waitUntilLoaded(page);
-  await captureConsole(page, 'boundary-upload');
-});
-
-test('console states', async ({ openConsole, consoleUrl }) => {
-  const signInPage = await openConsole(null);
-  await waitUntilLoaded(signInPage);
-  await captureConsole(signInPage, 'sign-in');
-  await signInPage.getByLabel('Email or phone').fill('olive@longbed.example');
-  await pressButton(signInPage, 'Send code');
-  await expect(signInPage.getByLabel('6-digit code')).toBeVisible();
-  await captureConsole(signInPage, 'sign-in-code');
-
-  const page = await openConsole(await createAgent(), '/jobs');
-  for (const consolePage of LIST_PAGES) {
-    await stubPageData(page, consolePage, EMPTY_RESPONSE);
-    await page.goto(consoleUrl + consolePage.path);
-    await waitUntilLoaded(page);
-    await captureConsole(page, `${consolePage.name}-empty`);
-  }
-  const [jobsPage] = LIST_PAGES;
-  await stubPageData(page, jobsPage);
-  await page.goto(consoleUrl + jobsPage.path);
-  await expect(page.getByRole('heading', { name: 'Jobs' })).toBeVisible();
-  await captureConsole(page, 'jobs-loading');
-  await stubPageData(page, jobsPage, UNAVAILABLE_RESPONSE);
-  await page.reload();
-  await expect(page.getByRole('alert')).toBeVisible();
-  await captureConsole(page, 'jobs-error');
-});
-
-test('tracking page', async ({ openContext, consoleUrl: _consoleUrl }) => {
-  const page = await (await openContext()).newPage();
-  async function captureWhenShown(headline: RegExp, name: string) {
-    await expect(page.getByRole('heading')).toHaveText(headline);
-    await captureScreen(page, `tracking-page/${name}`);
-  }
-
-  const { customer, driver, job } = await createJobInStatus('en_route_pickup');
-  await page.goto(await shareJob(customer, job.id));
-  await captureWhenShown(/to the pickup/, 'on-the-way');
-  await startJob(driver, job);
-  await captureWhenShown(/to the drop-off/, 'loaded');
-  await completeJob(driver, job);
-  await captureWhenShown(/no longer active/, 'expired');
-
-  await page.goto(await shareJob(customer, (await bookJob(customer)).id));
-  await captureWhenShown(/Finding a driver/, 'searching');
 });

@@ -1,9 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
-import { createApplicant, createSupportThread, postMessage } from './account-app';
-import { createJobInStatus, createUser, uploadPhoto, type TestUser } from './api';
-import { runPayout, setBankAccount } from './money-app';
+import { createUser, type TestUser } from './api';
 
 /** `dataPath` is the API path whose response fills the page. A list's `emptyTitle` shows when it has no items. */
 export type ConsolePage = { name: string; path: string; dataPath: string; emptyTitle?: string };
@@ -22,37 +20,10 @@ export function createAgent() {
   return createUser('ops', { displayName: 'Olive Park' });
 }
 
-/** Creates a paid and disputed haul, its payout and an application, and returns every page of the console. */
-export async function createConsolePages(agent: TestUser) {
-  const stopDetails = { unit: '3C', floor: 3, hasElevator: true };
-  const options = { itemDescription: 'Three-seat couch', sizeTier: 'large', itemPhotoCount: 1, stopDetails };
-  const { customer, driver, job } = await createJobInStatus('paid', options);
-  await setBankAccount(driver, '000123456789');
-  await runPayout(driver, 'sent');
-  const payoutId = (await driver.http.get('/driver/payouts')).data.items[0].id;
-  const photoIds = [await uploadPhoto(customer, '/photos', { purpose: 'message' })];
-  const body = 'One arm of the couch is torn. It wasn’t at the seller’s.';
-  const threadId = await createSupportThread(customer, { topic: 'damage', jobId: job.id, body, photoIds });
-  await postMessage(agent, `/ops/threads/${threadId}`, 'I’m sorry, Maya. I’m comparing the driver’s photos now.');
-  await postMessage(customer, `/support/threads/${threadId}`, 'Thank you!');
-  const applicantId = (await createApplicant()).user.id;
-
-  const pages: ConsolePage[] = [
-    { name: 'overview', path: '/', dataPath: '/ops/overview' },
-    ...LIST_PAGES,
-    { name: 'job', path: `/jobs/${job.id}`, dataPath: `/ops/jobs/${job.id}` },
-    { name: 'application', path: `/applications/${applicantId}`, dataPath: `/ops/drivers/${applicantId}` },
-    { name: 'driver', path: `/drivers/${driver.user.id}`, dataPath: `/ops/drivers/${driver.user.id}` },
-    { name: 'thread', path: `/support/${threadId}`, dataPath: `/ops/threads/${threadId}` },
-    { name: 'payout', path: `/payouts/${payoutId}`, dataPath: `/ops/payouts/${payoutId}` },
-  ];
-  return { pages, job };
-}
-
 /** Answers the page's data request with `response`, or never without one, until the routes are removed. */
 export async function stubPageData(
   page: Page,
-  { dataPath }: ConsolePage,
+  { dataPath }: Pick<ConsolePage, 'dataPath'>,
   response?: { status?: number; json: object },
 ) {
   await page.route(
@@ -67,16 +38,27 @@ export const UNAVAILABLE_RESPONSE = {
   json: { code: 'unavailable', message: 'PostgreSQL is unavailable' },
 };
 
+/** Takes the browser offline, and makes the page refetch as it does when its tab is shown again. */
+export async function disconnectPage(page: Page) {
+  await page.context().setOffline(true);
+  await page.evaluate(() => dispatchEvent(new Event('visibilitychange')));
+}
+
 export async function waitUntilLoaded(page: Page) {
   await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
   await expect(page.locator('[aria-busy="true"]')).toHaveCount(0);
 }
 
-/** Opens a dialog with the button `trigger`, fills its fields by label, and presses `confirmLabel`. */
-export async function submitDialog(page: Page, trigger: string, fields: Record<string, string>, confirmLabel: string) {
+/** Opens a dialog with the button `trigger`, and fills its fields by label. */
+export async function openDialog(page: Page, trigger: string, fields: Record<string, string> = {}) {
   await page.getByRole('button', { name: trigger, exact: true }).click();
   const dialog = page.getByRole('dialog');
   for (const [label, value] of Object.entries(fields)) await dialog.getByLabel(label, { exact: true }).fill(value);
+  return dialog;
+}
+
+export async function submitDialog(page: Page, trigger: string, fields: Record<string, string>, confirmLabel: string) {
+  const dialog = await openDialog(page, trigger, fields);
   await dialog.getByRole('button', { name: confirmLabel, exact: true }).click();
   await expect(dialog).toBeHidden();
 }
@@ -115,4 +97,21 @@ export const SOUTHERN_BOUNDARY = {
 export function uploadBoundary(page: Page, content: string) {
   const file = { name: 'area.geojson', mimeType: 'application/geo+json', buffer: Buffer.from(content) };
   return page.getByLabel('GeoJSON file').setInputFiles(file);
+}
+
+/** Chooses a PNG of the given size for the reply. */
+export async function attachPhoto(page: Page, { width = 400, height = 300 } = {}) {
+  const dataUrl = await page.evaluate(
+    (size) => {
+      const canvas = Object.assign(document.createElement('canvas'), size);
+      const context = canvas.getContext('2d')!;
+      context.fillStyle = 'steelblue';
+      context.fillRect(size.width / 4, size.height / 4, size.width / 2, size.height / 2);
+      return canvas.toDataURL();
+    },
+    { width, height },
+  );
+  const buffer = Buffer.from(dataUrl.split(',')[1], 'base64');
+  await page.getByLabel('Photo files').setInputFiles({ name: 'receipt.png', mimeType: 'image/png', buffer });
+  await expect(page.getByRole('button', { name: 'Remove photo 1' })).toBeVisible();
 }

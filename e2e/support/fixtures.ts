@@ -21,7 +21,7 @@ type TestFixtures = {
   /** Opens the app on a new phone, signed in as `user` unless it is null. */
   openApp: (user: TestUser | null, options?: PhoneOptions) => Promise<Phone>;
   /** Opens the console at a path under /console, signed in as `user` unless it is null. */
-  openConsole: (user: TestUser | null, path?: string) => Promise<Page>;
+  openConsole: (user: TestUser | null, path?: string, contextOptions?: object) => Promise<Page>;
   emptyMatchingPool: void;
 };
 
@@ -78,9 +78,10 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   },
 
   openConsole: async ({ openContext, consoleUrl }, use) => {
-    await use(async (user, path = '/') => {
+    await use(async (user, path = '/', contextOptions = {}) => {
       const localStorage = user ? [{ name: CONSOLE_TOKEN_KEY, value: user.token }] : [];
       const context = await openContext({
+        ...contextOptions,
         storageState: { cookies: [], origins: [{ origin: getApiUrl(), localStorage }] },
       });
       const page = await context.newPage();

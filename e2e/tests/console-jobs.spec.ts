@@ -1,6 +1,13 @@
-import { bookJob, createJobInStatus, createUser, expect, getJob, test } from '../support';
-import { createAgent, submitDialog } from '../support/console';
+import { acceptJob, bookJob, createJobInStatus, createUser, expect, getJob, test } from '../support';
+import { createAgent, openDialog, submitDialog } from '../support/console';
+import { createLateStartedJob } from '../support/console-records';
 import { createUnpaidJob, getGatewayTotals } from '../support/money-app';
+
+function createGate() {
+  let resolve = () => {};
+  const promise = new Promise<void>((resolvePromise) => (resolve = resolvePromise));
+  return { promise, resolve };
+}
 
 test('a partial refund shows on the customer’s receipt', async ({ openApp, openConsole }) => {
   const { customer, job } = await createJobInStatus('paid');
@@ -45,19 +52,11 @@ test('two agents who refund at once cannot exceed the capture', async ({ openCon
   expect((await getGatewayTotals(customer)).refundedCents).toBe(job.fareCents);
 });
 
-function createGate() {
-  let resolve = () => {};
-  const promise = new Promise<void>((resolvePromise) => (resolve = resolvePromise));
-  return { promise, resolve };
-}
-
 test('a refund whose response is lost is sent once from a reopened dialog', async ({ openConsole }) => {
   const { customer, job } = await createJobInStatus('paid');
   const page = await openConsole(await createAgent(), `/jobs/${job.id}`);
   await page.route('**/refunds', (route) => route.fetch().then(() => route.abort()), { times: 1 });
-  await page.getByRole('button', { name: 'Refund…' }).click();
-  await page.getByLabel('Amount').fill('5');
-  await page.getByLabel('Reason').fill('Late');
+  await openDialog(page, 'Refund…', { Amount: '5', Reason: 'Late' });
   await page.getByRole('button', { name: 'Refund $5.00' }).click();
   await expect(page.getByRole('dialog')).toContainText('We can’t reach the server');
   await page.getByRole('button', { name: 'Go back' }).click();
@@ -106,11 +105,47 @@ test('a loaded job is completed at the agent’s price', async ({ openConsole })
   const { customer, job } = await createJobInStatus('loaded');
   const page = await openConsole(await createAgent(), `/jobs/${job.id}`);
 
-  const fields = { 'Charge the customer': '40', Reason: 'The driver’s phone died' };
-  await submitDialog(page, 'Complete…', fields, 'Complete and charge $40.00');
+  const fields = { 'Charge the customer': '40', 'Pay the driver': '34', Reason: 'The driver’s phone died' };
+  await submitDialog(page, 'Complete…', fields, 'Complete: charge $40.00, pay driver $34.00');
 
   await expect(page.getByText('Completed by Olive Park')).toBeVisible();
   expect((await getJob(customer, job.id)).chargeCents).toBe(4000);
+});
+
+test('a job with a driver is cancelled at the amounts on the button', async ({ openConsole }) => {
+  const { customer, job } = await createJobInStatus('loaded');
+  const page = await openConsole(await createAgent(), `/jobs/${job.id}`);
+
+  const fields = { 'Charge the customer': '10', 'Pay the driver': '8.5', Reason: 'Breakdown' };
+  await submitDialog(page, 'Cancel job…', fields, 'Cancel: charge $10.00, pay driver $8.50');
+
+  expect(await getJob(customer, job.id)).toMatchObject({ status: 'cancelled', chargeCents: 1000 });
+});
+
+test('a haul that was loaded after its cancellation is settled', async ({ openConsole }) => {
+  const { job } = await createLateStartedJob();
+  const page = await openConsole(await createAgent(), `/jobs/${job.id}`);
+  await expect(page.getByText('Captured', { exact: true })).toBeVisible();
+
+  const fields = { 'Total charge': '30', 'Add to the driver’s pay': '17', Reason: 'Hauled it anyway' };
+  await submitDialog(page, 'Settle…', fields, 'Settle: charge $30.00, pay driver $17.00');
+
+  await expect(page.getByRole('region', { name: 'Money' })).toContainText('Driver earned$25.50');
+});
+
+test('a pay adjustment defaults to the job’s latest driver', async ({ openConsole }) => {
+  const agent = await createAgent();
+  const { job } = await createJobInStatus('en_route_pickup', {
+    driver: await createUser('driver', { displayName: 'Walt Jennings' }),
+  });
+  await agent.http.post(`/ops/jobs/${job.id}/replace-driver`, { reason: 'Not moving' });
+  const secondDriver = await createUser('driver', { displayName: 'Andre Wallace' });
+  await acceptJob(secondDriver, job);
+  const page = await openConsole(agent, `/jobs/${job.id}`);
+
+  const dialog = await openDialog(page, 'Adjust driver pay…');
+
+  await expect(dialog.getByRole('combobox', { name: 'Driver' })).toHaveValue(secondDriver.user.id);
 });
 
 test('a driver is replaced, and the search is then cancelled free', async ({ openConsole }) => {
@@ -119,7 +154,7 @@ test('a driver is replaced, and the search is then cancelled free', async ({ ope
 
   await submitDialog(page, 'Replace driver…', { Reason: 'Not moving' }, 'Replace driver');
   await expect(page.getByText('Driver replaced by Olive Park')).toBeVisible();
-  await submitDialog(page, 'Cancel job…', { Reason: 'Asked by phone' }, 'Cancel and charge $0.00');
+  await submitDialog(page, 'Cancel job…', { Reason: 'Asked by phone' }, 'Cancel at no charge');
 
   expect(await getJob(customer, job.id)).toMatchObject({ status: 'cancelled', chargeCents: 0 });
 });

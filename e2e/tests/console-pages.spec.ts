@@ -1,21 +1,27 @@
-import { bookJob, createUser, expect, test } from '../support';
+import { randomUUID } from 'node:crypto';
+
+import { bookJob, createJobInStatus, createUser, expect, test } from '../support';
+import { createSupportThread, postMessage } from '../support/account-app';
 import {
   createAgent,
-  createConsolePages,
+  disconnectPage,
   EMPTY_RESPONSE,
   LIST_PAGES,
   listAxeViolations,
+  shareJob,
   stubPageData,
   UNAVAILABLE_RESPONSE,
   waitUntilLoaded,
 } from '../support/console';
+import { createConsolePages } from '../support/console-records';
 
+const MARKUP = '<img/src=x/id=injected><b>bold</b>';
 const FOCUSABLE_SELECTOR = ':is(a[href], button, input, select, textarea):not(:disabled):visible';
 
 test('every page passes axe in both themes', async ({ openConsole, consoleUrl }) => {
   test.slow();
   const agent = await createAgent();
-  const { pages } = await createConsolePages(agent);
+  const pages = await createConsolePages(agent);
   const page = await openConsole(agent);
 
   for (const { name, path } of pages) {
@@ -44,7 +50,7 @@ test('sign-in, search results and a dialog pass axe', async ({ openConsole }) =>
 test('every page shows a skeleton, then an error whose Retry loads it', async ({ openConsole, consoleUrl }) => {
   test.slow();
   const agent = await createAgent();
-  const { pages } = await createConsolePages(agent);
+  const pages = await createConsolePages(agent);
   const page = await openConsole(agent);
 
   for (const consolePage of pages) {
@@ -74,10 +80,46 @@ test('every list has an empty state', async ({ openConsole, consoleUrl }) => {
   }
 });
 
+test('a record that does not exist offers no Retry', async ({ openConsole }) => {
+  const page = await openConsole(await createAgent(), `/jobs/${randomUUID()}`);
+
+  await expect(page.getByRole('alert')).toContainText('Not found');
+  await expect(page.getByRole('button', { name: 'Retry' })).toHaveCount(0);
+});
+
+test('an offline page keeps its data under one notice', async ({ openConsole }) => {
+  const job = await bookJob(await createUser('customer'));
+  const page = await openConsole(await createAgent(), `/jobs/${job.id}`);
+  await waitUntilLoaded(page);
+
+  await disconnectPage(page);
+
+  await expect(page.getByText('This may be out of date.')).toHaveCount(1);
+  await expect(page.getByRole('list', { name: 'Stops' })).toContainText('924 5th St NE');
+});
+
+test('the overview’s figures fill their rows on a tablet', async ({ openConsole }) => {
+  const page = await openConsole(await createAgent());
+
+  await page.setViewportSize({ width: 820, height: 1100 });
+
+  const getTop = async (label: string) => (await page.getByRole('term').filter({ hasText: label }).boundingBox())!.y;
+  expect(await getTop('Drivers online')).toBe(await getTop('Delivered'));
+});
+
+test('opening a row moves the focus to the new page', async ({ openConsole }) => {
+  const job = await bookJob(await createUser('customer'));
+  const page = await openConsole(await createAgent(), `/jobs?q=${job.id.slice(0, 8)}`);
+
+  await page.getByRole('link', { name: /^Oak dresser/ }).press('Enter');
+
+  await expect(page.getByRole('main')).toBeFocused();
+});
+
 test('Tab reaches every control of every page', async ({ openConsole, consoleUrl }) => {
   test.slow();
   const agent = await createAgent();
-  const { pages } = await createConsolePages(agent);
+  const pages = await createConsolePages(agent);
   const page = await openConsole(agent);
 
   for (const { name, path } of pages) {
@@ -111,4 +153,26 @@ test('a job is found and cancelled with the keyboard alone', async ({ openConsol
   for (const key of ['Tab', 'Tab', 'Enter']) await page.keyboard.press(key);
 
   await expect(page.getByText('Cancelled by Olive Park')).toBeVisible();
+});
+
+test('markup in a name, an item or a message shows as text', async ({ openConsole, consoleUrl }) => {
+  const customer = await createUser('customer', { displayName: MARKUP });
+  const driver = await createUser('driver', { displayName: MARKUP });
+  const { job } = await createJobInStatus('en_route_pickup', {
+    customer,
+    driver,
+    itemDescription: MARKUP,
+    note: MARKUP,
+  });
+  await postMessage(customer, `/jobs/${job.id}`, MARKUP);
+  const threadId = await createSupportThread(customer, { body: MARKUP, jobId: job.id });
+  const page = await openConsole(await createAgent());
+  const paths = ['/', '/jobs', `/jobs/${job.id}`, '/drivers', `/drivers/${driver.user.id}`, `/support/${threadId}`];
+
+  for (const url of [...paths.map((path) => consoleUrl + path), await shareJob(customer, job.id)]) {
+    await page.goto(url);
+    await expect(page.getByRole('main')).toContainText(MARKUP);
+    await expect(page.locator('[aria-busy="true"]')).toHaveCount(0);
+    await expect(page.locator('b, img[src^="x"]')).toHaveCount(0);
+  }
 });

@@ -1,14 +1,8 @@
-import { completeJob, createJobInStatus, expect, startJob, test as baseTest } from '../support';
+import { completeJob, createJobInStatus, expect, startJob } from '../support';
 import { listAxeViolations, shareJob } from '../support/console';
+import { test } from '../support/tracking-page';
 
 const EXPIRED_TEXT = 'This link is no longer active';
-
-// A phone browser without an account. It depends on consoleUrl, which builds the page.
-const test = baseTest.extend({
-  page: async ({ openContext, consoleUrl: _consoleUrl }, use) => {
-    await use(await (await openContext({ viewport: { width: 390, height: 844 } })).newPage());
-  },
-});
 
 test('a seller follows the haul without an account, and sees no address or surname', async ({ page }) => {
   const { customer, driver, job } = await createJobInStatus('en_route_pickup');

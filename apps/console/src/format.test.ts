@@ -1,6 +1,13 @@
 import { expect, it } from 'vitest';
 
-import { formatDateTime, formatElapsed, formatIdentifier, formatReference, getPersonName } from './format';
+import {
+  formatElapsed,
+  formatIdentifier,
+  formatInTimezone,
+  formatReference,
+  formatTimezone,
+  getPersonName,
+} from './format';
 
 it('formats the first eight digits of an id as its reference', () => {
   expect(formatReference('7f3a92c1-0000-4000-8000-000000000000')).toBe('7F3A-92C1');
@@ -18,14 +25,21 @@ it.each([
   ['2027-01-14T04:30:00Z', 'Jan 13, 11:30 PM'],
   ['2027-07-14T04:30:00Z', 'Jul 14, 12:30 AM'],
 ])('formats %s in the area’s timezone as %s', (timestamp, expectedText) => {
-  expect(formatDateTime(timestamp, 'America/New_York').replaceAll(/\s/g, ' ')).toBe(expectedText);
+  expect(formatInTimezone(timestamp, 'America/New_York').replaceAll(/\s/g, ' ')).toBe(expectedText);
+});
+
+it('names a timezone without its daylight saving state', () => {
+  expect(formatTimezone('America/New_York')).toBe('Eastern Time');
 });
 
 it.each(['driver_pay', 'driverPay'])('formats the identifier %s as words', (identifier) => {
   expect(formatIdentifier(identifier)).toBe('Driver pay');
 });
 
-it('names an account without a name by its email, and a deleted one as deleted', () => {
+it('names an account without a name by its email', () => {
   expect(getPersonName({ displayName: '', email: 'new@example.com' })).toBe('new@example.com');
+});
+
+it('names an account without a name or an identifier as deleted', () => {
   expect(getPersonName({ displayName: '', email: null, phone: null })).toBe('Deleted account');
 });

@@ -1,4 +1,4 @@
-import { formatCount, formatDuration, formatTimestamp } from '@longbed/shared';
+import { formatCount, formatDuration } from '@longbed/shared';
 
 const MINUTES_PER_DAY = 24 * 60;
 const METERS_PER_KILOMETER = 1000;
@@ -8,16 +8,29 @@ export function formatReference(id: string): string {
   return `${id.slice(0, 4)}-${id.slice(4, 8)}`.toUpperCase();
 }
 
-const DATE_TIME_OPTIONS = { month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' } as const;
+const ZONED_FORMATS = {
+  /** `Jan 16, 2:41 PM` */
+  dateTime: { month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' },
+  /** `Jan 16, 2027` */
+  date: { dateStyle: 'medium' },
+  /** `2:41 PM` */
+  time: { timeStyle: 'short' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-/** `Jan 16, 2:41 PM`. Without `timeZone`, a UTC timestamp is shown in the browser's zone. */
-export function formatDateTime(timestamp: string, timeZone?: string): string {
-  if (timeZone === undefined) return formatTimestamp(timestamp, 'MMM D, h:mm A');
-  return new Date(timestamp).toLocaleString('en-US', { ...DATE_TIME_OPTIONS, timeZone });
+export type ZonedFormat = keyof typeof ZONED_FORMATS;
+
+export function formatInTimezone(timestamp: string, timeZone: string, format: ZonedFormat = 'dateTime'): string {
+  return new Date(timestamp).toLocaleString('en-US', { ...ZONED_FORMATS[format], timeZone });
+}
+
+/** `America/New_York` is `Eastern Time`. */
+export function formatTimezone(timeZone: string): string {
+  const parts = new Intl.DateTimeFormat('en-US', { timeZone, timeZoneName: 'longGeneric' }).formatToParts();
+  return parts.find(({ type }) => type === 'timeZoneName')?.value ?? timeZone;
 }
 
 /** The time since `timestamp`: `12 min`, `3 h 5 min`, `2 days`. */
-export function formatElapsed(timestamp: string, now = Date.now()): string {
+export function formatElapsed(timestamp: string, now: number): string {
   const minutes = (now - Date.parse(timestamp)) / 60_000;
   if (minutes < MINUTES_PER_DAY) return formatDuration(minutes);
   return formatCount(Math.floor(minutes / MINUTES_PER_DAY), 'day');
@@ -30,6 +43,10 @@ export function formatMeters(meters: number): string {
 
 export function formatNumber(value: number): string {
   return value.toLocaleString('en-US');
+}
+
+export function formatAreaSize(areaKm2: number): string {
+  return `${formatNumber(areaKm2)} km²`;
 }
 
 /** Turns an identifier into words: `cancellation_share` and `cancellationShare` are `Cancellation share`. */

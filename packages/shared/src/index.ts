@@ -5,5 +5,6 @@ export * from './format/timestamp';
 export * from './geo';
 export * from './job-labels';
 export * from './map';
+export * from './photo-limits';
 export * from './socket-client';
 export * from './tokens';

@@ -1,2 +1,1 @@
-export type { FleetTruck } from './markers';
 export { WebMap, type WebMapProps } from './web-map';

@@ -54,7 +54,7 @@ function TruckGraphic({ colors }: GraphicProps) {
         stroke={colors.onAccent}
         strokeWidth={2}
       />
-      <path d="M-6 -8q6 -3.500 12 0v4h-12z" fill={colors.onAccent} />
+      <path d="M-6 -8q6 -3.5 12 0v4h-12z" fill={colors.onAccent} />
       <rect x={-6} y={2} width={12} height={13} rx={2} fill={colors.onAccent} opacity={0.35} />
     </Graphic>
   );

@@ -42,20 +42,20 @@ const SERVICE_AREAS_STALE_TIME_MS = 60_000;
 // MapLibre's tiles are twice the size of Google's, so its zoom levels are one lower.
 const ZOOM_OFFSET = -1;
 
-function toLngLatBounds({ west, south, east, north }: Bounds): [number, number, number, number] {
+function convertToLngLatBounds({ west, south, east, north }: Bounds): [number, number, number, number] {
   return [west, south, east, north];
 }
 
 function getInitialViewState(target: CameraTarget | null) {
   if (!target) return undefined;
-  if ('bounds' in target) return { bounds: toLngLatBounds(target.bounds) };
+  if ('bounds' in target) return { bounds: convertToLngLatBounds(target.bounds) };
   return { latitude: target.center.lat, longitude: target.center.lng, zoom: target.zoom + ZOOM_OFFSET };
 }
 
 function moveCamera(map: MapRef, target: CameraTarget, isAnimated: boolean) {
   const duration = isAnimated ? CAMERA_DURATION_MS : 0;
   if ('bounds' in target) {
-    map.fitBounds(toLngLatBounds(target.bounds), { padding: MAP_FIT_MARGIN, linear: true, duration });
+    map.fitBounds(convertToLngLatBounds(target.bounds), { padding: MAP_FIT_MARGIN, linear: true, duration });
   } else {
     map.easeTo({ center: target.center, zoom: target.zoom + ZOOM_OFFSET, duration });
   }

@@ -10,6 +10,8 @@ const ERROR_MESSAGES: Record<string, string> = {
   code_expired: 'That code has expired or was tried too often. Send a new one.',
   conflict: 'Someone changed this a moment ago. Take another look.',
   driver_state_changed: 'This driver’s status changed a moment ago. Take another look.',
+  driver_account_deleted: 'This driver deleted their account and can no longer be paid.',
+  driver_not_on_job: 'That driver never held this job.',
   email_unavailable: 'We can’t send email right now. Try again in a moment.',
   forbidden: 'This account has no ops access.',
   insurance_expired: 'That insurance has expired. The driver needs to upload a current card.',
@@ -23,6 +25,7 @@ const ERROR_MESSAGES: Record<string, string> = {
   payment_outcome_unknown: 'The payment provider hasn’t answered. Try again: it won’t be sent twice.',
   payment_pending: 'A payment on this job is still processing. Try again in a moment.',
   phone_sign_in_unavailable: 'We can’t text codes. Use your email address.',
+  photo_not_found: 'An attached photo is no longer stored. Remove it and attach it again.',
   rate_limited: 'Too many tries. Wait a few minutes and try again.',
   refund_declined: 'The payment provider declined the refund.',
   refund_partly_declined: 'Only part of the refund went through. Check the job before you send the rest.',
@@ -33,7 +36,11 @@ const ERROR_MESSAGES: Record<string, string> = {
   wrong_code: 'That code isn’t right. Check it and try again.',
 };
 
+/** A chosen file cannot be used. `message` is in the agent's words. */
+export class InvalidFileError extends Error {}
+
 export function getErrorMessage(error: unknown): string {
+  if (error instanceof InvalidFileError) return error.message;
   if (isNetworkError(error)) return NETWORK_ERROR_MESSAGE;
   const response = getErrorResponse(error);
   // The server words this one for agents, with the position of the fault.

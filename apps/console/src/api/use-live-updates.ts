@@ -1,11 +1,12 @@
 import type * as api from '@longbed/api-client';
-import { createSocketClient, type ConnectionState } from '@longbed/shared';
+import type { ConnectionState } from '@longbed/shared';
 import { useEffect, useState } from 'react';
 import { useThrottledCallback } from 'use-debounce';
 
 import { endSession } from '@/session/session-store';
 
 import { API_URL } from './api-url';
+import { openSocket } from './open-socket';
 import { queryClient } from './query-client';
 
 type OperationId = Extract<keyof typeof api, string>;
@@ -34,21 +35,21 @@ export function useLiveUpdates(token: string): ConnectionState {
   const [connectionState, setConnectionState] = useState<ConnectionState>('connecting');
   const scheduleRefetch = useThrottledCallback(refetchStaleOperations, REFETCH_INTERVAL_MS);
 
-  useEffect(() => {
-    const socket = createSocketClient({
-      apiUrl: API_URL,
-      token,
-      onEvent: (event) => {
-        OPERATIONS_BY_EVENT[event.type]?.forEach((id) => staleOperations.add(id));
-        scheduleRefetch();
-      },
-      onResync: () => void queryClient.invalidateQueries(),
-      onStateChange: setConnectionState,
-      onUnauthorized: endSession,
-    });
-    socket.connect();
-    return socket.close;
-  }, [token, scheduleRefetch]);
+  useEffect(
+    () =>
+      openSocket({
+        apiUrl: API_URL,
+        token,
+        onEvent: (event) => {
+          OPERATIONS_BY_EVENT[event.type]?.forEach((id) => staleOperations.add(id));
+          scheduleRefetch();
+        },
+        onResync: () => void queryClient.invalidateQueries(),
+        onStateChange: setConnectionState,
+        onUnauthorized: endSession,
+      }),
+    [token, scheduleRefetch],
+  );
 
   return connectionState;
 }

@@ -2,13 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { isRetryableError } from '@longbed/api-client';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { FormProvider, useController, useForm, useWatch } from 'react-hook-form';
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { toast } from 'sonner';
 import { z } from 'zod';
 
+import { ReasonField } from './action-fields';
 import { Button } from './button';
 import { Dialog, DialogClose, DialogFooter } from './dialog';
-import { SelectField, TextArea, TextField } from './fields';
 import { reasonSchema } from './form-schemas';
 import { Stack } from './layout';
 import { ErrorBanner } from './states';
@@ -110,20 +110,4 @@ export function ReasonDialog({ hint, ...props }: ReasonDialogProps) {
       <ReasonField hint={hint} />
     </ActionDialog>
   );
-}
-
-export function ReasonField({ hint = 'Kept in the audit log.' }: { hint?: string }) {
-  const { field, fieldState } = useController({ name: 'reason' });
-  return <TextArea label="Reason" hint={hint} error={fieldState.error?.message} {...field} />;
-}
-
-export function MoneyField({ name, label, hint }: { name: string; label: string; hint: string }) {
-  const { field, fieldState } = useController({ name });
-  const error = fieldState.error?.message;
-  return <TextField label={label} hint={hint} error={error} inputMode="decimal" placeholder="$0.00" {...field} />;
-}
-
-export function ChoiceField({ name, ...props }: { name: string; label: string; optionLabels: Record<string, string> }) {
-  const { field } = useController({ name });
-  return <SelectField {...props} {...field} />;
 }

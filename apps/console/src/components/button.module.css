@@ -24,7 +24,7 @@
   scale: 0.98;
 }
 
-.button:disabled {
+.button:is(:disabled, [aria-disabled='true']) {
   cursor: default;
   opacity: 0.45;
 }

@@ -5,17 +5,24 @@ import { Link, type LinkProps } from 'react-router';
 
 import styles from './button.module.css';
 
-export type ButtonLook = { variant?: 'primary' | 'outline' | 'text' | 'danger'; isSmall?: boolean; icon?: IconType };
+type ButtonLook = { variant?: 'primary' | 'outline' | 'text' | 'danger'; isSmall?: boolean; icon?: IconType };
 
 function getClassName({ variant = 'outline', isSmall }: ButtonLook): string {
   return clsx(styles.button, styles[variant], isSmall && styles.small);
 }
 
-type ButtonProps = ComponentProps<'button'> & ButtonLook & { isLoading?: boolean };
+export type ButtonProps = ComponentProps<'button'> & ButtonLook & { isLoading?: boolean };
 
-export function Button({ variant, isSmall, icon: Icon, isLoading, disabled, children, ...props }: ButtonProps) {
+export function Button({ variant, isSmall, icon: Icon, isLoading, onClick, children, ...props }: ButtonProps) {
   return (
-    <button type="button" className={getClassName({ variant, isSmall })} disabled={disabled || isLoading} {...props}>
+    <button
+      type="button"
+      className={getClassName({ variant, isSmall })}
+      // The `disabled` attribute would drop the keyboard focus.
+      aria-disabled={isLoading}
+      onClick={isLoading ? (event) => event.preventDefault() : onClick}
+      {...props}
+    >
       {isLoading ? <span className={styles.spinner} /> : Icon && <Icon />}
       {children}
     </button>

@@ -14,7 +14,7 @@
   display: grid;
   grid-template-columns: minmax(0, 1fr);
   gap: 16px;
-  width: min(420px, 100%);
+  width: min(520px, 100%);
   padding: 24px;
   border: 1px solid var(--border);
   border-radius: var(--radius-card);

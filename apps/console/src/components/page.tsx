@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Row } from './layout';
 import styles from './page.module.css';
+import { StaleDataBanner } from './stale-data-banner';
 import { Text, TextLink } from './text';
 
 type PageProps = {
@@ -36,6 +37,7 @@ export function Page({ title, subtitle, breadcrumb, badge, actions, isFullHeight
         </div>
         <Row canWrap>{actions}</Row>
       </div>
+      <StaleDataBanner />
       {children}
     </div>
   );

@@ -1,6 +1,8 @@
+import { getErrorStatus } from '@longbed/api-client';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { IoCloudOfflineOutline } from 'react-icons/io5';
+import type { IconType } from 'react-icons';
+import { IoCloudOfflineOutline, IoLockClosedOutline, IoSearchOutline } from 'react-icons/io5';
 
 import { getErrorMessage } from '@/api/errors';
 import truckUrl from '@/assets/truck-empty.svg';
@@ -44,13 +46,21 @@ export function EmptyState({ title, message, action }: { title: string; message:
   );
 }
 
+/** By HTTP status, the refusals that a retry cannot change. */
+const REFUSAL_LOOKS: Record<number, { title: string; icon: IconType }> = {
+  403: { title: 'No access', icon: IoLockClosedOutline },
+  404: { title: 'Not found', icon: IoSearchOutline },
+  422: { title: 'Not found', icon: IoSearchOutline },
+};
+
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }) {
+  const refusal = REFUSAL_LOOKS[getErrorStatus(error) ?? 0];
   return (
     <div className={styles.state} role="alert">
-      <IconTile icon={IoCloudOfflineOutline} tone="danger" />
-      <Text variant="heading">This didn’t load</Text>
+      <IconTile icon={refusal?.icon ?? IoCloudOfflineOutline} tone={refusal ? 'neutral' : 'danger'} isLarge />
+      <Text variant="heading">{refusal?.title ?? 'This didn’t load'}</Text>
       <p>{getErrorMessage(error)}</p>
-      <Button onClick={onRetry}>Retry</Button>
+      {!refusal && <Button onClick={onRetry}>Retry</Button>}
     </div>
   );
 }
@@ -65,24 +75,8 @@ type QueryStateProps<Data> = {
   children: (data: Data) => ReactNode;
 };
 
-/** Shows a query's data, or its loading or error state. After a failed refresh the last data stays, under a notice. */
-export function QueryState<Data>({ query, skeleton, children }: QueryStateProps<Data>) {
-  const { data, error, refetch } = query;
-  if (data === undefined) return error ? <ErrorState error={error} onRetry={() => refetch()} /> : skeleton;
-
-  const retryButton = (
-    <Button isSmall onClick={() => refetch()}>
-      Retry
-    </Button>
-  );
-  return (
-    <>
-      {query.isRefetchError && (
-        <Banner tone="warning" action={retryButton}>
-          This may be out of date. {getErrorMessage(error)}
-        </Banner>
-      )}
-      {children(data)}
-    </>
-  );
+/** Shows a query's data, or its loading or error state. After a failed refresh the last data stays. */
+export function QueryState<Data>({ query: { data, error, refetch }, skeleton, children }: QueryStateProps<Data>) {
+  if (data !== undefined) return children(data);
+  return error ? <ErrorState error={error} onRetry={() => refetch()} /> : skeleton;
 }

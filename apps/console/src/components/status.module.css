@@ -29,6 +29,12 @@
   border-radius: 50%;
 }
 
+.large {
+  width: 64px;
+  height: 64px;
+  border-radius: var(--radius-card);
+}
+
 .banner {
   display: flex;
   align-items: center;

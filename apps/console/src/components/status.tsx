@@ -1,5 +1,6 @@
 import type { JobStatus } from '@longbed/api-client';
 import { getInitials, jobStatusLabels, jobStatusTones, type Tone } from '@longbed/shared';
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import type { IconType } from 'react-icons';
 import { IoAlertCircleOutline, IoCheckmarkCircleOutline, IoInformationCircleOutline } from 'react-icons/io5';
@@ -48,10 +49,10 @@ export function Avatar({ name }: { name: string }) {
   );
 }
 
-export function IconTile({ icon: Icon, tone }: { icon: IconType; tone: Tone }) {
+export function IconTile({ icon: Icon, tone, isLarge }: { icon: IconType; tone: Tone; isLarge?: boolean }) {
   return (
-    <span className={styles.tile} data-tone={tone}>
-      <Icon />
+    <span className={clsx(styles.tile, isLarge && styles.large)} data-tone={tone}>
+      <Icon size={isLarge ? 28 : undefined} />
     </span>
   );
 }

@@ -14,7 +14,11 @@ type TextProps = {
 
 export function Text({ variant = 'body', tone, isTruncated, children }: TextProps) {
   return (
-    <span className={clsx(styles.text, styles[variant], isTruncated && styles.truncated)} data-tone={tone}>
+    <span
+      className={clsx(styles.text, styles[variant], isTruncated && styles.truncated)}
+      data-tone={tone}
+      title={isTruncated && typeof children === 'string' ? children : undefined}
+    >
       {children}
     </span>
   );

@@ -5,13 +5,13 @@ import { IoLogOutOutline } from 'react-icons/io5';
 import { TwoLineText } from '@/components';
 import popover from '@/components/popover.module.css';
 import { formatContact, getPersonName } from '@/format';
-import { useAgent } from '@/session/agent-context';
+import { useSession } from '@/session/session-context';
 import { useSignOut } from '@/session/use-sign-out';
 
 import styles from './account-menu.module.css';
 
 export function AccountMenu() {
-  const agent = useAgent();
+  const { agent } = useSession();
   const signOut = useSignOut();
 
   return (

@@ -14,6 +14,10 @@
   border-bottom: 1px solid var(--border);
 }
 
+.timezone {
+  flex: none;
+}
+
 .content {
   position: relative;
   grid-area: content;
@@ -51,5 +55,11 @@
 
   .topBar {
     padding: 0 16px;
+  }
+}
+
+@media (max-width: 600px) {
+  .timezone {
+    display: none;
   }
 }

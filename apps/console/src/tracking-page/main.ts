@@ -12,6 +12,7 @@ const POLL_INTERVAL_MS = 5_000;
 // A messaging app may append punctuation to the link.
 const token = /^#([0-9a-f]+)/.exec(location.hash)?.[1];
 let hasLoaded = false;
+let isRefreshing = false;
 
 /** Returns null when the link is unknown, revoked or expired. */
 async function fetchTracking(): Promise<SharedTracking | null> {
@@ -26,7 +27,9 @@ async function fetchTracking(): Promise<SharedTracking | null> {
 }
 
 async function refreshPage(): Promise<void> {
-  if (document.hidden) return;
+  // One request at a time, since a late response would show the driver again after the link has ended.
+  if (document.hidden || isRefreshing) return;
+  isRefreshing = true;
   try {
     const tracking = await fetchTracking();
     renderView(tracking ? buildTrackingView(tracking) : EXPIRED_VIEW);
@@ -36,6 +39,8 @@ async function refreshPage(): Promise<void> {
   } catch {
     if (hasLoaded) getElement('connection-notice').hidden = false;
     else renderView(UNREACHABLE_VIEW);
+  } finally {
+    isRefreshing = false;
   }
 }
 

@@ -6,8 +6,9 @@ import { useColorScheme } from '@/theme/use-color-scheme';
 
 import { AddressCheckCard } from './address-check-card';
 import { getAreaCamera } from './area-camera';
-import { AreaCard, ImportCard } from './area-cards';
+import { AreaCard } from './area-card';
 import { DraftCard } from './draft-card';
+import { ImportCard } from './import-card';
 
 const BoundaryEditor = lazy(async () => ({ default: (await import('./boundary-editor')).BoundaryEditor }));
 
@@ -62,7 +63,7 @@ export function AreaWorkspace({ area }: { area: OpsServiceArea }) {
           <>
             <AreaCard area={area} onEdit={startDraft} />
             <AddressCheckCard onSelect={setCheckedPlace} />
-            <ImportCard mapImport={area.mapImport} />
+            <ImportCard area={area} />
           </>
         )}
       </Stack>

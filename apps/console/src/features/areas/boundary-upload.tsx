@@ -1,35 +1,27 @@
 import { validateServiceAreaBoundary, type BoundaryValidation } from '@longbed/api-client';
 import { useMutation } from '@tanstack/react-query';
-import { useRef } from 'react';
 import { IoCloudUploadOutline } from 'react-icons/io5';
 
-import { getErrorMessage } from '@/api/errors';
-import { Banner, Button } from '@/components';
+import { InvalidFileError } from '@/api/errors';
+import { ErrorBanner, FileButton } from '@/components';
 
 const MAX_FILE_MEGABYTES = 5;
 
-class UnreadableFileError extends Error {}
-
 async function readGeoJson(file: File): Promise<Record<string, unknown>> {
   if (file.size > MAX_FILE_MEGABYTES * 2 ** 20) {
-    throw new UnreadableFileError(`${file.name} is over ${MAX_FILE_MEGABYTES} MB. Simplify the boundary first.`);
+    throw new InvalidFileError(`${file.name} is over ${MAX_FILE_MEGABYTES} MB. Simplify the boundary first.`);
   }
   try {
     return JSON.parse(await file.text());
   } catch {
-    throw new UnreadableFileError(`${file.name} isn’t JSON. Export the boundary as GeoJSON.`);
+    throw new InvalidFileError(`${file.name} isn’t JSON. Export the boundary as GeoJSON.`);
   }
 }
 
+type BoundaryUploadProps = { areaId: string; onUpload: (result: BoundaryValidation) => void };
+
 /** Validates a chosen file on the server and hands over its boundary. Nothing is saved. */
-export function BoundaryUpload({
-  areaId,
-  onUpload,
-}: {
-  areaId: string;
-  onUpload: (result: BoundaryValidation) => void;
-}) {
-  const inputRef = useRef<HTMLInputElement>(null);
+export function BoundaryUpload({ areaId, onUpload }: BoundaryUploadProps) {
   const { mutate, error, isPending } = useMutation({
     mutationFn: async (file: File) =>
       validateServiceAreaBoundary({ path: { area_id: areaId }, body: { geojson: await readGeoJson(file) } }),
@@ -38,24 +30,16 @@ export function BoundaryUpload({
 
   return (
     <>
-      <Button icon={IoCloudUploadOutline} isLoading={isPending} onClick={() => inputRef.current?.click()}>
-        Upload GeoJSON
-      </Button>
-      <input
-        ref={inputRef}
-        type="file"
+      <FileButton
+        icon={IoCloudUploadOutline}
+        inputLabel="GeoJSON file"
         accept=".geojson,.json"
-        aria-label="GeoJSON file"
-        hidden
-        onChange={({ target }) => {
-          if (target.files?.[0]) mutate(target.files[0]);
-          // Choosing the same file again, once it is fixed, must fire another change.
-          target.value = '';
-        }}
-      />
-      {error && (
-        <Banner tone="danger">{error instanceof UnreadableFileError ? error.message : getErrorMessage(error)}</Banner>
-      )}
+        isLoading={isPending}
+        onChoose={([file]) => mutate(file)}
+      >
+        Upload GeoJSON
+      </FileButton>
+      <ErrorBanner error={error} />
     </>
   );
 }

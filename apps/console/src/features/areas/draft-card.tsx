@@ -6,12 +6,11 @@ import {
   type OpsServiceArea,
 } from '@longbed/api-client';
 import { useQuery } from '@tanstack/react-query';
-import { useBlocker } from 'react-router';
+import { useBeforeUnload, useBlocker } from 'react-router';
 
 import { Banner, Button, Card, ConfirmDialog, ErrorBanner, FactList, Row, Skeleton, Text } from '@/components';
-import { formatNumber } from '@/format';
+import { formatAreaSize, formatNumber } from '@/format';
 
-import { formatAreaSize } from './area-cards';
 import { BoundaryUpload } from './boundary-upload';
 
 type DraftCardProps = {
@@ -23,6 +22,7 @@ type DraftCardProps = {
 
 function NavigationGuard({ isChanged }: { isChanged: boolean }) {
   const blocker = useBlocker(isChanged);
+  useBeforeUnload((event) => isChanged && event.preventDefault());
   if (blocker.state !== 'blocked') return null;
   const leaveButton = (
     <Button isSmall autoFocus onClick={() => blocker.proceed()}>

@@ -1,5 +1,4 @@
 import { listAuditEntriesOptions, type AuditEntryResponse } from '@longbed/api-client';
-import { formatFullDate, formatTime } from '@longbed/shared';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { IoClose } from 'react-icons/io5';
 
@@ -7,6 +6,7 @@ import {
   Button,
   EmptyState,
   FilterRow,
+  LocalTime,
   Page,
   PagedList,
   SegmentedControl,
@@ -28,7 +28,12 @@ const COLUMNS: Column<AuditEntryResponse>[] = [
   {
     header: 'When',
     width: 140,
-    renderCell: ({ createdAt }) => <TwoLineText title={formatFullDate(createdAt)} caption={formatTime(createdAt)} />,
+    renderCell: ({ createdAt }) => (
+      <TwoLineText
+        title={<LocalTime timestamp={createdAt} format="date" />}
+        caption={<LocalTime timestamp={createdAt} format="time" />}
+      />
+    ),
   },
   {
     header: 'Agent',

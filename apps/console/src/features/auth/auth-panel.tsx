@@ -5,7 +5,7 @@ import { Logo, Pill, Row, Stack, Text } from '@/components';
 
 import styles from './auth-panel.module.css';
 
-export function AuthPanel({ title, message, children }: { title: string; message?: string; children: ReactNode }) {
+export function AuthPanel({ title, message, children }: { title: string; message: string; children: ReactNode }) {
   return (
     <main className={styles.backdrop}>
       <title>{`${title} · Longbed Ops`}</title>
@@ -26,5 +26,14 @@ export function AuthPanel({ title, message, children }: { title: string; message
         </div>
       </div>
     </main>
+  );
+}
+
+export function SplashScreen() {
+  return (
+    <div className={styles.backdrop} role="status" aria-label="Loading" aria-busy>
+      <title>Longbed Ops</title>
+      <Logo />
+    </div>
   );
 }

@@ -1,19 +1,15 @@
 import {
   approveDriver,
-  approveRenewal,
-  refuseRenewal,
   reinstateDriver,
   rejectDriver,
   suspendDriver,
   type OpsDriverResponse,
-  type PendingRenewal,
 } from '@longbed/api-client';
-import { formatFullDate } from '@longbed/shared';
 
-import { Button, Card, ConfirmDialog, FactList, ReasonDialog, Row } from '@/components';
-import { formatDateTime, getPersonName } from '@/format';
+import { Button, ConfirmDialog, ReasonDialog } from '@/components';
+import { getPersonName } from '@/format';
 
-const REASON_HINT = 'They see this reason in the app.';
+import { REASON_HINT } from './driver-labels';
 
 export function DriverActions({ driver }: { driver: OpsDriverResponse }) {
   const path = { driver_id: driver.id };
@@ -74,40 +70,5 @@ export function DriverActions({ driver }: { driver: OpsDriverResponse }) {
         />
       )}
     </>
-  );
-}
-
-export function RenewalCard({ driver, renewal }: { driver: OpsDriverResponse; renewal: PendingRenewal }) {
-  const path = { driver_id: driver.id };
-  const expiryDate = formatFullDate(renewal.expiresOn);
-
-  return (
-    <Card title="New insurance card">
-      <FactList
-        facts={[
-          { label: 'Valid until', value: expiryDate },
-          { label: 'Sent', value: formatDateTime(renewal.submittedAt) },
-        ]}
-      />
-      <Row gap={8} canWrap>
-        <ConfirmDialog
-          trigger={<Button variant="primary">Approve card…</Button>}
-          title="Approve the new card?"
-          description={`Check that the card shows ${driver.legalName} and runs until ${expiryDate}. It replaces the one on file.`}
-          confirmLabel="Approve card"
-          successMessage="Insurance renewed"
-          onConfirm={() => approveRenewal({ path })}
-        />
-        <ReasonDialog
-          trigger={<Button>Refuse…</Button>}
-          title="Refuse the new card?"
-          description="The driver is asked to upload another."
-          hint={REASON_HINT}
-          confirmLabel="Refuse card"
-          successMessage="Card refused"
-          onConfirm={(body) => refuseRenewal({ path, body })}
-        />
-      </Row>
-    </Card>
   );
 }

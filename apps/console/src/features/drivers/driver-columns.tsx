@@ -1,25 +1,11 @@
-import type { BackgroundCheck, DriverStatus, OpsDriverSummary } from '@longbed/api-client';
+import type { OpsDriverSummary } from '@longbed/api-client';
 import { formatCount, formatFullDate } from '@longbed/shared';
 
-import { Avatar, Pill, Row, Text, TwoLineText, type Column, type StatusLook } from '@/components';
-import { formatContact, formatElapsed, getPersonName } from '@/format';
+import { Avatar, ElapsedTime, Pill, Row, Text, TwoLineText, type Column } from '@/components';
+import { formatContact, getPersonName } from '@/format';
 
-export const DRIVER_STATUS_LOOKS: Record<DriverStatus, StatusLook> = {
-  submitted: { label: 'Applied', tone: 'info' },
-  approved: { label: 'Approved', tone: 'success' },
-  rejected: { label: 'Rejected', tone: 'neutral' },
-  suspended: { label: 'Suspended', tone: 'danger' },
-};
-
-export const BACKGROUND_CHECK_LOOKS: Record<BackgroundCheck, StatusLook> = {
-  pending: { label: 'Pending', tone: 'warning' },
-  clear: { label: 'Clear', tone: 'success' },
-  failed: { label: 'Failed', tone: 'danger' },
-};
-
-export function formatTruck({ truckYear, truckMake, truckModel }: OpsDriverSummary): string {
-  return `${truckYear} ${truckMake} ${truckModel}`;
-}
+import { BACKGROUND_CHECK_LOOKS, formatTruck } from './driver-labels';
+import { DriverStatusPills } from './driver-status-pills';
 
 const nameColumn: Column<OpsDriverSummary> = {
   header: 'Driver',
@@ -58,7 +44,12 @@ export const APPLICATION_COLUMNS: Column<OpsDriverSummary>[] = [
     width: 170,
     renderCell: (driver) => <Pill {...BACKGROUND_CHECK_LOOKS[driver.backgroundCheck]} />,
   },
-  { header: 'Waiting', width: 130, isNumeric: true, renderCell: (driver) => formatElapsed(driver.submittedAt) },
+  {
+    header: 'Waiting',
+    width: 130,
+    isNumeric: true,
+    renderCell: (driver) => <ElapsedTime since={driver.submittedAt} />,
+  },
 ];
 
 export const DRIVER_COLUMNS: Column<OpsDriverSummary>[] = [
@@ -66,12 +57,7 @@ export const DRIVER_COLUMNS: Column<OpsDriverSummary>[] = [
   {
     header: 'Status',
     width: 180,
-    renderCell: (driver) => (
-      <Row gap={6}>
-        <Pill {...DRIVER_STATUS_LOOKS[driver.status]} />
-        {driver.isOnline && <Pill tone="accent" label="Online" />}
-      </Row>
-    ),
+    renderCell: (driver) => <DriverStatusPills driver={driver} />,
   },
   truckColumn,
   insuranceColumn,

@@ -1,5 +1,5 @@
 import { getOpsDriverOptions, type OpsDriverResponse } from '@longbed/api-client';
-import { formatCount, formatFullDate } from '@longbed/shared';
+import { formatCount } from '@longbed/shared';
 import { useQuery } from '@tanstack/react-query';
 import { useMatch, useParams } from 'react-router';
 
@@ -10,9 +10,9 @@ import {
   Columns,
   DetailSkeleton,
   FactList,
+  LocalTime,
   Page,
   PhotoViewer,
-  Pill,
   QueryState,
   Row,
   Stack,
@@ -21,9 +21,11 @@ import {
 } from '@/components';
 import { formatPhone, getPersonName } from '@/format';
 
-import { DriverActions, RenewalCard } from './driver-actions';
-import { DRIVER_STATUS_LOOKS, formatTruck } from './driver-columns';
+import { DriverActions } from './driver-actions';
+import { DRIVER_STATUS_LOOKS, formatTruck } from './driver-labels';
+import { DriverStatusPills } from './driver-status-pills';
 import { EligibilityCard } from './eligibility-card';
+import { RenewalCard } from './renewal-card';
 
 function listDocuments({ renewal, insurancePhotoUrl, truckPhotoUrl }: OpsDriverResponse): ViewerPhoto[] {
   const urlsByLabel = {
@@ -45,7 +47,7 @@ function DetailsCard({ driver }: { driver: OpsDriverResponse }) {
           { label: 'Plate', value: <Text variant="mono">{driver.plate}</Text> },
           email && { label: 'Email', value: email },
           phone && { label: 'Phone', value: formatPhone(phone) },
-          { label: 'Applied', value: formatFullDate(driver.submittedAt) },
+          { label: 'Applied', value: <LocalTime timestamp={driver.submittedAt} format="date" /> },
           ratingAverage !== null && {
             label: 'Rating',
             value: `${ratingAverage.toFixed(2)} from ${formatCount(ratingCount, 'rating')}`,
@@ -105,16 +107,9 @@ export function DriverPage() {
   return (
     <Page
       key={driverId}
-      title={driver ? getPersonName(driver) : 'Driver'}
+      title={driver ? getPersonName(driver) : isApplication ? 'Application' : 'Driver'}
       breadcrumb={isApplication ? { label: 'Applications', to: '/applications' } : { label: 'Drivers', to: '/drivers' }}
-      badge={
-        driver && (
-          <>
-            <Pill {...DRIVER_STATUS_LOOKS[driver.status]} />
-            {driver.isOnline && <Pill tone="accent" label="Online" />}
-          </>
-        )
-      }
+      badge={driver && <DriverStatusPills driver={driver} />}
       actions={driver && <DriverActions driver={driver} />}
     >
       <QueryState query={query} skeleton={<DetailSkeleton />}>

@@ -5,7 +5,7 @@ import { IoAlert, IoCheckmark } from 'react-icons/io5';
 
 import { ActionDialog, Button, Card, ChoiceField, IconTile, Row, TwoLineText } from '@/components';
 
-import { BACKGROUND_CHECK_LOOKS } from './driver-columns';
+import { BACKGROUND_CHECK_LOOKS } from './driver-labels';
 
 type ChecklistRowProps = { isMet: boolean; title: string; caption: string; children?: ReactNode };
 

@@ -6,7 +6,6 @@ import {
   ActionDialog,
   buildMoneySchema,
   Button,
-  formatTypedMoney,
   MoneyField,
   ReasonDialog,
   ReasonField,
@@ -14,7 +13,8 @@ import {
 } from '@/components';
 import { getPersonName } from '@/format';
 
-import { OpenThreadDialog } from './job-threads';
+import { OpenThreadDialog } from './open-thread-dialog';
+import { formatSettlementLabel } from './settlement-label';
 
 function buildEndJobSchema(job: OpsJob) {
   const amountSchema = buildMoneySchema(0, job.fareCents);
@@ -48,10 +48,10 @@ function CancelDialog({ job }: { job: OpsJob }) {
     <ActionDialog
       trigger={<Button variant="danger">Cancel job…</Button>}
       title="Cancel this job?"
-      description={`The ${formatMoney(job.fareCents)} hold on the card is released, apart from any charge. This can’t be undone.`}
+      description={`The ${formatMoney(job.fareCents)} hold on the card is released${job.driver ? ', apart from any charge' : ''}. This can’t be undone.`}
       schema={buildEndJobSchema(job)}
       defaultValues={{ chargeCents: formatMoney(0), driverPayCents: formatMoney(0), reason: '' }}
-      confirmLabel={(text) => `Cancel and charge ${formatTypedMoney(text.chargeCents)}`}
+      confirmLabel={(text) => (job.driver ? formatSettlementLabel('Cancel', text) : 'Cancel at no charge')}
       successMessage="Job cancelled"
       onConfirm={(body) => cancelOpsJob({ path: { job_id: job.id }, body })}
     >
@@ -72,7 +72,7 @@ function CompleteDialog({ job }: { job: OpsJob }) {
         driverPayCents: formatMoney(job.driverShareCents),
         reason: '',
       }}
-      confirmLabel={(text) => `Complete and charge ${formatTypedMoney(text.chargeCents)}`}
+      confirmLabel={(text) => formatSettlementLabel('Complete', text)}
       successMessage="Job completed"
       onConfirm={(body) => completeOpsJob({ path: { job_id: job.id }, body })}
     >

@@ -1,8 +1,8 @@
 import type { OpsJobSummary } from '@longbed/api-client';
 import { formatDate, formatMoney, formatTime, joinDetails, sizeTierLabels } from '@longbed/shared';
 
-import { JobStatusPill, Pill, TwoLineText, type Column } from '@/components';
-import { formatElapsed, formatReference, getPersonName } from '@/format';
+import { ElapsedTime, JobStatusPill, Pill, TwoLineText, type Column } from '@/components';
+import { formatReference, getPersonName } from '@/format';
 
 export function getJobPath(job: { id: string }): string {
   return `/jobs/${job.id}`;
@@ -56,5 +56,5 @@ export const LIVE_JOB_COLUMNS: Column<OpsJobSummary>[] = [
   { ...itemColumn, header: 'Live job' },
   statusColumn,
   peopleColumn,
-  { header: 'Age', width: 110, isNumeric: true, renderCell: (job) => formatElapsed(job.createdAt) },
+  { header: 'Age', width: 110, isNumeric: true, renderCell: (job) => <ElapsedTime since={job.createdAt} /> },
 ];

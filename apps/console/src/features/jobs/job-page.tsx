@@ -5,18 +5,20 @@ import { useParams } from 'react-router';
 import { Banner, Card, Columns, DetailSkeleton, JobStatusPill, Page, QueryState, Skeleton, Stack } from '@/components';
 import { formatReference } from '@/format';
 
-import { ChatsCard, OffersCard, PhotosCard } from './evidence-cards';
+import { ChatsCard } from './chats-card';
 import { JobActions } from './job-actions';
 import { hasFailedPayment } from './job-columns';
 import { JobMap } from './job-map';
-import { JobThreadsCard } from './job-threads';
 import { RefundDialog, SettleDialog, WriteOffDialog } from './money-actions';
 import { MoneyDetails } from './money-details';
+import { OffersCard } from './offers-card';
+import { PhotosCard } from './photos-card';
 import { DetailsCard, PeopleCard, StopsCard } from './summary-cards';
+import { ThreadsCard } from './threads-card';
 import { TimelineCard } from './timeline-card';
 
-// Pings are not sent to ops, so the page polls while a truck is moving.
-const POSITION_REFETCH_INTERVAL_MS = 5_000;
+// Pings and offers are not sent to ops, so the page polls while a truck is moving or a search runs.
+const LIVE_REFETCH_INTERVAL_MS = 5_000;
 
 function JobNotices({ job }: { job: OpsJob }) {
   return (
@@ -36,7 +38,8 @@ export function JobPage() {
   const path = { job_id: jobId };
   const jobQuery = useQuery({
     ...getOpsJobOptions({ path }),
-    refetchInterval: ({ state }) => (state.data?.driverPosition ? POSITION_REFETCH_INTERVAL_MS : false),
+    refetchInterval: ({ state }) =>
+      state.data?.driverPosition || state.data?.status === 'searching' ? LIVE_REFETCH_INTERVAL_MS : false,
   });
   const moneyQuery = useQuery(getJobMoneyOptions({ path }));
   const { data: loadedJob } = jobQuery;
@@ -52,9 +55,9 @@ export function JobPage() {
         loadedJob && (
           <>
             <JobActions job={loadedJob} />
-            {money?.canSettle && <SettleDialog jobId={jobId} money={money} />}
-            {money?.canWriteOff && <WriteOffDialog jobId={jobId} money={money} />}
-            {money && money.capturedCents > 0 && <RefundDialog jobId={jobId} money={money} />}
+            {money?.canSettle && <SettleDialog job={loadedJob} money={money} />}
+            {money?.canWriteOff && <WriteOffDialog job={loadedJob} money={money} />}
+            {money && money.capturedCents > 0 && <RefundDialog job={loadedJob} money={money} />}
           </>
         )
       }
@@ -70,14 +73,14 @@ export function JobPage() {
                 <PeopleCard job={job} />
                 <ChatsCard jobId={jobId} timezone={job.timezone} />
                 <OffersCard offers={job.offers} />
-                <JobThreadsCard jobId={jobId} />
+                <ThreadsCard jobId={jobId} />
               </Stack>
               <Stack gap={20}>
                 <StopsCard job={job} />
                 <TimelineCard job={job} />
                 <Card title="Money">
                   <QueryState query={moneyQuery} skeleton={<Skeleton height={20} rowCount={4} />}>
-                    {(jobMoney) => <MoneyDetails jobId={jobId} money={jobMoney} timezone={job.timezone} />}
+                    {(jobMoney) => <MoneyDetails job={job} money={jobMoney} />}
                   </QueryState>
                 </Card>
                 <DetailsCard job={job} />

@@ -5,9 +5,10 @@ import {
   writeOffJob,
   zAdjustmentRequest,
   type JobMoney,
+  type OpsJob,
 } from '@longbed/api-client';
 import { formatMoney } from '@longbed/shared';
-import { useFormContext } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import {
@@ -22,8 +23,12 @@ import {
   reasonSchema,
   Row,
 } from '@/components';
+import { getPersonName } from '@/format';
 
-type MoneyDialogProps = { jobId: string; money: JobMoney };
+import { findLateDriver, listJobDrivers } from './job-drivers';
+import { formatSettlementLabel } from './settlement-label';
+
+type MoneyDialogProps = { job: OpsJob; money: JobMoney };
 
 const MAX_ADJUSTMENT_CENTS = zAdjustmentRequest.shape.amountCents.maxValue ?? Infinity;
 const DIRECTION_LABELS = { add: 'Add to their pay', deduct: 'Deduct from their pay' };
@@ -46,12 +51,12 @@ function FullRefundButton({ refundableCents }: { refundableCents: number }) {
   );
 }
 
-function DriverField({ drivers }: Pick<JobMoney, 'drivers'>) {
-  const optionLabels = Object.fromEntries(drivers.map(({ id, name }) => [id, name || 'Deleted account']));
+function DriverField({ job }: { job: OpsJob }) {
+  const optionLabels = Object.fromEntries(listJobDrivers(job).map((driver) => [driver.id, getPersonName(driver)]));
   return <ChoiceField name="driverId" label="Driver" optionLabels={optionLabels} />;
 }
 
-export function RefundDialog({ jobId, money: { refundableCents } }: MoneyDialogProps) {
+export function RefundDialog({ job, money: { refundableCents } }: MoneyDialogProps) {
   return (
     <ActionDialog
       trigger={
@@ -65,7 +70,7 @@ export function RefundDialog({ jobId, money: { refundableCents } }: MoneyDialogP
       defaultValues={{ amountCents: '', reason: '' }}
       confirmLabel={(text) => `Refund ${formatTypedMoney(text.amountCents)}`}
       successMessage="Refund sent"
-      onConfirm={(values, id) => refundJob({ path: { job_id: jobId }, body: { id, ...values } })}
+      onConfirm={(values, id) => refundJob({ path: { job_id: job.id }, body: { id, ...values } })}
     >
       <MoneyField name="amountCents" label="Amount" hint={`Up to ${formatMoney(refundableCents)}.`} />
       <FullRefundButton refundableCents={refundableCents} />
@@ -74,7 +79,7 @@ export function RefundDialog({ jobId, money: { refundableCents } }: MoneyDialogP
   );
 }
 
-export function WriteOffDialog({ jobId, money }: MoneyDialogProps) {
+export function WriteOffDialog({ job, money }: MoneyDialogProps) {
   const amount = formatMoney(money.dueCents);
   return (
     <ReasonDialog
@@ -83,29 +88,29 @@ export function WriteOffDialog({ jobId, money }: MoneyDialogProps) {
       description="Longbed stops collecting it and the customer can book again. The driver keeps their pay."
       confirmLabel={`Write off ${amount}`}
       successMessage="Charge written off"
-      onConfirm={(body) => writeOffJob({ path: { job_id: jobId }, body })}
+      onConfirm={(body) => writeOffJob({ path: { job_id: job.id }, body })}
     />
   );
 }
 
-export function AdjustPayDialog({ jobId, money: { drivers } }: MoneyDialogProps) {
+export function AdjustPayDialog({ job }: { job: OpsJob }) {
   return (
     <ActionDialog
       trigger={<Button isSmall>Adjust driver pay…</Button>}
       title="Adjust the driver’s pay"
       description="It counts toward their next payout. The customer’s charge stays the same."
       schema={adjustmentSchema}
-      defaultValues={{ driverId: drivers.at(-1)?.id ?? '', direction: 'add', amountCents: '', reason: '' }}
+      defaultValues={{ driverId: listJobDrivers(job)[0]?.id ?? '', direction: 'add', amountCents: '', reason: '' }}
       confirmLabel={(text) => `${text.direction === 'add' ? 'Add' : 'Deduct'} ${formatTypedMoney(text.amountCents)}`}
       successMessage="Driver pay adjusted"
       onConfirm={({ direction, amountCents, ...values }, id) =>
         adjustDriverPay({
-          path: { job_id: jobId },
+          path: { job_id: job.id },
           body: { id, ...values, amountCents: direction === 'add' ? amountCents : -amountCents },
         })
       }
     >
-      <DriverField drivers={drivers} />
+      <DriverField job={job} />
       <ChoiceField name="direction" label="Change" optionLabels={DIRECTION_LABELS} />
       <MoneyField name="amountCents" label="Amount" hint={`Up to ${formatMoney(MAX_ADJUSTMENT_CENTS)}.`} />
       <ReasonField hint="The driver sees this beside the amount." />
@@ -113,8 +118,17 @@ export function AdjustPayDialog({ jobId, money: { drivers } }: MoneyDialogProps)
   );
 }
 
-export function SettleDialog({ jobId, money }: MoneyDialogProps) {
-  const { drivers, fareCents, capturedCents, chargeCents, driverPayCents } = money;
+function AddedPayField({ money }: { money: JobMoney }) {
+  const driverId = useWatch({ name: 'driverId' });
+  const earnedCents = money.ledgerEntries
+    .filter((entry) => entry.driverId === driverId)
+    .reduce((total, entry) => total + entry.amountCents, 0);
+  const hint = `They have earned ${formatMoney(earnedCents)} on this job so far.`;
+  return <MoneyField name="driverPayCents" label="Add to the driver’s pay" hint={hint} />;
+}
+
+export function SettleDialog({ job, money }: MoneyDialogProps) {
+  const { fareCents, capturedCents, chargeCents } = money;
   const schema = z.object({
     driverId: z.string(),
     chargeCents: buildMoneySchema(capturedCents, fareCents),
@@ -129,26 +143,22 @@ export function SettleDialog({ jobId, money }: MoneyDialogProps) {
       description="The driver loaded before hearing that the job was cancelled. Decide what the haul costs and pays."
       schema={schema}
       defaultValues={{
-        driverId: drivers.at(-1)?.id ?? '',
+        driverId: findLateDriver(job)?.id ?? '',
         chargeCents: formatMoney(chargeCents ?? 0),
         driverPayCents: formatMoney(0),
         reason: '',
       }}
-      confirmLabel={(text) => `Settle at ${formatTypedMoney(text.chargeCents)}`}
+      confirmLabel={(text) => formatSettlementLabel('Settle', text)}
       successMessage="Haul settled"
-      onConfirm={(values, id) => settleCancelledJob({ path: { job_id: jobId }, body: { id, ...values } })}
+      onConfirm={(values, id) => settleCancelledJob({ path: { job_id: job.id }, body: { id, ...values } })}
     >
       <MoneyField
         name="chargeCents"
         label="Total charge"
         hint={`${formatMoney(capturedCents)} is already captured. The fare is ${formatMoney(fareCents)}.`}
       />
-      <DriverField drivers={drivers} />
-      <MoneyField
-        name="driverPayCents"
-        label="Add to the driver’s pay"
-        hint={`They have earned ${formatMoney(driverPayCents)} so far.`}
-      />
+      <DriverField job={job} />
+      <AddedPayField money={money} />
       <ReasonField hint="The driver sees this beside the amount." />
     </ActionDialog>
   );

@@ -1,8 +1,8 @@
-import type { JobMoney, JobPaymentStatus, OpsPayment } from '@longbed/api-client';
+import type { JobMoney, JobPaymentStatus, OpsJob, OpsPayment } from '@longbed/api-client';
 import { formatMoney, formatSignedMoney, joinDetails } from '@longbed/shared';
 
 import { FactList, Pill, Row, Stack, Text, type StatusLook } from '@/components';
-import { formatDateTime, formatIdentifier } from '@/format';
+import { formatIdentifier, formatInTimezone } from '@/format';
 
 import styles from './job.module.css';
 import { AdjustPayDialog } from './money-actions';
@@ -50,7 +50,7 @@ function listTransactions({ payments, refunds, ledgerEntries }: JobMoney): Trans
   return transactions.sort((first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt));
 }
 
-export function MoneyDetails({ jobId, money, timezone }: { jobId: string; money: JobMoney; timezone: string }) {
+export function MoneyDetails({ job, money }: { job: OpsJob; money: JobMoney }) {
   const { chargeCents, fareCents, rating } = money;
 
   return (
@@ -72,7 +72,7 @@ export function MoneyDetails({ jobId, money, timezone }: { jobId: string; money:
           <li key={id}>
             <Stack gap={0}>
               <Text>{title}</Text>
-              <Text variant="caption">{joinDetails(formatDateTime(createdAt, timezone), detail)}</Text>
+              <Text variant="caption">{joinDetails(formatInTimezone(createdAt, job.timezone), detail)}</Text>
             </Stack>
             <data value={amount}>{amount}</data>
           </li>
@@ -80,7 +80,7 @@ export function MoneyDetails({ jobId, money, timezone }: { jobId: string; money:
       </ol>
       {money.drivers.length > 0 && (
         <Row>
-          <AdjustPayDialog jobId={jobId} money={money} />
+          <AdjustPayDialog job={job} />
         </Row>
       )}
     </>

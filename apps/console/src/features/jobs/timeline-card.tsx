@@ -1,8 +1,8 @@
 import type { OpsJob } from '@longbed/api-client';
-import { formatDate, formatDay, formatTime } from '@longbed/shared';
+import { formatDate, formatDay, joinDetails } from '@longbed/shared';
 
-import { Card, Stack, Text } from '@/components';
-import { formatDateTime } from '@/format';
+import { Card, LocalTime, Stack, Text } from '@/components';
+import { formatTimezone } from '@/format';
 
 import styles from './job.module.css';
 import { describeEvent } from './timeline';
@@ -12,7 +12,10 @@ export function TimelineCard({ job }: { job: OpsJob }) {
   const events = job.timeline.filter((event) => event.action !== 'depart');
 
   return (
-    <Card title="Timeline" action={<Text variant="caption">{formatDay(job.createdAt)}</Text>}>
+    <Card
+      title="Timeline"
+      action={<Text variant="caption">{joinDetails(formatDay(job.createdAt), formatTimezone(job.timezone))}</Text>}
+    >
       <ol className={styles.timeline}>
         {events.map((event) => {
           const { title, caption, tone } = describeEvent(event, job.offers);
@@ -23,7 +26,11 @@ export function TimelineCard({ job }: { job: OpsJob }) {
                 <Text>{title}</Text>
                 <Text variant="caption">{caption}</Text>
               </Stack>
-              <time dateTime={event.createdAt}>{(isBookingDay ? formatTime : formatDateTime)(event.createdAt)}</time>
+              <LocalTime
+                timestamp={event.createdAt}
+                timezone={job.timezone}
+                format={isBookingDay ? 'time' : 'dateTime'}
+              />
             </li>
           );
         })}

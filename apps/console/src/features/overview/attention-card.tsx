@@ -11,8 +11,8 @@ import {
   IoLocateOutline,
 } from 'react-icons/io5';
 
-import { Button, Card, IconTile, LinkRow, Row, Stack, Text, TextLink, TwoLineText } from '@/components';
-import { formatElapsed, getPersonName } from '@/format';
+import { Button, Card, ElapsedTime, IconTile, LinkRow, Row, Stack, Text, TextLink, TwoLineText } from '@/components';
+import { getPersonName } from '@/format';
 
 const COLLAPSED_ITEM_COUNT = 3;
 
@@ -75,7 +75,7 @@ function GroupRows({ group }: { group: AttentionGroup }) {
           leading={<IconTile icon={icon} tone={tone} />}
           title={getPersonName({ displayName: item.personName })}
           caption={describeItem(item)}
-          trailing={formatElapsed(item.since)}
+          trailing={<ElapsedTime since={item.since} />}
         />
       ))}
       {items.length < group.items.length && (

@@ -1,6 +1,6 @@
 .figures {
-  display: flex;
-  flex-wrap: wrap;
+  display: grid;
+  grid-template-columns: 1.4fr repeat(4, 1fr);
   gap: 12px;
   color: var(--text-secondary);
   font-size: 13px;
@@ -8,7 +8,6 @@
 }
 
 .figures > div {
-  flex: 1 1 120px;
   padding: 16px 20px;
   border: 1px solid var(--border);
   border-radius: var(--radius-card);
@@ -31,13 +30,29 @@
 }
 
 .figures > div:first-child {
-  flex-basis: 180px;
   border-color: var(--accent-border);
   background: linear-gradient(140deg, var(--glow-start), var(--glow-end));
 }
 
 .figures > div:first-child .value {
   color: var(--accent-text);
+}
+
+/* Sales spans two columns, so that the five figures fill their rows. */
+@media (max-width: 1100px) {
+  .figures {
+    grid-template-columns: repeat(3, 1fr);
+  }
+
+  .figures > div:first-child {
+    grid-column: span 2;
+  }
+}
+
+@media (max-width: 520px) {
+  .figures {
+    grid-template-columns: repeat(2, 1fr);
+  }
 }
 
 .bars {

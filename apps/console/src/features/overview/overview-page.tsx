@@ -5,8 +5,9 @@ import { Card, Columns, DetailSkeleton, Page, QueryState, Stack, Table, Text } f
 import { getJobPath, LIVE_JOB_COLUMNS } from '@/features/jobs/job-columns';
 
 import { AttentionCard } from './attention-card';
-import { DailyChart, TodayFigures } from './figures';
+import { DailyChart } from './daily-chart';
 import { FleetMap } from './fleet-map';
+import { FiguresSkeleton, TodayFigures } from './today-figures';
 
 const OVERVIEW_REFETCH_INTERVAL_MS = 5_000;
 
@@ -15,7 +16,15 @@ export function OverviewPage() {
 
   return (
     <Page title="Overview">
-      <QueryState query={query} skeleton={<DetailSkeleton />}>
+      <QueryState
+        query={query}
+        skeleton={
+          <>
+            <FiguresSkeleton />
+            <DetailSkeleton />
+          </>
+        }
+      >
         {({ drivers, jobs, attention }) => (
           <>
             <TodayFigures drivers={drivers} />

@@ -10,6 +10,7 @@ import {
   Columns,
   DetailSkeleton,
   FactList,
+  LocalTime,
   Page,
   Pill,
   QueryState,
@@ -18,7 +19,7 @@ import {
   TwoLineText,
   type Column,
 } from '@/components';
-import { formatDateTime, formatIdentifier, formatReference } from '@/format';
+import { formatIdentifier, formatReference } from '@/format';
 
 import { formatAccount, getDriverName, PAYOUT_STATUS_LOOKS } from './payout-labels';
 
@@ -31,7 +32,7 @@ const COLUMNS: Column<EarningsLine>[] = [
     header: 'Job',
     renderCell: (entry) => <TwoLineText title={entry.itemDescription} caption={describeEntry(entry)} />,
   },
-  { header: 'Earned', width: 160, renderCell: (entry) => formatDateTime(entry.earnedAt) },
+  { header: 'Earned', width: 160, renderCell: (entry) => <LocalTime timestamp={entry.earnedAt} /> },
   { header: 'Amount', width: 120, isNumeric: true, renderCell: (entry) => formatMoney(entry.amountCents) },
 ];
 
@@ -66,7 +67,7 @@ export function PayoutPage() {
                     { label: 'Total', value: <Text variant="strong">{formatMoney(totals.totalCents)}</Text> },
                     { label: 'Earned through', value: formatDay(payout.periodEnd) },
                     { label: 'Account', value: formatAccount(payout) },
-                    payout.sentAt && { label: 'Sent', value: formatDateTime(payout.sentAt) },
+                    payout.sentAt && { label: 'Sent', value: <LocalTime timestamp={payout.sentAt} /> },
                   ]}
                 />
               </Card>

@@ -8,6 +8,7 @@ import {
   Button,
   EmptyState,
   FilterRow,
+  LocalTime,
   Page,
   PagedList,
   Pill,
@@ -18,7 +19,6 @@ import {
   useListParams,
   type Column,
 } from '@/components';
-import { formatDateTime } from '@/format';
 
 import { formatAccount, getDriverName, PAYOUT_STATUS_LOOKS } from './payout-labels';
 
@@ -37,7 +37,7 @@ const COLUMNS: Column<OpsPayoutSummary>[] = [
   { header: 'Status', width: 110, renderCell: (payout) => <Pill {...PAYOUT_STATUS_LOOKS[payout.status]} /> },
   { header: 'Account', renderCell: (payout) => <Text isTruncated>{formatAccount(payout)}</Text> },
   { header: 'Earned through', width: 150, renderCell: (payout) => formatDay(payout.periodEnd) },
-  { header: 'Sent', width: 150, renderCell: ({ sentAt }) => (sentAt ? formatDateTime(sentAt) : '–') },
+  { header: 'Sent', width: 150, renderCell: ({ sentAt }) => (sentAt ? <LocalTime timestamp={sentAt} /> : '–') },
   { header: 'Amount', width: 120, isNumeric: true, renderCell: (payout) => formatMoney(payout.amountCents) },
 ];
 

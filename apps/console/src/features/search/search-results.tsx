@@ -1,13 +1,13 @@
 import type { SearchResults } from '@longbed/api-client';
-import { joinDetails } from '@longbed/shared';
+import { formatDate, joinDetails } from '@longbed/shared';
 import type { ReactNode } from 'react';
 import type { IconType } from 'react-icons';
 import { IoCarOutline, IoCubeOutline, IoPersonOutline, IoSearchOutline } from 'react-icons/io5';
 
 import { JobStatusPill, Text } from '@/components';
-import { formatContact, formatDateTime, formatReference, getPersonName } from '@/format';
+import { formatContact, formatReference, getPersonName } from '@/format';
 
-export type SearchOption = { path: string; icon: IconType; title: string; caption?: string; trailing?: ReactNode };
+type SearchOption = { path: string; icon: IconType; title: string; caption?: string; trailing?: ReactNode };
 
 /** The first option searches the jobs list, so that Enter works before any result has arrived. */
 export function buildSearchOptions(text: string, results: SearchResults | undefined): SearchOption[] {
@@ -22,7 +22,7 @@ export function buildSearchOptions(text: string, results: SearchResults | undefi
     path: `/jobs/${job.id}`,
     icon: IoCubeOutline,
     title: job.itemDescription,
-    caption: joinDetails(formatReference(job.id), getPersonName(job.customer), formatDateTime(job.createdAt)),
+    caption: joinDetails(formatReference(job.id), getPersonName(job.customer), formatDate(job.createdAt)),
     trailing: <JobStatusPill status={job.status} />,
   }));
   const allJobsPath = `/jobs?${new URLSearchParams({ q: text })}`;

@@ -3,10 +3,10 @@ import { formatMoney } from '@longbed/shared';
 import { useQuery } from '@tanstack/react-query';
 
 import { ButtonLink, Card, FactList, JobStatusPill, QueryState, Skeleton, Text } from '@/components';
-import { PhotoGroups } from '@/features/jobs/evidence-cards';
 import { getJobPath } from '@/features/jobs/job-columns';
+import { PhotoGroups } from '@/features/jobs/photos-card';
 import { StopList } from '@/features/jobs/summary-cards';
-import { formatDateTime, getPersonName } from '@/format';
+import { formatInTimezone, getPersonName } from '@/format';
 
 import styles from './support.module.css';
 
@@ -23,7 +23,7 @@ export function LinkedJob({ jobId }: { jobId: string }) {
               <StopList job={job} />
               <FactList
                 facts={[
-                  { label: 'Booked', value: formatDateTime(job.createdAt) },
+                  { label: 'Booked', value: formatInTimezone(job.createdAt, job.timezone) },
                   { label: 'Customer', value: getPersonName(job.customer) },
                   job.driver && { label: 'Driver', value: getPersonName(job.driver) },
                   { label: 'Price', value: formatMoney(job.chargeCents ?? job.fareCents) },

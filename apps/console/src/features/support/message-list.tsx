@@ -1,8 +1,6 @@
 import type { MessageResponse } from '@longbed/api-client';
-import { joinDetails } from '@longbed/shared';
 
-import { PhotoGallery, Text } from '@/components';
-import { formatDateTime } from '@/format';
+import { LocalTime, PhotoGallery, Text } from '@/components';
 
 import styles from './message-list.module.css';
 
@@ -26,7 +24,8 @@ export function MessageList({ messages, isOutgoing, timezone }: MessageListProps
           )}
           {message.body && <p>{message.body}</p>}
           <Text variant="caption">
-            {joinDetails(message.senderFirstName, formatDateTime(message.sentAt, timezone))}
+            {message.senderFirstName && `${message.senderFirstName} · `}
+            <LocalTime timestamp={message.sentAt} timezone={timezone} />
           </Text>
         </li>
       ))}

@@ -3,8 +3,18 @@ import { joinDetails } from '@longbed/shared';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { NavLink, useLocation, useParams } from 'react-router';
 
-import { EmptyState, Page, PagedList, Row, SegmentedControl, SelectField, Text, useListParams } from '@/components';
-import { formatElapsed, getPersonName } from '@/format';
+import {
+  ElapsedTime,
+  EmptyState,
+  Page,
+  PagedList,
+  Row,
+  SegmentedControl,
+  SelectField,
+  Text,
+  useListParams,
+} from '@/components';
+import { getPersonName } from '@/format';
 
 import styles from './support.module.css';
 import { TOPIC_LABELS } from './thread-labels';
@@ -23,9 +33,9 @@ function ThreadLink({ thread }: { thread: OpsThreadSummary }) {
         <Text variant="strong" isTruncated>
           {getPersonName(user)}
         </Text>
-        <time dateTime={statusChangedAt} data-tone={status === 'waiting' ? 'accent' : 'neutral'}>
-          {formatElapsed(statusChangedAt)}
-        </time>
+        <span className={styles.waitingTime} data-tone={status === 'waiting' ? 'accent' : 'neutral'}>
+          <ElapsedTime since={statusChangedAt} />
+        </span>
       </Row>
       <Text isTruncated>{lastMessagePreview}</Text>
       <Text variant="caption" isTruncated>

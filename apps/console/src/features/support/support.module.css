@@ -47,7 +47,7 @@
   background: var(--accent-tint);
 }
 
-.threadLink time {
+.waitingTime {
   color: var(--tone);
   font-size: 13px;
   white-space: nowrap;
@@ -64,6 +64,7 @@
   padding: 32px;
 }
 
+.threadSkeleton,
 .threadHeader,
 .replyForm {
   display: flex;
@@ -78,6 +79,50 @@
 
 .replyForm {
   border-top: 1px solid var(--border);
+}
+
+.assigneeName {
+  max-width: 130px;
+}
+
+.assigneeMenu {
+  width: 260px;
+  max-height: 320px;
+  overflow-y: auto;
+}
+
+.assigneeItem {
+  justify-content: space-between;
+}
+
+.attachments {
+  display: flex;
+  gap: 8px;
+}
+
+.attachments li {
+  position: relative;
+}
+
+.attachments img {
+  display: block;
+  width: 72px;
+  height: 72px;
+  border-radius: var(--radius-control);
+  background: var(--subtle);
+  object-fit: cover;
+}
+
+.attachments button {
+  position: absolute;
+  top: 4px;
+  right: 4px;
+  display: grid;
+  place-items: center;
+  width: 24px;
+  height: 24px;
+  border-radius: 50%;
+  background: var(--card);
 }
 
 /* Reversed, so that the browser keeps the newest message in view. */
