@@ -11,8 +11,8 @@ const VIEWPORTS = [
   { width: 820, height: 1100 },
 ];
 const TALL_VIEWPORTS = [
-  { width: 1440, height: 1500 },
-  { width: 820, height: 2500 },
+  { width: 1440, height: 1650 },
+  { width: 820, height: 2100 },
 ];
 
 /** A page scrolls inside the layout, so only a tall window shows all of a long one. */

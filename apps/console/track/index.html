@@ -24,6 +24,7 @@
         </div>
         <button id="retry" type="button" hidden>Retry</button>
       </section>
+      <div id="skeleton"></div>
       <ol id="steps" aria-label="Progress" hidden>
         <li>Booked</li>
         <li>En route</li>

@@ -25,7 +25,17 @@
   align-items: start;
 }
 
-@media (max-width: 1100px) {
+@container page (width < 920px) {
+  .columns {
+    grid-template-columns: minmax(0, 1fr) 320px;
+  }
+
+  .columns.withTable {
+    grid-template-columns: minmax(0, 1fr);
+  }
+}
+
+@container page (width < 740px) {
   .columns {
     grid-template-columns: minmax(0, 1fr);
   }
@@ -56,6 +66,11 @@
   gap: 6px;
 }
 
+/* Inter’s tabular figures also widen hyphens, so only lists of amounts use them. */
+.numeric {
+  font-variant-numeric: tabular-nums;
+}
+
 .facts > div {
   display: flex;
   justify-content: space-between;
@@ -69,7 +84,6 @@
 
 .facts dd {
   min-width: 0;
-  font-variant-numeric: tabular-nums;
   overflow-wrap: anywhere;
   text-align: right;
 }

@@ -21,9 +21,9 @@ export function Row({ gap = 12, isSpread, canWrap, children }: BoxProps & { isSp
   );
 }
 
-/** A wide column and a narrow one, which stack in a narrow window. */
-export function Columns({ children }: { children: ReactNode }) {
-  return <div className={styles.columns}>{children}</div>;
+/** A wide column and a narrow one, which stack in a narrow window, and sooner when the wide one has a table. */
+export function Columns({ hasTable, children }: { hasTable?: boolean; children: ReactNode }) {
+  return <div className={clsx(styles.columns, hasTable && styles.withTable)}>{children}</div>;
 }
 
 type CardProps = { title?: string; action?: ReactNode; children: ReactNode };
@@ -42,12 +42,13 @@ export function Card({ title, action, children }: CardProps) {
   );
 }
 
-export type Fact = { label: string; value: ReactNode };
+type Fact = { label: string; value: ReactNode };
+type FactListProps = { facts: (Fact | false | null | undefined | '')[]; isNumeric?: boolean };
 
 /** Labels with their values. A falsy entry is skipped. */
-export function FactList({ facts }: { facts: (Fact | false | null | undefined | '')[] }) {
+export function FactList({ facts, isNumeric }: FactListProps) {
   return (
-    <dl className={styles.facts}>
+    <dl className={clsx(styles.facts, isNumeric && styles.numeric)}>
       {facts.map(
         (fact, index) =>
           fact && (

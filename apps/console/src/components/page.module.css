@@ -6,6 +6,7 @@
   min-height: 100%;
   margin: 0 auto;
   padding: 32px;
+  container: page / inline-size;
 }
 
 .header {
@@ -32,7 +33,7 @@
   overflow-wrap: anywhere;
 }
 
-@media (min-width: 901px) and (min-height: 600px) {
+@media (min-width: 700px) and (min-height: 600px) {
   .fullHeight {
     height: 100%;
   }

@@ -1,7 +1,6 @@
 .skeleton {
   display: grid;
   align-content: start;
-  gap: 8px;
   animation: appear 260ms 300ms backwards;
 }
 

@@ -13,9 +13,9 @@ import styles from './states.module.css';
 import { Banner, IconTile } from './status';
 import { Text } from './text';
 
-export function Skeleton({ height, rowCount = 1 }: { height: number; rowCount?: number }) {
+export function Skeleton({ height, rowCount = 1, gap = 8 }: { height: number; rowCount?: number; gap?: number }) {
   return (
-    <div className={styles.skeleton} role="status" aria-label="Loading" aria-busy>
+    <div className={styles.skeleton} style={{ gap }} role="status" aria-label="Loading" aria-busy>
       {Array.from({ length: rowCount }, (_, index) => (
         <div key={index} style={{ height }} />
       ))}
@@ -23,14 +23,14 @@ export function Skeleton({ height, rowCount = 1 }: { height: number; rowCount?: 
   );
 }
 
-export function DetailSkeleton() {
+export function DetailSkeleton({ hasTable }: { hasTable?: boolean }) {
   return (
-    <Columns>
+    <Columns hasTable={hasTable}>
       <Stack gap={20}>
         <Skeleton height={420} />
         <Skeleton height={140} />
       </Stack>
-      <Skeleton height={188} rowCount={3} />
+      <Skeleton height={180} rowCount={3} gap={20} />
     </Columns>
   );
 }

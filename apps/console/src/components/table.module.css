@@ -74,3 +74,9 @@
   outline: 2px solid var(--accent-text);
   outline-offset: -3px;
 }
+
+@container page (width < 920px) {
+  .table [data-optional] {
+    display: none;
+  }
+}

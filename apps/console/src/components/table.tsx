@@ -8,6 +8,8 @@ export type Column<Item> = {
   /** In pixels. Columns without one share the rest. */
   width?: number;
   isNumeric?: boolean;
+  /** Left out on a narrow page. */
+  isOptional?: boolean;
   renderCell: (item: Item) => ReactNode;
 };
 
@@ -22,15 +24,17 @@ type TableProps<Item> = {
 const MIN_COLUMN_WIDTH = 150;
 
 export function Table<Item extends { id: string }>({ label, columns, items, getPath }: TableProps<Item>) {
-  const minWidth = columns.reduce((total, column) => total + (column.width ?? MIN_COLUMN_WIDTH), 0);
+  const minWidth = columns
+    .filter((column) => !column.isOptional)
+    .reduce((total, column) => total + (column.width ?? MIN_COLUMN_WIDTH), 0);
 
   return (
     <div className={styles.scroller} role="group" aria-label={label} tabIndex={0}>
       <table className={styles.table} style={{ minWidth }} aria-label={label}>
         <thead>
           <tr>
-            {columns.map(({ header, width, isNumeric }) => (
-              <th key={header} scope="col" style={{ width }} data-numeric={isNumeric}>
+            {columns.map(({ header, width, isNumeric, isOptional }) => (
+              <th key={header} scope="col" style={{ width }} data-numeric={isNumeric} data-optional={isOptional}>
                 {header}
               </th>
             ))}
@@ -39,8 +43,8 @@ export function Table<Item extends { id: string }>({ label, columns, items, getP
         <tbody>
           {items.map((item) => (
             <tr key={item.id}>
-              {columns.map(({ header, isNumeric, renderCell }, index) => (
-                <td key={header} data-numeric={isNumeric}>
+              {columns.map(({ header, isNumeric, isOptional, renderCell }, index) => (
+                <td key={header} data-numeric={isNumeric} data-optional={isOptional}>
                   {index === 0 && getPath ? (
                     <Link className={styles.rowLink} to={getPath(item)}>
                       {renderCell(item)}

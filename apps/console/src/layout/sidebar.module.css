@@ -69,4 +69,8 @@
     padding: 0 8px;
     font-size: 13px;
   }
+
+  .link[aria-current='page'] {
+    box-shadow: none;
+  }
 }

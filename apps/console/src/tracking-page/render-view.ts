@@ -23,6 +23,7 @@ export function renderView({ headline, highlight, detail, stepIndex, driver, isL
   setText('driver-name', driver?.firstName);
   setText('truck', driver?.truck);
   setText('plate', driver?.plate);
+  getElement('skeleton').hidden = true;
   getElement('driver').hidden = !driver;
   getElement('empty-truck').hidden = Boolean(isLoaded);
   getElement('loaded-truck').hidden = !isLoaded;

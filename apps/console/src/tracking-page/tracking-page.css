@@ -11,18 +11,19 @@ header {
   display: flex;
   align-items: center;
   gap: 10px;
-  padding: 8px 0 24px;
+  padding: 4px 0 16px;
   font: 700 22px/28px var(--font-display);
   letter-spacing: -0.5px;
 }
 
 main {
   display: grid;
-  gap: 16px;
+  grid-template-columns: minmax(0, 1fr);
+  gap: 12px;
 }
 
 .hero {
-  padding: 32px 20px 28px;
+  padding: 20px 20px 24px;
   border: 1px solid var(--accent-border);
   border-radius: 24px;
   background: linear-gradient(150deg, var(--glow-start), var(--glow-end) 70%);
@@ -47,6 +48,7 @@ h1 {
 #detail {
   margin-top: 6px;
   color: var(--text-secondary);
+  text-wrap: balance;
 }
 
 #retry {
@@ -63,6 +65,15 @@ h1 {
   padding: 12px 16px;
   border-radius: var(--radius-control);
   background: var(--tone-tint);
+  font-size: 13px;
+  line-height: 18px;
+  text-align: center;
+}
+
+#skeleton {
+  height: 152px;
+  border-radius: var(--radius-card);
+  background: var(--subtle);
 }
 
 #steps,
@@ -122,9 +133,16 @@ h1 {
   font-weight: 600;
 }
 
+#driver > div {
+  min-width: 0;
+}
+
 #driver-name {
+  overflow: hidden;
   font-size: 17px;
   font-weight: 600;
+  text-overflow: ellipsis;
+  white-space: nowrap;
 }
 
 #truck,

@@ -17,8 +17,8 @@ it.each([
   [{ status: 'unmatched', driver: null }, 'Finding a driver', undefined],
   [
     { status: 'scheduled', driver: null, scheduledFor: '2027-01-16T10:30:00-05:00' },
-    'Pickup is scheduled',
-    'Sat, Jan 16 · 10:30 AM',
+    'Pickup is scheduled for Sat, Jan 16',
+    '10:30 AM',
   ],
 ])('describes %o', (fields, expectedHeadline, expectedHighlight) => {
   const { headline, highlight } = buildTrackingView({ ...EN_ROUTE, ...fields });

@@ -1,5 +1,5 @@
 import type { SharedDriver, SharedTracking } from '@longbed/api-client';
-import { formatDayTime, formatTime } from '@longbed/shared';
+import { formatDay, formatTime } from '@longbed/shared';
 
 export type TrackingView = {
   headline: string;
@@ -26,7 +26,8 @@ export function buildTrackingView(tracking: SharedTracking): TrackingView {
   const { status, driver, scheduledFor, arrivesAt, hasDriverArrived } = tracking;
   if (status === 'scheduled' && scheduledFor) {
     const detail = 'The driver appears here shortly before the pickup.';
-    return { headline: 'Pickup is scheduled', highlight: formatDayTime(scheduledFor), detail, stepIndex: 0 };
+    const headline = `Pickup is scheduled for ${formatDay(scheduledFor)}`;
+    return { headline, highlight: formatTime(scheduledFor), detail, stepIndex: 0 };
   }
   if (!driver) {
     return { headline: 'Finding a driver', detail: 'The driver appears here as soon as one accepts.', stepIndex: 0 };

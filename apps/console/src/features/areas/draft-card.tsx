@@ -56,6 +56,7 @@ export function DraftCard({ area, boundary, onUpload, onClose }: DraftCardProps)
       {!validation && !error && <Skeleton height={20} rowCount={3} />}
       {validation && (
         <FactList
+          isNumeric
           facts={[
             { label: 'Saved size', value: formatAreaSize(area.areaKm2) },
             { label: 'New size', value: formatAreaSize(validation.areaKm2) },

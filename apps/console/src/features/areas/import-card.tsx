@@ -29,7 +29,10 @@ export function ImportCard({ area: { mapImport, timezone } }: { area: OpsService
       title="Map import"
       action={<Text variant="caption">{formatInTimezone(mapImport.importedAt, timezone, 'date')}</Text>}
     >
-      <FactList facts={Object.entries(counts).map(([label, count]) => ({ label, value: formatNumber(count) }))} />
+      <FactList
+        isNumeric
+        facts={Object.entries(counts).map(([label, count]) => ({ label, value: formatNumber(count) }))}
+      />
       <Text variant="caption">
         From {mapImport.extractName} in {mapImport.durationS.toFixed(1)} s.
         {skipped.length > 0 && ` Skipped: ${skipped.join(', ')}.`}

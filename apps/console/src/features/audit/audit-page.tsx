@@ -44,14 +44,18 @@ const COLUMNS: Column<AuditEntryResponse>[] = [
       </Text>
     ),
   },
-  { header: 'Action', width: 200, renderCell: ({ action }) => formatIdentifier(action) },
   {
-    header: 'Record',
-    width: 190,
-    renderCell: ({ targetType, targetId }) => (
-      <TextLink to={`${TARGET_PATHS[targetType]}/${targetId}`}>
-        {formatIdentifier(targetType)} <Text variant="mono">{formatReference(targetId)}</Text>
-      </TextLink>
+    header: 'Action',
+    width: 220,
+    renderCell: ({ action, targetType, targetId }) => (
+      <Stack gap={0}>
+        <Text>{formatIdentifier(action)}</Text>
+        <Text variant="caption">
+          <TextLink to={`${TARGET_PATHS[targetType]}/${targetId}`}>
+            {formatIdentifier(targetType)} <Text variant="mono">{formatReference(targetId)}</Text>
+          </TextLink>
+        </Text>
+      </Stack>
     ),
   },
   {

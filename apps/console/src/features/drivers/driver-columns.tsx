@@ -38,7 +38,7 @@ const insuranceColumn: Column<OpsDriverSummary> = {
 export const APPLICATION_COLUMNS: Column<OpsDriverSummary>[] = [
   { ...nameColumn, header: 'Applicant' },
   truckColumn,
-  insuranceColumn,
+  { ...insuranceColumn, isOptional: true },
   {
     header: 'Background check',
     width: 170,
@@ -63,6 +63,7 @@ export const DRIVER_COLUMNS: Column<OpsDriverSummary>[] = [
   insuranceColumn,
   {
     header: 'Rating',
+    isOptional: true,
     width: 120,
     isNumeric: true,
     renderCell: ({ ratingAverage, ratingCount }) => (

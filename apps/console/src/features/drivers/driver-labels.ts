@@ -20,3 +20,7 @@ export const BACKGROUND_CHECK_LOOKS: Record<BackgroundCheck, StatusLook> = {
 export function formatTruck({ truckYear, truckMake, truckModel }: OpsDriverSummary): string {
   return `${truckYear} ${truckMake} ${truckModel}`;
 }
+
+export function hasBeenApproved({ status }: OpsDriverSummary): boolean {
+  return status === 'approved' || status === 'suspended';
+}

@@ -22,9 +22,10 @@ import {
 import { formatPhone, getPersonName } from '@/format';
 
 import { DriverActions } from './driver-actions';
-import { DRIVER_STATUS_LOOKS, formatTruck } from './driver-labels';
+import { DRIVER_STATUS_LOOKS, formatTruck, hasBeenApproved } from './driver-labels';
 import { DriverStatusPills } from './driver-status-pills';
 import { EligibilityCard } from './eligibility-card';
+import { RecentJobsCard } from './recent-jobs-card';
 import { RenewalCard } from './renewal-card';
 
 function listDocuments({ renewal, insurancePhotoUrl, truckPhotoUrl }: OpsDriverResponse): ViewerPhoto[] {
@@ -81,13 +82,16 @@ function DriverReview({ driver }: { driver: OpsDriverResponse }) {
         </Banner>
       )}
       <Columns>
-        <Card title="Documents">
-          {documents.length > 0 ? (
-            <PhotoViewer photos={documents} />
-          ) : (
-            <Text tone="neutral">No documents are on file.</Text>
-          )}
-        </Card>
+        <Stack gap={20}>
+          <Card title="Documents">
+            {documents.length > 0 ? (
+              <PhotoViewer photos={documents} />
+            ) : (
+              <Text tone="neutral">No documents are on file.</Text>
+            )}
+          </Card>
+          {hasBeenApproved(driver) && <RecentJobsCard driverId={driver.id} />}
+        </Stack>
         <Stack gap={20}>
           {driver.renewal && <RenewalCard driver={driver} renewal={driver.renewal} />}
           <EligibilityCard driver={driver} />

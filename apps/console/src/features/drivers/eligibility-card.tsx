@@ -5,7 +5,7 @@ import { IoAlert, IoCheckmark } from 'react-icons/io5';
 
 import { ActionDialog, Button, Card, ChoiceField, IconTile, Row, TwoLineText } from '@/components';
 
-import { BACKGROUND_CHECK_LOOKS } from './driver-labels';
+import { BACKGROUND_CHECK_LOOKS, hasBeenApproved } from './driver-labels';
 
 type ChecklistRowProps = { isMet: boolean; title: string; caption: string; children?: ReactNode };
 
@@ -23,7 +23,7 @@ function ChecklistRow({ isMet, title, caption, children }: ChecklistRowProps) {
 }
 
 function BackgroundCheckDialog({ driver }: { driver: OpsDriverResponse }) {
-  const hasDriven = driver.status === 'approved' || driver.status === 'suspended';
+  const hasDriven = hasBeenApproved(driver);
 
   return (
     <ActionDialog

@@ -41,6 +41,7 @@ export const JOB_COLUMNS: Column<OpsJobSummary>[] = [
   statusColumn,
   {
     header: 'Route',
+    isOptional: true,
     renderCell: (job) => <TwoLineText title={job.pickup.label} caption={`to ${job.dropoff.label}`} />,
   },
   peopleColumn,

@@ -56,6 +56,7 @@ export function MoneyDetails({ job, money }: { job: OpsJob; money: JobMoney }) {
   return (
     <>
       <FactList
+        isNumeric
         facts={[
           { label: 'Fare', value: formatMoney(fareCents) },
           chargeCents !== null &&

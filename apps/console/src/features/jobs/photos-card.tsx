@@ -39,7 +39,7 @@ export function PhotoGroups({ photos }: { photos: OpsJobPhoto[] }) {
 export function PhotosCard({ photos }: { photos: OpsJobPhoto[] }) {
   return (
     <Card title="Photos">
-      {photos.length > 0 ? <PhotoGroups photos={photos} /> : <Text tone="neutral">No photos were taken.</Text>}
+      {photos.length > 0 ? <PhotoGroups photos={photos} /> : <Text tone="neutral">This job has no photos.</Text>}
     </Card>
   );
 }

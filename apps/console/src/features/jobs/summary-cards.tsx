@@ -93,10 +93,15 @@ export function DetailsCard({ job }: { job: OpsJob }) {
           { label: 'Size', value: sizeTierLabels[job.sizeTier] },
           { label: 'Route', value: joinDetails(formatMiles(job.distanceKm), formatDuration(job.durationMin)) },
           { label: 'Help lifting', value: job.hasLiftingHelp ? 'Yes' : 'No' },
-          job.note && { label: 'Note', value: job.note },
           job.cancellationCause && { label: 'Cancellation cause', value: formatIdentifier(job.cancellationCause) },
         ]}
       />
+      {job.note && (
+        <Stack gap={0}>
+          <Text tone="neutral">Note for the driver</Text>
+          <Text>{job.note}</Text>
+        </Stack>
+      )}
     </Card>
   );
 }

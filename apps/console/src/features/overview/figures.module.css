@@ -39,7 +39,7 @@
 }
 
 /* Sales spans two columns, so that the five figures fill their rows. */
-@media (max-width: 1100px) {
+@container page (width < 820px) {
   .figures {
     grid-template-columns: repeat(3, 1fr);
   }
@@ -49,7 +49,7 @@
   }
 }
 
-@media (max-width: 520px) {
+@container page (width < 480px) {
   .figures {
     grid-template-columns: repeat(2, 1fr);
   }

@@ -21,14 +21,14 @@ export function OverviewPage() {
         skeleton={
           <>
             <FiguresSkeleton />
-            <DetailSkeleton />
+            <DetailSkeleton hasTable />
           </>
         }
       >
         {({ drivers, jobs, attention }) => (
           <>
             <TodayFigures drivers={drivers} />
-            <Columns>
+            <Columns hasTable>
               <Stack gap={20}>
                 <FleetMap drivers={drivers} jobs={jobs} />
                 {jobs.length > 0 ? (

@@ -48,7 +48,7 @@ export function PayoutPage() {
       badge={data && <Pill {...PAYOUT_STATUS_LOOKS[data.status]} />}
       actions={data && <ButtonLink to={`/drivers/${data.driverId}`}>Open driver</ButtonLink>}
     >
-      <QueryState query={query} skeleton={<DetailSkeleton />}>
+      <QueryState query={query} skeleton={<DetailSkeleton hasTable />}>
         {({ totals, entries, ...payout }) => (
           <>
             {payout.status === 'failed' && (
@@ -56,10 +56,11 @@ export function PayoutPage() {
                 This payout didn’t reach a bank. It’s sent again as soon as the driver updates their bank details.
               </Banner>
             )}
-            <Columns>
+            <Columns hasTable>
               <Table label="Earnings" columns={COLUMNS} items={entries} getPath={({ jobId }) => `/jobs/${jobId}`} />
               <Card title="Summary">
                 <FactList
+                  isNumeric
                   facts={[
                     { label: formatCount(totals.tripCount, 'haul'), value: formatMoney(totals.fareShareCents) },
                     { label: 'Tips', value: formatMoney(totals.tipCents) },

@@ -37,7 +37,12 @@ const COLUMNS: Column<OpsPayoutSummary>[] = [
   { header: 'Status', width: 110, renderCell: (payout) => <Pill {...PAYOUT_STATUS_LOOKS[payout.status]} /> },
   { header: 'Account', renderCell: (payout) => <Text isTruncated>{formatAccount(payout)}</Text> },
   { header: 'Earned through', width: 150, renderCell: (payout) => formatDay(payout.periodEnd) },
-  { header: 'Sent', width: 150, renderCell: ({ sentAt }) => (sentAt ? <LocalTime timestamp={sentAt} /> : '–') },
+  {
+    header: 'Sent',
+    isOptional: true,
+    width: 150,
+    renderCell: ({ sentAt }) => (sentAt ? <LocalTime timestamp={sentAt} /> : '–'),
+  },
   { header: 'Amount', width: 120, isNumeric: true, renderCell: (payout) => formatMoney(payout.amountCents) },
 ];
 

@@ -4,17 +4,17 @@ import { useQuery } from '@tanstack/react-query';
 import { clsx } from 'clsx';
 import { IoCheckmark, IoChevronDown, IoPersonOutline } from 'react-icons/io5';
 
-import { Button, ErrorBanner, Text } from '@/components';
+import { Button, ErrorBanner, Text, TwoLineText } from '@/components';
 import popover from '@/components/popover.module.css';
-import { getPersonName } from '@/format';
+import { formatContact, getPersonName } from '@/format';
 import { useSession } from '@/session/session-context';
 
 import styles from './support.module.css';
 
-function AssigneeItem({ value, label }: { value: string; label: string }) {
+function AssigneeItem({ value, label, caption }: { value: string; label: string; caption?: string }) {
   return (
-    <Menu.RadioItem className={clsx(popover.item, styles.assigneeItem)} value={value}>
-      <Text isTruncated>{label}</Text>
+    <Menu.RadioItem className={clsx(popover.item, styles.assigneeItem)} value={value} textValue={label}>
+      <TwoLineText title={label} caption={caption} />
       <Menu.ItemIndicator asChild>
         <IoCheckmark />
       </Menu.ItemIndicator>
@@ -44,7 +44,12 @@ export function AssigneeMenu({ thread, isLoading, onSelect }: AssigneeMenuProps)
         <Menu.RadioGroup value={thread.assignee?.id ?? ''} onValueChange={(agentId) => onSelect(agentId || null)}>
           <AssigneeItem value={agent.id} label="Me" />
           {colleagues.map((colleague) => (
-            <AssigneeItem key={colleague.id} value={colleague.id} label={getPersonName(colleague)} />
+            <AssigneeItem
+              key={colleague.id}
+              value={colleague.id}
+              label={getPersonName(colleague)}
+              caption={formatContact(colleague)}
+            />
           ))}
           <AssigneeItem value="" label="Unassigned" />
         </Menu.RadioGroup>

@@ -1,11 +1,14 @@
 import { listOpsThreadsOptions, type OpsThreadSummary } from '@longbed/api-client';
 import { joinDetails } from '@longbed/shared';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { IoChatbubblesOutline, IoChevronBack } from 'react-icons/io5';
 import { NavLink, useLocation, useParams } from 'react-router';
 
 import {
+  ButtonLink,
   ElapsedTime,
   EmptyState,
+  IconTile,
   Page,
   PagedList,
   Row,
@@ -45,6 +48,18 @@ function ThreadLink({ thread }: { thread: OpsThreadSummary }) {
   );
 }
 
+function InboxLink() {
+  const { search, state } = useLocation();
+  return (
+    <div className={styles.backLink}>
+      <ButtonLink isSmall to={{ pathname: '/support', search }} state={state}>
+        <IoChevronBack />
+        Inbox
+      </ButtonLink>
+    </div>
+  );
+}
+
 export function SupportPage() {
   const { threadId } = useParams();
   const { cursor, getOption, setFilter } = useListParams();
@@ -74,6 +89,7 @@ export function SupportPage() {
 
   return (
     <Page title="Support" actions={filters} isFullHeight>
+      {threadId && <InboxLink />}
       <div className={styles.panes}>
         <section className={styles.inbox} aria-label="Inbox">
           <PagedList
@@ -93,6 +109,7 @@ export function SupportPage() {
           <ThreadPane key={threadId} threadId={threadId} />
         ) : (
           <div className={styles.placeholder}>
+            <IconTile icon={IoChatbubblesOutline} tone="neutral" isLarge />
             <Text tone="neutral">Choose a thread to read and answer it.</Text>
           </div>
         )}

@@ -5,6 +5,10 @@
   min-height: 0;
 }
 
+.backLink {
+  display: none;
+}
+
 .inbox,
 .thread,
 .placeholder {
@@ -61,6 +65,7 @@
 .placeholder {
   align-items: center;
   justify-content: center;
+  gap: 16px;
   padding: 32px;
 }
 
@@ -86,7 +91,7 @@
 }
 
 .assigneeMenu {
-  width: 260px;
+  width: 300px;
   max-height: 320px;
   overflow-y: auto;
 }
@@ -108,6 +113,7 @@
   display: block;
   width: 72px;
   height: 72px;
+  border: 1px solid var(--border-strong);
   border-radius: var(--radius-control);
   background: var(--subtle);
   object-fit: cover;
@@ -121,6 +127,7 @@
   place-items: center;
   width: 24px;
   height: 24px;
+  border: 1px solid var(--border-strong);
   border-radius: 50%;
   background: var(--card);
 }
@@ -145,17 +152,33 @@
   font-size: 14px;
 }
 
-@media (max-width: 900px) {
+.linkedJob > section {
+  min-height: 100%;
+}
+
+/* A narrow page shows the inbox or the open thread, not both. */
+@container page (width < 920px) {
+  .inbox {
+    flex: 1;
+  }
+
+  .inbox:has(+ .thread),
+  .placeholder {
+    display: none;
+  }
+
+  .backLink {
+    display: flex;
+  }
+}
+
+@container page (width < 660px) {
   .panes {
     flex-direction: column;
   }
 
-  .panes > * {
+  .thread,
+  .linkedJob {
     flex: none;
-  }
-
-  .threadList {
-    flex: auto;
-    max-height: 280px;
   }
 }
