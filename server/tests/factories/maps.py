@@ -11,7 +11,7 @@ from rich.progress import Progress
 from sqlalchemy import select
 
 from dev.sample_map.osm_builder import OsmBuilder
-from longbed.core.geo import Coordinate
+from longbed.core.geo import Coordinate, compute_distance_m
 from longbed.domains.map_import.builder import ImportRequest, build_map
 from longbed.domains.map_import.service import publish_map
 from longbed.domains.service_areas.import_files import get_import_directory
@@ -36,6 +36,9 @@ class MapFixture:
     def get_coordinate(self, x, y):
         lng, lat = self.create_builder().convert_to_lng_lat((x, y))
         return Coordinate(lat=lat, lng=lng)
+
+    def compute_error_m(self, place, x, y):
+        return compute_distance_m(Coordinate(lat=place["lat"], lng=place["lng"]), self.get_coordinate(x, y))
 
     def build_rectangle(self, west, south, east, north):
         corners = [(west, south), (east, south), (east, north), (west, north), (west, south)]

@@ -21,7 +21,7 @@ from longbed.domains.service_areas.boundary import InvalidBoundaryError, parse_b
 from longbed.domains.service_areas.schemas import ImportStatistics
 
 # Increase it when the same input gives different output, so that fingerprints change.
-FORMAT_VERSION = 4
+FORMAT_VERSION = 5
 
 
 @dataclass(frozen=True)

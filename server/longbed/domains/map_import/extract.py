@@ -35,6 +35,7 @@ class Road:
     name: str
     road_class: RoadClass
     line: shapely.LineString
+    alternate_names: tuple[str, ...]
 
 
 @dataclass(frozen=True, slots=True)

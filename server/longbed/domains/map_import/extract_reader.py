@@ -73,7 +73,8 @@ class _ObjectReader:
         elif not (line := shapely.LineString(points)).intersects(self._box):
             self.extract.skipped_counts["roads far from the boundary"] += 1
         else:
-            self.extract.roads.append(Road(get_text(way.tags, "name"), road_class, line))
+            name, *alternate_names = osm_tags.list_road_names(way.tags) or [""]
+            self.extract.roads.append(Road(name, road_class, line, tuple(alternate_names)))
             self.road_network.add_way(way)
 
     def _read_relation(self, relation: Relation) -> None:

@@ -10,7 +10,9 @@ import shapely
 
 from longbed.domains.map_import.extract import Extract, Site
 from longbed.domains.map_import.locality_builder import build_localities, parse_postcode
-from longbed.domains.map_import.street_builder import StreetGroup, build_streets
+from longbed.domains.map_import.street_builder import build_streets
+from longbed.domains.map_import.street_groups import StreetGroup
+from longbed.domains.map_import.town_index import TownIndex
 from longbed.domains.places.address_table import AddressRow, IntersectionRow
 from longbed.domains.places.house_numbers import convert_to_block_number, parse_house_number_tag
 from longbed.domains.places.nearest_index import NearestIndex
@@ -31,7 +33,9 @@ class SearchIndex:
 
 def build_search_index(extract: Extract, *, boundary: shapely.MultiPolygon, area_name: str) -> SearchIndex:
     center_lat = boundary.centroid.y
-    street_groups = build_streets(extract.roads, _select_addressed_sites(extract))
+    street_groups = build_streets(
+        extract.roads, _select_addressed_sites(extract), TownIndex(extract, center_lat=center_lat)
+    )
     streets = [street for street, _ in street_groups]
     addresses = [row for street, group in street_groups for row in _build_address_rows(street, group.sites)]
     records = GazetteerRecords(

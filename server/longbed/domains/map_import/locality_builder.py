@@ -2,13 +2,13 @@
 
 from collections import defaultdict
 from collections.abc import Callable, Iterator
-from functools import lru_cache
+from functools import cache
 
 import numpy as np
 import shapely
 
 from longbed.domains.map_import.extract import Extract, Site
-from longbed.domains.places.locality_index import build_name_key
+from longbed.domains.places.locality_index import parse_name_key
 from longbed.domains.places.records import Locality, LocalityKind
 from longbed.domains.places.vocabulary import STATE_CODES
 from longbed.domains.places.words import split_words
@@ -24,7 +24,7 @@ type PointsByKey = defaultdict[tuple[LocalityKind, str], list[tuple[float, float
 
 def build_localities(extract: Extract, *, boundary: shapely.Geometry, area_name: str) -> list[Locality]:
     points_by_key: PointsByKey = defaultdict(list)
-    normalize = lru_cache(maxsize=None)(lambda text: build_name_key(split_words(text)))
+    normalize = cache(parse_name_key)
     for site in extract.sites:
         for kind_and_key in _list_site_keys(site, normalize):
             points_by_key[kind_and_key].append((site.lng, site.lat))
@@ -76,6 +76,6 @@ def _build_name_localities(area_name: str, boundary: shapely.Geometry) -> Iterat
     """The name "Austin, TX" makes the city and the state local, also where the extract has no address tags."""
     city, _, state = area_name.partition(",")
     center = shapely.point_on_surface(boundary)
-    yield Locality("city", build_name_key(split_words(city)), True, center.y, center.x)
+    yield Locality("city", parse_name_key(city), True, center.y, center.x)
     if state_code := STATE_CODES.get(" ".join(split_words(state))):
         yield Locality("state", state_code, True, center.y, center.x)

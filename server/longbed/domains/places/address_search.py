@@ -11,7 +11,7 @@ from longbed.domains.places.house_numbers import HouseNumber, convert_to_block_n
 from longbed.domains.places.interpolation import Estimate, estimate_position
 from longbed.domains.places.query import HouseNumberReading
 from longbed.domains.places.schemas import PlaceKind
-from longbed.domains.places.street_index import StreetMatch
+from longbed.domains.places.street_index import StreetMatch, index_cheapest_matches
 
 # For "233 1/2" or "233B" when "233" was typed.
 NUMBER_VARIANT_COST = 0.3
@@ -40,7 +40,7 @@ async def search_addresses(
 async def _search_on_streets(
     session: AsyncSession, search: AreaSearch, matches: list[StreetMatch], reading: HouseNumberReading
 ) -> list[Candidate]:
-    matches_by_id = {match.street.id: match for match in sorted(matches, key=lambda match: -match.cost)}
+    matches_by_id = index_cheapest_matches(matches)
     if not matches_by_id:
         return []
     typed = reading.house_number

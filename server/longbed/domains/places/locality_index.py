@@ -11,7 +11,7 @@ from longbed.core.geo import Located, compute_distance_m
 from longbed.domains.places.records import Locality
 from longbed.domains.places.trailing_words import parse_trailing_words
 from longbed.domains.places.vocabulary import CARDINAL_DIRECTIONS, STATE_CODES
-from longbed.domains.places.words import normalize_name
+from longbed.domains.places.words import SEPARATOR, normalize_name, split_words
 
 MIN_LENGTH_FOR_TYPO = 7
 MIN_SHORTENED_CITY_LENGTH = 4
@@ -39,6 +39,10 @@ def build_name_key(words: Sequence[str]) -> str:
     return " ".join(normalize_name(words))
 
 
+def parse_name_key(text: str) -> str:
+    return build_name_key(split_words(text))
+
+
 class LocalityIndex:
     def __init__(self, localities: list[Locality]) -> None:
         # Of two localities with one name, the later entry stays: a local one, and among those a city.
@@ -54,9 +58,28 @@ class LocalityIndex:
         self._local_postcode_regions = {
             key[:POSTCODE_REGION_LENGTH] for key, locality in self._postcodes.items() if locality.is_local
         }
+        self._local_codes = {key for key, locality in (self._states | self._postcodes).items() if locality.is_local}
 
     def match_locality(self, words: Sequence[str], is_in_area: Callable[[float, float], bool]) -> LocalityMatch:
         """is_in_area(lat, lng) tests the current boundary, which may have grown since the import."""
+        match = self._match_all_words(words, is_in_area)
+        if match.verdict == Verdict.UNKNOWN and (note_index := self._find_note_index(words)):
+            return self._match_all_words(words[:note_index], is_in_area)
+        return match
+
+    def _find_note_index(self, words: Sequence[str]) -> int | None:
+        """Unknown words are a note when they follow a local state or ZIP code, or a local city and a comma."""
+        segment_index = 0
+        for index, word in enumerate(words):
+            if word in self._local_codes:
+                return index + 1
+            if word == SEPARATOR:
+                if build_name_key(words[segment_index:index]) in self._local_cities:
+                    return index
+                segment_index = index + 1
+        return None
+
+    def _match_all_words(self, words: Sequence[str], is_in_area: Callable[[float, float], bool]) -> LocalityMatch:
         unit, locality_words, postcode = parse_trailing_words(words)
         name_words, state = self._split_state(locality_words)
 

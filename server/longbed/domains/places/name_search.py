@@ -5,6 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from longbed.domains.places.address_table import find_intersections
 from longbed.domains.places.candidates import AreaSearch, Candidate
 from longbed.domains.places.schemas import PlaceKind
+from longbed.domains.places.street_index import index_cheapest_matches
 
 CONJUNCTIONS = ("and", "at", "near")
 STORE_COST = 0.1
@@ -38,8 +39,8 @@ async def search_intersections(session: AsyncSession, search: AreaSearch, *, wor
         return []
     first_matches = search.gazetteer.street_index.match_streets(words[:split_index], is_complete=True)
     second_matches = search.match_streets(words[split_index + 1 :])
-    first_by_id = {match.street.id: match for match in first_matches if not match.remaining_words}
-    second_by_id = {match.street.id: match for match in second_matches}
+    first_by_id = index_cheapest_matches(match for match in first_matches if not match.remaining_words)
+    second_by_id = index_cheapest_matches(second_matches)
     if not first_by_id or not second_by_id:
         return []
     rows = await find_intersections(

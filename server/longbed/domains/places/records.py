@@ -29,6 +29,7 @@ class Street:
     lat: float
     lng: float
     roads: Geometry
+    alternate_names: tuple[StreetName, ...]
     cities: frozenset[str]
     postcodes: frozenset[str]
     has_block_numbers: bool = False

@@ -26,13 +26,15 @@ class CoordinateDescription:
     neighborhood: str
 
 
-async def find_place_at(session: AsyncSession, *, map_directory: Path, coordinate: Located) -> Place:
+async def find_place_at(
+    session: AsyncSession, *, map_directory: Path, coordinate: Located, position: Located | None = None
+) -> Place:
     """The place keeps the coordinate that was asked for, and is named after what is nearest to it."""
     areas = await list_area_snapshots(session)
     pin = Candidate(PlaceKind.PIN, PIN_LABEL, coordinate.lat, coordinate.lng)
     area = _find_covering_area(areas, coordinate)
     if area is None or area.map_import_id is None:
-        return build_place(pin, gazetteer=None, areas=areas)
+        return build_place(pin, gazetteer=None, areas=areas, position=position)
     gazetteer = await gazetteer_cache.get_value(map_directory, area)
     address = await find_nearest_address(
         session, map_import_id=area.map_import_id, coordinate=coordinate, max_distance_m=MAX_ADDRESS_DISTANCE_M
@@ -42,7 +44,7 @@ async def find_place_at(session: AsyncSession, *, map_directory: Path, coordinat
         pin.street_address = f"{address.house_number} {gazetteer.streets[address.street_id].label}"
     elif street := gazetteer.find_street(coordinate.lat, coordinate.lng):
         pin.kind, pin.street_address = PlaceKind.STREET, street.label
-    return build_place(pin, gazetteer=gazetteer, areas=areas)
+    return build_place(pin, gazetteer=gazetteer, areas=areas, position=position)
 
 
 async def describe_coordinate(

@@ -1,10 +1,11 @@
 """Matches typed words to streets. A match's cost is 0 for the full name and grows with each difference."""
 
 from collections import defaultdict
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 
 from longbed.domains.places.records import Street
+from longbed.domains.places.street_names import StreetName
 from longbed.domains.places.vocabulary import DIRECTIONS, OPTIONAL_NAME_WORDS, SUFFIXES
 from longbed.domains.places.word_index import KeyCosts, WordIndex
 from longbed.domains.places.words import SEPARATOR
@@ -16,6 +17,8 @@ MOVED_DIRECTION_COST = 0.85
 UNKNOWN_PART_COST = 0.85
 SKIPPED_WORD_COST = 0.85
 WRONG_SUFFIX_COST = 1.2
+# Above the cost of a completed word, so that a street's own name ranks first while it is typed.
+ALTERNATE_NAME_COST = 0.35
 MAX_MATCH_COST = 1.9
 MIN_JOINED_WORD_LENGTH = 3
 
@@ -27,17 +30,24 @@ class StreetMatch:
     remaining_words: tuple[str, ...]
 
 
+@dataclass(frozen=True, slots=True, eq=False)
+class _NamedStreet:
+    street: Street
+    name: StreetName
+
+
 class StreetIndex:
     def __init__(self, streets: list[Street]) -> None:
-        streets_by_key: defaultdict[str, list[Street]] = defaultdict(list)
-        for street in streets:
-            for key in set(street.name.words):
-                streets_by_key[key].append(street)
-        self._streets_by_key = dict(streets_by_key)
+        entries = [_NamedStreet(street, name) for street in streets for name in (street.name, *street.alternate_names)]
+        entries_by_key: defaultdict[str, list[_NamedStreet]] = defaultdict(list)
+        for entry in entries:
+            for key in set(entry.name.words):
+                entries_by_key[key].append(entry)
+        self._entries_by_key = dict(entries_by_key)
         self._words_by_joined_name = {
-            "".join(street.name.words): street.name.words for street in streets if _can_join(street.name.words)
+            "".join(entry.name.words): entry.name.words for entry in entries if _can_join(entry.name.words)
         }
-        self._word_index = WordIndex(streets_by_key)
+        self._word_index = WordIndex(entries_by_key)
 
     def match_streets(self, words: list[str], *, is_complete: bool = False) -> list[StreetMatch]:
         """Return every street that the first words name. Unless is_complete, the last word may be a prefix."""
@@ -49,7 +59,7 @@ class StreetIndex:
         spacings = [words]
         for index in (0, 1) if words and words[0] in DIRECTIONS else (0,):
             pair = words[index : index + 2]
-            if _can_join(pair) and "".join(pair) in self._streets_by_key:
+            if _can_join(pair) and "".join(pair) in self._entries_by_key:
                 spacings.append([*words[:index], "".join(pair), *words[index + 2 :]])
             if pair and pair[0] in self._words_by_joined_name:
                 spacings.append([*words[:index], *self._words_by_joined_name[pair[0]], *words[index + 1 :]])
@@ -61,12 +71,16 @@ class StreetIndex:
         matches = []
         for name_start_index in name_start_indexes:
             keys = key_costs[name_start_index]
-            streets = {street.id: street for key in keys for street in self._streets_by_key.get(key, ())}
-            for street in streets.values():
-                alignment = _Alignment(street, words, key_costs)
+            for entry in dict.fromkeys(entry for key in keys for entry in self._entries_by_key.get(key, ())):
+                alignment = _Alignment(entry, words, key_costs)
                 if alignment.align(has_leading_direction=name_start_index == 1):
-                    matches.append(StreetMatch(street, alignment.cost, tuple(words[alignment.index :])))
+                    matches.append(StreetMatch(entry.street, alignment.cost, tuple(words[alignment.index :])))
         return matches
+
+
+def index_cheapest_matches(matches: Iterable[StreetMatch]) -> dict[int, StreetMatch]:
+    """Return each street's cheapest match, by street id."""
+    return {match.street.id: match for match in sorted(matches, key=lambda match: -match.cost)}
 
 
 def _can_join(words: Sequence[str]) -> bool:
@@ -81,13 +95,13 @@ def _is_identifier(word: str) -> bool:
 class _Alignment:
     """Consumes typed words from the left, one part of a street's name at a time."""
 
-    def __init__(self, street: Street, words: list[str], key_costs: list[KeyCosts]) -> None:
-        self.name = street.name
-        self.label = street.label
+    def __init__(self, entry: _NamedStreet, words: list[str], key_costs: list[KeyCosts]) -> None:
+        self.name = entry.name
+        self.label = entry.street.label
         self.words = words
         self.key_costs = key_costs
         self.index = 0
-        self.cost = 0.0
+        self.cost = 0.0 if entry.name is entry.street.name else ALTERNATE_NAME_COST
 
     def align(self, *, has_leading_direction: bool) -> bool:
         if has_leading_direction:

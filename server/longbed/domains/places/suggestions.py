@@ -8,11 +8,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from longbed.core.geo import Located
 from longbed.domains.places.address_search import search_addresses
 from longbed.domains.places.candidates import AreaSearch, Candidate, build_place
+from longbed.domains.places.coordinates import parse_coordinate
 from longbed.domains.places.gazetteer import gazetteer_cache
 from longbed.domains.places.locality_index import Verdict
 from longbed.domains.places.name_search import search_intersections, search_stores, search_streets
 from longbed.domains.places.query import Query, drop_leading_words, list_house_number_readings, parse_query
 from longbed.domains.places.schemas import Place, PlaceSuggestions
+from longbed.domains.places.service import find_place_at
 from longbed.domains.service_areas.snapshots import list_area_snapshots
 
 MAX_RESULT_COUNT = 8
@@ -25,6 +27,9 @@ OUT_OF_AREA_COST = 0.2
 async def list_suggestions(
     session: AsyncSession, *, map_directory: Path, text: str, position: Located | None
 ) -> PlaceSuggestions:
+    if coordinate := parse_coordinate(text):
+        place = await find_place_at(session, map_directory=map_directory, coordinate=coordinate, position=position)
+        return PlaceSuggestions(items=[place], unit=None, is_out_of_area=not place.in_service_area)
     query = parse_query(text)
     areas = await list_area_snapshots(session)
     searches = [

@@ -4,7 +4,14 @@ import re
 from collections.abc import Sequence
 from typing import NamedTuple
 
-from longbed.domains.places.vocabulary import DIRECTIONS, STATE_CODES, STATE_CODES_BY_NAME, SUFFIXES
+from longbed.domains.places.vocabulary import (
+    DIRECTIONS,
+    NOTE_MODIFIERS,
+    NOTE_WORDS,
+    STATE_CODES,
+    STATE_CODES_BY_NAME,
+    SUFFIXES,
+)
 from longbed.domains.places.words import SEPARATOR
 
 _STATE = "|".join(STATE_CODES)
@@ -15,7 +22,7 @@ _UNAMBIGUOUS_STATE = "|".join(code for code in STATE_CODES_BY_NAME.values() if c
 _NOTE = re.compile(
     rf"""
     (?: (?:^|(?<=,\ ))(?:across|at|behind|between|near|next\ to|off|\w+\ (?:building|door|entrance|house)(?=$|\ ,))
-      | \b(?:(?:back|front|side)\ (?:door|entrance)|buzz|call|gate\ code|knock|please|ring|text|use)
+      | \b(?:(?:{"|".join(NOTE_MODIFIERS)})\ )*(?:{"|".join(NOTE_WORDS)}|\w+\ (?:is|are|flights?|will\ be)|walk\ up)
     )\b.*?(?=$|\ ,|\ (?:{_STATE})\ \d{{5}}|\ (?:{_UNAMBIGUOUS_STATE})$)
     """,
     re.VERBOSE,

@@ -58,3 +58,20 @@ STATE_CODES_BY_NAME = {
 }  # fmt: skip
 
 STATE_CODES = STATE_CODES_BY_NAME | {code: code for code in STATE_CODES_BY_NAME.values()}
+
+# Words of delivery notes that no US city or neighborhood has in its name.
+NOTE_WORDS = (
+    "after", "afternoon", "anytime", "arrive", "asap", "ask", "before", "boxes", "bring", "buzz", "buzzer",
+    "call", "careful", "cash", "code", "come", "concierge", "contact", "couch", "curb", "curbside", "deliver",
+    "delivery", "desk", "do", "dock", "dog", "dont", "door", "doorbell", "doorman", "dresser", "driveway", "drop",
+    "dropoff", "elevator", "enter", "entrance", "for", "fragile", "from", "garage", "go",
+    "heavy", "help", "if", "im", "instructions", "it", "its", "knock", "leave", "lobby", "look", "mattress",
+    "meet", "my", "need", "needs", "not", "note", "notes", "our", "parking", "pick", "pickup", "please",
+    "pls", "porch", "ring", "seller", "sofa", "stairs", "steps", "text", "thank", "thanks", "today", "tomorrow",
+    "under", "until", "use", "wait", "walkup", "we", "when", "with", "you", "your",
+)  # fmt: skip
+# These start a note only before a note word. Before another word they can start a city: "Front Royal".
+NOTE_MODIFIERS = (
+    "a", "at", "back", "big", "black", "blue", "brick", "by", "front", "gate", "gray", "green", "in", "large",
+    "loading", "main", "no", "on", "red", "side", "small", "street", "the", "two", "very", "white", "yellow",
+)  # fmt: skip

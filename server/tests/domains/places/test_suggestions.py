@@ -1,19 +1,14 @@
 import pytest
 
-from longbed.core.geo import Coordinate, compute_distance_m
 from tests.maps.quadrant_city import QUADRANT_CITY
 
 pytestmark = pytest.mark.usefixtures("city")
 
 
-def compute_error_m(item, x, y):
-    return compute_distance_m(Coordinate(lat=item["lat"], lng=item["lng"]), QUADRANT_CITY.get_coordinate(x, y))
-
-
 async def test_suggest_returns_building_center_with_neighborhood_and_distance(suggest, city):
     (item,) = (await suggest("1342 Kenyon St NW", QUADRANT_CITY.get_coordinate(-600, 1380)))["items"]
 
-    assert compute_error_m(item, -600, 380) < 1
+    assert QUADRANT_CITY.compute_error_m(item, -600, 380) < 1
     assert {key: value for key, value in item.items() if key not in ("placeId", "lat", "lng")} == {
         "kind": "address",
         "label": "1342 Kenyon St NW",
@@ -133,6 +128,26 @@ async def test_suggest_keeps_address_first_at_each_keystroke(suggest_labels, tex
     assert [prefix for prefix in prefixes if (await suggest_labels(prefix))[:1] != ["1342 Kenyon St NW"]] == []
 
 
+@pytest.mark.parametrize(
+    "ending",
+    [
+        ", leave it with the doorman",
+        " - big couch, heavy",
+        ". Grill is in the garage",
+        ", 2 flights of stairs",
+        " loading dock in the back",
+        "\nNote: ask for Pat, thanks!",
+        ", Fairmont, purple armoire",
+        ", Fairmont CO purple armoire",
+        " 80202 purple armoire",
+    ],
+)
+async def test_suggest_ignores_trailing_note(suggest, ending):
+    suggestions = await suggest(f"1342 Kenyon St NW{ending}")
+
+    assert ([item["label"] for item in suggestions["items"]], suggestions["unit"]) == (["1342 Kenyon St NW"], None)
+
+
 async def test_suggest_reads_hyphenated_letter_as_part_of_number(suggest_labels):
     assert await suggest_labels("1342-B Kenyon St NW") == ["1342B Kenyon St NW"]
 
@@ -173,7 +188,7 @@ async def test_suggest_interpolates_missing_number_on_its_side_of_street(suggest
     (item,) = (await suggest("1399 Kenyon St NW"))["items"]
 
     assert (item["label"], item["isApproximate"]) == ("1399 Kenyon St NW", True)
-    assert compute_error_m(item, -780, 420) < 1
+    assert QUADRANT_CITY.compute_error_m(item, -780, 420) < 1
 
 
 async def test_suggest_does_not_read_house_number_as_numbered_street(suggest_labels):
@@ -209,7 +224,7 @@ async def test_suggest_returns_intersection(suggest, text):
     item = (await suggest(text))["items"][0]
 
     assert (item["label"], item["kind"]) == ("14th St NW & U St NW", "intersection")
-    assert compute_error_m(item, -800, 200) < 1
+    assert QUADRANT_CITY.compute_error_m(item, -800, 200) < 1
 
 
 @pytest.mark.parametrize(
@@ -225,6 +240,10 @@ async def test_suggest_returns_intersection(suggest, text):
         "1342 Kenyon St NW, back door, Springfield",
         "1342 Kenyon St NW near 14th St, Springfield",
         "1342 Kenyon St NW ring the bell Springfield VA 22150",
+        "1342 Kenyon St NW, Springfield, leave it with the doorman",
+        "1342 Kenyon St NW Springfield leave it with the doorman",
+        "1342 Kenyon St NW, Front Royal",
+        "1342 Kenyon St NW, Mill Heights, Springfield",
         "100 Border Rd, Eastvale",
         "costco, Arlington VA",
     ],
