@@ -19,6 +19,7 @@ from longbed.core.database import create_database_engine
 from longbed.core.settings import Settings
 from longbed.domains.metadata import load_metadata
 from tests.factories.sockets import serve_app
+from tests.factories.users import create_agent, create_customer
 from tests.fakes.email import FakeEmailGateway
 from tests.fakes.payments import FakePaymentGateway
 from tests.fakes.publisher import RecordingPublisher
@@ -126,3 +127,19 @@ async def client(app):
 async def socket_url(app):
     async with serve_app(app) as url:
         yield url
+
+
+@pytest.fixture
+async def customer(context):
+    return await create_customer(context)
+
+
+@pytest.fixture
+async def agent(context):
+    return await create_agent(context)
+
+
+@pytest.fixture
+def customer_client(client, customer):
+    client.headers.update(customer.headers)
+    return client

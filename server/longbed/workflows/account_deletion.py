@@ -15,13 +15,13 @@ from longbed.domains.drivers.profiles import find_profile
 from longbed.domains.jobs.models import Job, match_statuses
 from longbed.domains.jobs.states import OPEN_STATUSES
 from longbed.domains.notifications.service import enqueue_device_removal
-from longbed.domains.payments.methods import lock_user
 from longbed.domains.payments.models import OPEN_PAYMENT_STATUSES, Payment, PaymentMethod, PaymentPurpose
 from longbed.domains.payments.service import has_unpaid_charge
 from longbed.domains.payouts.models import Payout, PayoutStatus
 from longbed.domains.payouts.service import compute_owed_cents, create_early_payout, execute_payout
 from longbed.domains.quotes.models import Quote
 from longbed.domains.users.models import User
+from longbed.domains.users.service import lock_user
 from longbed.workflows.account_erasure import erase_personal_data, select_booked_job_ids
 
 

@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from longbed.core.clock import get_current_time
 from longbed.domains.drivers.eligibility import REMINDER_LEAD_DAYS, find_due_reminder, is_insured
 from longbed.domains.drivers.models import DriverProfile, DriverStatus, SuspensionCause
-from longbed.domains.drivers.profiles import get_driver_date, get_profile, notify_driver
+from longbed.domains.drivers.profiles import get_driver_date, get_profile, notify_profile_owner
 from longbed.domains.jobs.service import find_active_job
 from longbed.domains.tracking.presence import set_offline
 from longbed.domains.users.models import User
@@ -33,7 +33,7 @@ async def suspend_if_uninsured(session: AsyncSession, *, driver_id: UUID) -> boo
             profile.status = DriverStatus.SUSPENDED
             profile.suspension_cause = SuspensionCause.INSURANCE
             body = "Your driving is paused until we approve your new insurance card. Your payouts continue."
-            notify_driver(session, profile, title="Your insurance has expired", body=body)
+            notify_profile_owner(session, profile, title="Your insurance has expired", body=body)
     return profile.status == DriverStatus.SUSPENDED
 
 
@@ -62,4 +62,6 @@ async def send_due_reminder(session: AsyncSession, *, driver_id: UUID) -> None:
     if lead_days is not None and profile.renewal_submitted_at is None:
         profile.last_reminder_days = lead_days
         title = f"Your insurance expires on {expires_on:%B} {expires_on.day}"
-        notify_driver(session, profile, title=title, body="Upload your new card in the Longbed app to keep driving.")
+        notify_profile_owner(
+            session, profile, title=title, body="Upload your new card in the Longbed app to keep driving."
+        )

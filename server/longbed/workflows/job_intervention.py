@@ -6,13 +6,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from longbed.core.errors import InvalidRequestError
 from longbed.core.settings import Settings
-from longbed.domains.audit.service import forbid_own_record, record_audit_entry
 from longbed.domains.jobs.models import CancellationCause, Job
 from longbed.domains.jobs.notifications import notify_customer, notify_driver
 from longbed.domains.jobs.schemas import EndJobRequest
-from longbed.domains.jobs.service import lock_job, transition_job
+from longbed.domains.jobs.service import transition_job
 from longbed.domains.jobs.states import JobAction
 from longbed.domains.users.models import User
+from longbed.workflows.agent_jobs import audit_job_action, lock_job_for_agent
 from longbed.workflows.driver_replacement import unassign_driver
 from longbed.workflows.job_cancellation import end_as_cancelled
 from longbed.workflows.job_steps import finish_delivery
@@ -25,21 +25,12 @@ class InvalidSettlementError(InvalidRequestError):
 async def lock_job_to_end(
     session: AsyncSession, *, job_id: UUID, agent: User, request: EndJobRequest, audit_action: str
 ) -> Job:
-    job = await lock_job(session, job_id=job_id)
-    forbid_own_record(agent, job.customer_id, job.driver_id)
+    job = await lock_job_for_agent(session, job_id=job_id, agent=agent)
     if max(request.charge_cents, request.driver_pay_cents) > job.fare_cents:
         raise InvalidSettlementError(f"charge_cents and driver_pay_cents must not exceed fare_cents={job.fare_cents}")
     if job.driver_id is None and (request.charge_cents or request.driver_pay_cents):
         raise InvalidSettlementError("charge_cents and driver_pay_cents must be 0 for a job without a driver")
-    record_audit_entry(
-        session,
-        actor=agent,
-        action=audit_action,
-        target_type="job",
-        target_id=job.id,
-        reason=request.reason,
-        details=request.model_dump(exclude={"reason"}),
-    )
+    audit_job_action(session, agent=agent, job=job, action=audit_action, **request.model_dump(by_alias=False))
     return job
 
 
@@ -69,9 +60,6 @@ async def complete_job_as_agent(session: AsyncSession, *, job_id: UUID, agent: U
 async def replace_driver_as_agent(
     session: AsyncSession, settings: Settings, *, job_id: UUID, agent: User, reason: str
 ) -> None:
-    job = await lock_job(session, job_id=job_id)
-    forbid_own_record(agent, job.customer_id, job.driver_id)
+    job = await lock_job_for_agent(session, job_id=job_id, agent=agent)
     await unassign_driver(session, settings, job=job, action=JobAction.REPLACE_DRIVER, actor_id=agent.id, reason=reason)
-    record_audit_entry(
-        session, actor=agent, action="replace_driver", target_type="job", target_id=job.id, reason=reason
-    )
+    audit_job_action(session, agent=agent, job=job, action="replace_driver", reason=reason)

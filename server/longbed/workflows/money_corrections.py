@@ -5,9 +5,8 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from longbed.core.errors import ConflictError, InvalidRequestError
-from longbed.domains.audit.service import forbid_own_record, record_audit_entry
 from longbed.domains.jobs.models import Job, JobPaymentStatus
-from longbed.domains.jobs.service import JobStateError, lock_job, mark_job_changed
+from longbed.domains.jobs.service import JobStateError, mark_job_changed
 from longbed.domains.ledger.models import LedgerEntry, LedgerKind
 from longbed.domains.ledger.service import append_ledger_entry
 from longbed.domains.payments.models import PaymentPurpose
@@ -21,6 +20,7 @@ from longbed.domains.payments.service import (
 )
 from longbed.domains.payouts.accounts import lock_payable_driver
 from longbed.domains.users.models import User
+from longbed.workflows.agent_jobs import audit_job_action, lock_job_for_agent
 from longbed.workflows.job_settlement import start_collection
 
 
@@ -36,21 +36,6 @@ class RequestIdReusedError(ConflictError):
     code = "request_id_reused"
 
 
-async def lock_job_for_agent(session: AsyncSession, *, job_id: UUID, agent: User) -> Job:
-    job = await lock_job(session, job_id=job_id)
-    drivers = await list_job_drivers(session, job_id=job_id)
-    forbid_own_record(agent, job.customer_id, *(driver.id for driver in drivers))
-    return job
-
-
-def audit_money_action(
-    session: AsyncSession, *, agent: User, job: Job, action: str, reason: str, **details: str | int | bool | None
-) -> None:
-    record_audit_entry(
-        session, actor=agent, action=action, target_type="job", target_id=job.id, reason=reason, details=details
-    )
-
-
 async def write_off_job(session: AsyncSession, *, job_id: UUID, agent: User, reason: str) -> Job:
     """Give up a failed charge, which lets the customer book again. The driver keeps their pay."""
     job = await lock_job_for_agent(session, job_id=job_id, agent=agent)
@@ -61,7 +46,7 @@ async def write_off_job(session: AsyncSession, *, job_id: UUID, agent: User, rea
     job.payment_status = JobPaymentStatus.WRITTEN_OFF
     job.written_off_cents = compute_due_cents(job, payments)
     mark_job_changed(session, job)
-    audit_money_action(
+    audit_job_action(
         session, agent=agent, job=job, action="write_off_job", reason=reason, amount_cents=job.written_off_cents
     )
     return job
@@ -74,7 +59,7 @@ async def adjust_driver_pay(session: AsyncSession, *, job_id: UUID, agent: User,
     await append_adjustment(
         session, job=job, request=request, driver_id=request.driver_id, amount_cents=request.amount_cents
     )
-    audit_money_action(
+    audit_job_action(
         session,
         agent=agent,
         job=job,
@@ -101,7 +86,7 @@ async def settle_cancelled_job(session: AsyncSession, *, job_id: UUID, agent: Us
         await append_adjustment(
             session, job=job, request=request, driver_id=request.driver_id, amount_cents=request.driver_pay_cents
         )
-    audit_money_action(
+    audit_job_action(
         session,
         agent=agent,
         job=job,

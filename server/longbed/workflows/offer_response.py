@@ -52,9 +52,11 @@ async def accept_offer(session: AsyncSession, context: AppContext, *, offer_id: 
     transition_job(session, job, JobAction.DEPART)
     progress = await start_leg(session, context, job=job)
     job.first_eta_at = progress.eta_at
-    truck = f"{profile.truck_make} {profile.truck_model}"
     notify_customer(
-        session, job, title=f"{driver.first_name} is on the way", body=f"Look for a {truck}, {profile.plate}."
+        session,
+        job,
+        title=f"{driver.first_name} is on the way",
+        body=f"Look for a {profile.truck_name}, {profile.plate}.",
     )
     return job
 

@@ -12,7 +12,8 @@ from longbed.domains.payments.ops_schemas import RefundRequest
 from longbed.domains.payments.refunds import allocate_refund, list_job_refunds
 from longbed.domains.payments.service import list_job_payments
 from longbed.domains.users.models import User
-from longbed.workflows.money_corrections import RequestIdReusedError, audit_money_action, lock_job_for_agent
+from longbed.workflows.agent_jobs import audit_job_action, lock_job_for_agent
+from longbed.workflows.money_corrections import RequestIdReusedError
 
 
 class RefundDeclinedError(PaymentDeclinedError):
@@ -47,7 +48,7 @@ async def refund_job(
             refund.schedule_retry()
             refunds.append(refund)
         session.add_all(refunds)
-        audit_money_action(
+        audit_job_action(
             session, agent=agent, job=job, action="refund_job", reason=request.reason, amount_cents=request.amount_cents
         )
     elif sum(refund.amount_cents for refund in refunds) != request.amount_cents:

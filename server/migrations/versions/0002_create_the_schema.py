@@ -450,13 +450,6 @@ def upgrade() -> None:
     )
     op.create_index("ix_jobs_status_created_at", "jobs", ["status", "created_at", "id"], unique=False)
     op.create_index(
-        "ix_jobs_unpaid_created_at",
-        "jobs",
-        ["created_at", "id"],
-        unique=False,
-        postgresql_where=sa.text("payment_status = 'payment_failed'"),
-    )
-    op.create_index(
         "uq_jobs_active_driver_id",
         "jobs",
         ["driver_id"],
@@ -922,9 +915,6 @@ def downgrade() -> None:
         "uq_jobs_active_driver_id",
         table_name="jobs",
         postgresql_where=sa.text("status IN ('assigned', 'en_route_pickup', 'loaded')"),
-    )
-    op.drop_index(
-        "ix_jobs_unpaid_created_at", table_name="jobs", postgresql_where=sa.text("payment_status = 'payment_failed'")
     )
     op.drop_index("ix_jobs_status_created_at", table_name="jobs")
     op.drop_index(

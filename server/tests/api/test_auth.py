@@ -2,7 +2,7 @@ import pytest
 from sqlalchemy import select
 
 from longbed.domains.auth.codes import delete_expired_codes
-from longbed.domains.auth.models import SmsOutboxMessage
+from longbed.domains.auth.models import SignInCode, SmsOutboxMessage
 from tests.factories.users import create_customer
 
 EMAIL = "sam@example.com"
@@ -144,3 +144,26 @@ async def test_signed_out_token_is_refused_as_unauthenticated(client, context):
     await client.post("/auth/sign-out", json={}, headers=customer.headers)
 
     assert (await client.get("/me", headers=customer.headers)).json()["code"] == "unauthenticated"
+
+
+@pytest.mark.parametrize("setting_overrides", [{"sign_in_requests_per_address_per_hour": 2}])
+async def test_codes_for_different_identifiers_are_rate_limited_per_client_address(client):
+    responses = [await client.post("/auth/request", json={"identifier": f"{name}@example.com"}) for name in "abc"]
+
+    assert [response.status_code for response in responses] == [200, 200, 429]
+
+
+async def test_code_and_its_identifier_are_stored_as_hashes(client, context):
+    await request_email_code(client, context)
+
+    async with context.open_session() as session:
+        hashes = (await session.execute(select(SignInCode.identifier_hash, SignInCode.code_hash))).one()
+    assert [len(bytes.fromhex(text)) for text in hashes] == [32, 32]
+
+
+async def test_code_request_fails_while_smtp_is_down(client, gateways):
+    gateways.email.is_available = False
+
+    response = await client.post("/auth/request", json={"identifier": EMAIL})
+
+    assert (response.status_code, response.json()["code"]) == (503, "email_unavailable")

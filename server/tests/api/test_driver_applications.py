@@ -18,17 +18,7 @@ from tests.factories.applications import (
 )
 from tests.factories.areas import PICKUP, get_or_create_area
 from tests.factories.jobs import create_loaded_job, finish_step
-from tests.factories.users import create_agent, create_customer, create_driver
-
-
-@pytest.fixture
-async def customer(context):
-    return await create_customer(context)
-
-
-@pytest.fixture
-async def agent(context):
-    return await create_agent(context)
+from tests.factories.users import create_driver
 
 
 @pytest.fixture
@@ -220,3 +210,12 @@ async def test_reinstating_clears_the_reason(client, context, agent):
     profile = (await review_driver(client, agent, driver, "reinstate")).json()
 
     assert (profile["status"], profile["statusReason"]) == ("approved", None)
+
+
+@pytest.mark.parametrize(("date_of_birth", "expected_status"), [("2006-01-13", 204), ("2006-01-14", 422)])
+async def test_age_check_passes_from_the_21st_birthday(customer_client, context, date_of_birth, expected_status):
+    await get_or_create_area(context)
+
+    response = await customer_client.post("/driver-applications/age-check", json={"dateOfBirth": date_of_birth})
+
+    assert response.status_code == expected_status

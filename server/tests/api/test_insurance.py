@@ -6,7 +6,7 @@ from longbed.worker.tasks.drivers import enforce_insurance_expiry
 from tests.factories.applications import fetch_profile, review_driver, send_renewal, upload_photo_id
 from tests.factories.areas import PICKUP
 from tests.factories.jobs import create_loaded_job, finish_step
-from tests.factories.users import create_agent, create_driver
+from tests.factories.users import create_driver
 
 # Local midnight at the start of 14 January, the expiry date of the `driver` fixture.
 EXPIRY_TIME = datetime(2027, 1, 14, 5, tzinfo=UTC)
@@ -17,12 +17,7 @@ async def driver(context):
     return await create_driver(context, insurance_expires_on=date(2027, 1, 14))
 
 
-@pytest.fixture
-async def agent(context):
-    return await create_agent(context)
-
-
-async def fetch_standing(client, driver):
+async def fetch_status_and_online_state(client, driver):
     state = (await client.get("/driver/state", headers=driver.headers)).json()
     return (await fetch_profile(client, driver))["status"], state["isOnline"]
 
@@ -37,13 +32,13 @@ async def test_a_driver_stays_approved_until_local_midnight(client, context, clo
 
     await enforce_insurance_expiry(context)
 
-    assert await fetch_standing(client, driver) == ("approved", True)
+    assert await fetch_status_and_online_state(client, driver) == ("approved", True)
 
 
 async def test_expiry_suspends_the_driver_and_forces_them_offline(client, context, clock, driver):
     await expire_insurance(context, clock)
 
-    assert await fetch_standing(client, driver) == ("suspended", False)
+    assert await fetch_status_and_online_state(client, driver) == ("suspended", False)
 
 
 async def test_go_online_is_refused_at_expiry_before_the_task_runs(client, clock, driver):
@@ -58,11 +53,11 @@ async def test_go_online_is_refused_at_expiry_before_the_task_runs(client, clock
 async def test_insurance_that_expires_mid_job_suspends_the_driver_when_the_job_ends(client, context, clock, driver):
     haul = await create_loaded_job(client, context, driver=driver)
     await expire_insurance(context, clock)
-    assert await fetch_standing(client, driver) == ("approved", True)
+    assert await fetch_status_and_online_state(client, driver) == ("approved", True)
 
     await finish_step(client, haul, "complete")
 
-    assert await fetch_standing(client, driver) == ("suspended", False)
+    assert await fetch_status_and_online_state(client, driver) == ("suspended", False)
 
 
 async def test_reminders_go_out_once_at_14_and_at_3_days(context, clock, publisher):
@@ -84,7 +79,7 @@ async def test_an_unreviewed_renewal_does_not_prevent_the_suspension(client, con
 
     await expire_insurance(context, clock)
 
-    assert await fetch_standing(client, driver) == ("suspended", False)
+    assert await fetch_status_and_online_state(client, driver) == ("suspended", False)
 
 
 async def test_an_approved_renewal_lifts_the_insurance_suspension(client, context, clock, driver, agent):

@@ -8,11 +8,6 @@ from tests.factories.users import create_customer
 from tests.fakes.payment_tokens import tokenize_bank_account, tokenize_card
 
 
-@pytest.fixture
-async def customer(context):
-    return await create_customer(context)
-
-
 async def add_card(client, customer, token):
     return await client.post("/payment-methods", json={"token": token}, headers=customer.headers)
 

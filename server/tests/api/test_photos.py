@@ -12,11 +12,6 @@ from tests.factories.photos import build_jpeg, upload_photo
 from tests.factories.users import create_customer
 
 
-@pytest.fixture
-async def customer(context):
-    return await create_customer(context)
-
-
 async def download_image(client, upload_response):
     return Image.open(BytesIO((await client.get(upload_response.json()["url"])).content))
 

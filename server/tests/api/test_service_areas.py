@@ -11,7 +11,7 @@ from tests.maps.quadrant_city import QUADRANT_CITY
 from tests.maps.twin_towns import TWIN_TOWNS
 
 
-async def get_tile(client, coordinate, zoom):
+async def fetch_tile(client, coordinate, zoom):
     (area,) = (await client.get("/service-areas")).json()["items"]
     x = (coordinate.lng + 180) / 360 * 2**zoom
     y = (1 - math.asinh(math.tan(math.radians(coordinate.lat))) / math.pi) / 2 * 2**zoom
@@ -43,7 +43,7 @@ async def test_list_service_areas_gives_each_area_its_timezone_and_center(contex
 async def test_tile_holds_named_roads_and_is_cacheable(context, client):
     await create_mapped_area(context, QUADRANT_CITY)
 
-    response = await get_tile(client, QUADRANT_CITY.get_coordinate(800, 200), 13)
+    response = await fetch_tile(client, QUADRANT_CITY.get_coordinate(800, 200), 13)
 
     layers = mapbox_vector_tile.decode(response.content)
     assert {"class": "major", "name": "E St NE"} in [feature["properties"] for feature in layers["roads"]["features"]]
@@ -56,7 +56,7 @@ async def test_tile_holds_named_roads_and_is_cacheable(context, client):
 async def test_tile_holds_layer_of_feature_in_it(context, client, position, expected_layer):
     await create_mapped_area(context, QUADRANT_CITY)
 
-    response = await get_tile(client, QUADRANT_CITY.get_coordinate(*position), 14)
+    response = await fetch_tile(client, QUADRANT_CITY.get_coordinate(*position), 14)
 
     assert expected_layer in mapbox_vector_tile.decode(response.content)
 
@@ -64,6 +64,6 @@ async def test_tile_holds_layer_of_feature_in_it(context, client, position, expe
 async def test_tile_with_no_content_is_204(context, client):
     await create_mapped_area(context, QUADRANT_CITY)
 
-    response = await get_tile(client, Coordinate(lat=0, lng=0), 13)
+    response = await fetch_tile(client, Coordinate(lat=0, lng=0), 13)
 
     assert response.status_code == 204

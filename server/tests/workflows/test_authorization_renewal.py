@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 
 from longbed.core.clock import get_current_time
+from longbed.worker.tasks.matching import advance_due_jobs
 from longbed.worker.tasks.payments import renew_authorizations
 from tests.factories.jobs import book_job, cancel_job, fetch_job
 from tests.factories.money import build_card_options, pay_with_new_card
@@ -14,11 +15,11 @@ TIME_TO_RENEWAL = timedelta(days=5, hours=-7)
 
 @pytest.fixture
 def schedule_job(client, context):
-    async def schedule(card_number):
+    async def book_scheduled_job(card_number):
         slot = get_current_time() + timedelta(days=5)
         return await book_job(client, context, scheduled_for=slot, **await build_card_options(context, card_number))
 
-    return schedule
+    return book_scheduled_job
 
 
 async def run_renewals(context, clock, delay=TIME_TO_RENEWAL):
@@ -87,3 +88,17 @@ async def test_cancellation_during_renewal_leaves_no_hold(client, context, clock
 
     assert gateways.payment.compute_totals().held_cents == 0
     assert await fetch_payment_status(client, haul) == "not_charged"
+
+
+@pytest.mark.parametrize(("time_to_slot_s", "expected_status"), [(1, "scheduled"), (0, "cancelled")])
+async def test_job_without_a_new_card_waits_until_its_slot(
+    client, context, clock, schedule_job, time_to_slot_s, expected_status
+):
+    haul = await schedule_job(RENEWAL_FAILING_CARD)
+    await run_renewals(context, clock)
+
+    clock.shift(timedelta(hours=7, seconds=-time_to_slot_s))
+    await advance_due_jobs(context)
+
+    job = await fetch_job(client, haul)
+    assert (job["status"], job["chargeCents"] or 0) == (expected_status, 0)

@@ -1,8 +1,20 @@
+from datetime import timedelta
+
 import pytest
 
+from longbed.core.clock import get_current_time
 from longbed.worker.tasks.matching import advance_due_jobs
 from tests.factories.areas import PICKUP, move_north
-from tests.factories.jobs import cancel_job, create_assigned_job, create_loaded_job, fetch_job, fetch_offer, send_ping
+from tests.factories.jobs import (
+    book_job,
+    cancel_job,
+    create_assigned_job,
+    create_loaded_job,
+    fetch_job,
+    fetch_offer,
+    respond_to_offer,
+    send_ping,
+)
 from tests.factories.users import create_driver
 
 # 6 minutes from the pickup on the fake router.
@@ -98,3 +110,19 @@ async def test_replaced_driver_receives_status_event(client, context, clock, pub
     await replace_driver(client, haul)
 
     assert publisher.get_events(haul.driver.id, "job.status")[-1]["status"] == "searching"
+
+
+@pytest.mark.parametrize(("minutes_past_slot", "expected_status"), [(14, 409), (15, 200)])
+async def test_scheduled_driver_is_late_only_15_minutes_past_the_slot(
+    client, context, clock, minutes_past_slot, expected_status
+):
+    haul = await book_job(client, context, scheduled_for=get_current_time() + timedelta(hours=3))
+    clock.shift(timedelta(hours=2))
+    driver = await create_driver(context, position=DISTANT_POSITION)
+    await advance_due_jobs(context)
+    await respond_to_offer(client, driver, await fetch_offer(client, driver))
+
+    clock.shift(timedelta(hours=1, minutes=minutes_past_slot))
+    await send_ping(client, driver, DISTANT_POSITION)
+
+    assert (await replace_driver(client, haul)).status_code == expected_status

@@ -109,3 +109,13 @@ async def test_wait_before_scheduled_slot_does_not_count(client, context, clock)
     response = await report_failed_pickup(client, Haul(haul.job_id, haul.customer, driver))
 
     assert response.json()["code"] == "pickup_wait_too_short"
+
+
+async def test_cannot_pick_up_opens_support_thread_with_the_reason(client, context, clock):
+    haul = await create_assigned_job(client, context)
+    clock.shift(600)
+
+    await report_failed_pickup(client, haul)
+
+    [thread] = (await client.get("/support/threads", headers=haul.driver.headers)).json()["items"]
+    assert (thread["topic"], thread["lastMessagePreview"]) == ("cannot_pick_up", "Nobody is here")

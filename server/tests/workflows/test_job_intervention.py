@@ -1,13 +1,24 @@
 from sqlalchemy import select
 
 from longbed.domains.audit.models import AuditEntry
-from tests.factories.jobs import book_job, create_loaded_job, fetch_job
+from longbed.domains.users.models import Role, User
+from longbed.domains.users.service import grant_role
+from tests.factories.jobs import book_job, create_assigned_job, create_loaded_job, fetch_job
+from tests.factories.messages import create_thread, send_message
 from tests.factories.users import create_agent
 
 
 async def end_job(client, agent, haul, action, *, charge_cents=0, driver_pay_cents=0):
     body = {"reason": "Breakdown", "chargeCents": charge_cents, "driverPayCents": driver_pay_cents}
     return await client.post(f"/ops/jobs/{haul.job_id}/{action}", json=body, headers=agent.headers)
+
+
+async def create_withdrawn_job_of_agent(client, context):
+    haul = await create_assigned_job(client, context)
+    await client.post(f"/jobs/{haul.job_id}/withdraw", json={"reason": "Flat tire"}, headers=haul.driver.headers)
+    async with context.open_session() as session:
+        grant_role(session, user=await session.get_one(User, haul.driver.id), role=Role.OPS)
+    return haul
 
 
 async def test_ops_cancels_loaded_job_on_entered_terms(client, context):
@@ -51,3 +62,16 @@ async def test_intervention_is_audited(client, context):
     async with context.open_session() as session:
         [entry] = await session.scalars(select(AuditEntry))
     assert (entry.actor_id, entry.action, entry.reason) == (agent.id, "cancel_job", "Breakdown")
+
+
+async def test_agent_cannot_act_on_job_that_they_withdrew_from(client, context):
+    haul = await create_withdrawn_job_of_agent(client, context)
+
+    assert (await end_job(client, haul.driver, haul, "cancel")).json()["code"] == "own_record"
+
+
+async def test_agent_cannot_answer_thread_about_job_that_they_withdrew_from(client, context):
+    haul = await create_withdrawn_job_of_agent(client, context)
+    thread_id = await create_thread(client, haul.customer, jobId=haul.job_id)
+
+    assert (await send_message(client, haul.driver, f"/ops/threads/{thread_id}")).json()["code"] == "own_record"

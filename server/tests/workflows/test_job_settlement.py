@@ -147,7 +147,7 @@ async def test_write_off_waits_for_an_attempt_with_unknown_outcome(client, conte
 async def test_ops_lists_only_failed_payments(client, context, unpaid_haul):
     await create_charged_job(client, context, driver=unpaid_haul.driver)
 
-    response = await client.get("/ops/failed-payments", headers=(await create_agent(context)).headers)
+    response = await client.get("/ops/jobs?status=payment_failed", headers=(await create_agent(context)).headers)
 
-    rows = [(row["jobId"], row["customerName"], row["chargeCents"]) for row in response.json()["items"]]
+    rows = [(row["id"], row["customer"]["displayName"], row["chargeCents"]) for row in response.json()["items"]]
     assert rows == [(unpaid_haul.job_id, "Sam Rivera", 5600)]

@@ -6,12 +6,7 @@ from sqlalchemy import select
 from longbed.domains.audit.models import AuditEntry
 from tests.factories.jobs import cancel_job, create_assigned_job, create_delivered_job, finish_step
 from tests.factories.money import create_charged_job, fetch_earnings, fetch_receipt, send_ops_action
-from tests.factories.users import create_agent, create_driver
-
-
-@pytest.fixture
-async def agent(context):
-    return await create_agent(context)
+from tests.factories.users import create_driver
 
 
 @pytest.fixture
@@ -29,7 +24,7 @@ async def late_haul(client, context, publisher):
     return haul
 
 
-async def settle(client, agent, haul, **overrides):
+async def send_settlement(client, agent, haul, **overrides):
     fields = {"chargeCents": 5600, "driverId": str(haul.driver.id), "driverPayCents": 3910} | overrides
     return await send_ops_action(client, agent, haul, "settlement", **fields)
 
@@ -63,7 +58,7 @@ async def test_settlement_charges_the_rest_once_and_pays_the_driver(client, cont
     request_id = str(uuid4())
 
     for _ in range(2):
-        (await settle(client, agent, late_haul, id=request_id)).raise_for_status()
+        (await send_settlement(client, agent, late_haul, id=request_id)).raise_for_status()
     await context.publisher.run_tasks(context)
 
     assert gateways.payment.compute_totals().captured_cents == 5600
@@ -72,9 +67,9 @@ async def test_settlement_charges_the_rest_once_and_pays_the_driver(client, cont
 
 async def test_settlement_id_with_another_charge_is_refused(client, agent, late_haul):
     request_id = str(uuid4())
-    await settle(client, agent, late_haul, id=request_id)
+    await send_settlement(client, agent, late_haul, id=request_id)
 
-    response = await settle(client, agent, late_haul, id=request_id, chargeCents=4000)
+    response = await send_settlement(client, agent, late_haul, id=request_id, chargeCents=4000)
 
     assert response.json().get("code") == "request_id_reused"
 
@@ -90,7 +85,7 @@ async def test_adjustment_id_with_another_driver_is_refused(client, context, age
 
 
 async def test_receipt_does_not_label_a_settled_charge_as_the_cancellation_fee(client, agent, late_haul):
-    await settle(client, agent, late_haul)
+    await send_settlement(client, agent, late_haul)
 
     [line] = (await fetch_receipt(client, late_haul))["lines"]
 
@@ -99,14 +94,16 @@ async def test_receipt_does_not_label_a_settled_charge_as_the_cancellation_fee(c
 
 @pytest.mark.parametrize("charge_cents", [999, 5601])
 async def test_settlement_stays_between_the_capture_and_the_fare(client, agent, late_haul, charge_cents):
-    assert (await settle(client, agent, late_haul, chargeCents=charge_cents)).json()["code"] == "charge_out_of_range"
+    assert (await send_settlement(client, agent, late_haul, chargeCents=charge_cents)).json()[
+        "code"
+    ] == "charge_out_of_range"
 
 
 async def test_settlement_needs_a_late_start(client, context, agent):
     haul = await create_assigned_job(client, context)
     await cancel_job(client, haul, expected_fee_cents=1000)
 
-    assert (await settle(client, agent, haul)).json()["code"] == "job_state_changed"
+    assert (await send_settlement(client, agent, haul)).json()["code"] == "job_state_changed"
 
 
 @pytest.mark.parametrize("action", ["refunds", "write-off", "adjustments", "settlement"])

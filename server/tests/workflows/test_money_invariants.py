@@ -52,7 +52,7 @@ class MoneyWalk:
             self.adjust_pay: 1,
             self.change_bank_account: 1,
             self.run_payouts_later: 2,
-            self.reconcile: 2,
+            self.reconcile_calls: 2,
         }
         [step] = self.random.choices(list(weights), list(weights.values())) if self.hauls else [self.run_haul]
         inject_faults(self.gateway, self.random.choices(FAULTS, k=3))
@@ -119,18 +119,18 @@ class MoneyWalk:
         await run_payouts(self.context)
         await self.context.publisher.run_tasks(self.context)
 
-    async def reconcile(self):
+    async def reconcile_calls(self):
         """Lose the queued tasks, as a Redis restart does, and reconcile."""
         self.context.publisher.tasks.clear()
         await money.run_reconciliation(self.context, self.clock)
 
-    async def recover(self):
+    async def finish_pending_work(self):
         """End the faults, fix the bank account, and let every outstanding call and payout finish."""
         inject_faults(self.gateway, [])
         await create_bank_account(self.context, driver=self.driver)
         for _ in range(RECOVERY_ROUND_COUNT):
             with suppress(PaymentOutcomeUnknownError):
-                await self.reconcile()
+                await self.reconcile_calls()
         await self.run_payouts_later(hours=7 * 24)
 
 
@@ -180,7 +180,7 @@ async def test_every_cent_is_charged_refunded_and_paid_out_exactly_once(client, 
     for _ in range(STEP_COUNT):
         await walk.run_step()
         await assert_gateway_moved_only_stored_intents(context)
-    await walk.recover()
+    await walk.finish_pending_work()
 
     await assert_customers_paid_their_receipts(client, context, walk.hauls)
     await assert_driver_was_paid_once(context, walk.expected_earned_cents)

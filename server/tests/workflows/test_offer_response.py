@@ -1,5 +1,9 @@
 import json
+from datetime import timedelta
 
+from longbed.core.clock import get_current_time
+from longbed.core.geo import Coordinate, compute_distance_m
+from longbed.worker.tasks.matching import advance_due_jobs
 from tests.factories.areas import PICKUP, move_north
 from tests.factories.jobs import Haul, book_job, cancel_job, fetch_job, fetch_offer, finish_step, respond_to_offer
 from tests.factories.users import create_driver
@@ -104,3 +108,20 @@ async def test_decline_offers_job_to_next_driver_at_once(client, context):
     await respond_to_offer(client, haul.driver, offer, "decline")
 
     assert (await fetch_offer(client, next_driver))["jobId"] == haul.job_id
+
+
+async def test_offer_shows_rounded_coordinates(client, context):
+    _, offer = await create_offer(client, context)
+
+    area_center = Coordinate(lat=offer["pickup"]["lat"], lng=offer["pickup"]["lng"])
+    assert 0 < compute_distance_m(area_center, PICKUP) < offer["pickup"]["radiusM"]
+
+
+async def test_offer_of_scheduled_job_shows_its_slot_in_area_time(client, context, clock):
+    await book_job(client, context, scheduled_for=get_current_time() + timedelta(hours=3))
+    clock.shift(timedelta(hours=2))
+    driver = await create_driver(context)
+
+    await advance_due_jobs(context)
+
+    assert (await fetch_offer(client, driver))["scheduledFor"] == "2027-01-13T13:00:00-05:00"

@@ -4,6 +4,7 @@ from datetime import UTC, datetime, timedelta
 import pytest
 
 from longbed.worker.tasks.payouts import process_payout, run_payouts
+from tests.factories.applications import review_driver
 from tests.factories.money import create_charged_job, fetch_earnings, run_reconciliation, send_ops_action, send_tip
 from tests.factories.payments import create_bank_account
 from tests.factories.users import create_agent, create_driver
@@ -24,12 +25,12 @@ async def haul(client, context):
 
 @pytest.fixture
 def pay_drivers(context, clock):
-    async def pay(time=FRIDAY_RUN):
+    async def run_payouts_at(time=FRIDAY_RUN):
         clock.move_to(time)
         await run_payouts(context)
         await context.publisher.run_tasks(context)
 
-    return pay
+    return run_payouts_at
 
 
 async def fetch_payouts(client, driver):
@@ -192,3 +193,11 @@ async def test_ops_filters_payouts_by_status(client, context, haul, pay_drivers,
     )
 
     assert [payout["driverName"] for payout in response.json()["items"]] == expected_names
+
+
+async def test_suspended_driver_is_paid(client, agent, haul, pay_drivers, gateways):
+    (await review_driver(client, agent, haul.driver, "suspend", reason="Complaint")).raise_for_status()
+
+    await pay_drivers()
+
+    assert list_paid_cents(gateways) == [4760]

@@ -7,9 +7,9 @@ from longbed.api.dependencies import Context, CurrentUser, Session
 from longbed.core.pagination import DEFAULT_PAGE_SIZE, PageSize
 from longbed.core.schemas import Page
 from longbed.domains.jobs import service
-from longbed.domains.jobs.models import Job
 from longbed.domains.jobs.schemas import CancelJobRequest, JobFilter, JobResponse, JobSummary
 from longbed.domains.jobs.views import build_job_response, list_customer_jobs
+from longbed.domains.matching.parties import match_current_party
 from longbed.workflows.driver_replacement import replace_no_show
 from longbed.workflows.job_cancellation import cancel_customer_job
 from longbed.workflows.job_search import resume_search
@@ -32,7 +32,7 @@ async def list_jobs(
 @router.get("/jobs/{job_id}")
 async def get_job(job_id: UUID, session: Session, context: Context, user: CurrentUser) -> JobResponse:
     """Return a job to its customer or its driver."""
-    job = await service.get_job(session, (Job.customer_id == user.id) | (Job.driver_id == user.id), job_id=job_id)
+    job = await service.get_job(session, match_current_party(user.id), job_id=job_id)
     return await build_job_response(session, context.settings, job, viewer_id=user.id)
 
 

@@ -3,6 +3,7 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from longbed.api.dependencies import Context, CurrentUser, Session
+from longbed.domains.jobs.service import find_quote_job_id
 from longbed.domains.quotes import service
 from longbed.domains.quotes.schemas import (
     CreateQuoteRequest,
@@ -12,7 +13,6 @@ from longbed.domains.quotes.schemas import (
     TierPricesRequest,
     TierPricesResponse,
 )
-from longbed.workflows.quote_jobs import find_quote_job_id
 
 router = APIRouter(tags=["quotes"])
 

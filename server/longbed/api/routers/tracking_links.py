@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Header, Response
+from fastapi import APIRouter, Header
 
 from longbed.api.dependencies import Context, CurrentUser, Session
 from longbed.core.schemas import QueryText
@@ -45,9 +45,6 @@ async def revoke_tracking_link(job_id: UUID, session: Session, user: CurrentUser
 
 
 @router.get("/shared-tracking")
-async def get_shared_tracking(
-    tracking_token: Annotated[QueryText, Header()], session: Session, response: Response
-) -> SharedTracking:
+async def get_shared_tracking(tracking_token: Annotated[QueryText, Header()], session: Session) -> SharedTracking:
     """Read a job's progress with a tracking link's token and no account."""
-    response.headers["Cache-Control"] = "no-store"
     return await read_shared_tracking(session, token=tracking_token)

@@ -1,14 +1,15 @@
 """What a user does with their own driver record: apply, reapply and renew the insurance."""
 
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from longbed.core.clock import get_current_time
+from longbed.core.clock import get_current_time, get_local_date
 from longbed.core.context import AppContext
 from longbed.core.errors import ConflictError, InvalidRequestError
-from longbed.domains.drivers.eligibility import REMINDER_LEAD_DAYS, check_age, check_insurance, get_local_date
+from longbed.domains.drivers.eligibility import REMINDER_LEAD_DAYS, check_age, check_insurance
 from longbed.domains.drivers.models import BackgroundCheck, DriverProfile, DriverStatus
 from longbed.domains.drivers.profiles import (
     delete_replaced_documents,
@@ -30,6 +31,7 @@ from longbed.domains.photos.models import PhotoPurpose
 from longbed.domains.photos.service import attach_photos
 from longbed.domains.service_areas.models import ServiceArea
 from longbed.domains.users.models import User
+from longbed.domains.users.service import lock_user
 
 PROFILE_FIELDS = (
     "legal_name",
@@ -70,7 +72,7 @@ async def get_application_area(session: AsyncSession, *, service_area_id: UUID |
 
 async def check_applicant_age(session: AsyncSession, *, request: AgeCheckRequest) -> None:
     area = await get_application_area(session, service_area_id=request.service_area_id)
-    check_age(request.date_of_birth, today=get_local_date(area.timezone))
+    check_age(request.date_of_birth, today=get_local_date(ZoneInfo(area.timezone)))
 
 
 async def submit_application(
@@ -78,13 +80,13 @@ async def submit_application(
 ) -> DriverProfile:
     """Store a first application, or a new one after a rejection. Repeating the submitted one changes nothing."""
     area = await get_application_area(session, service_area_id=request.service_area_id)
-    today = get_local_date(area.timezone)
+    today = get_local_date(ZoneInfo(area.timezone))
     check_age(request.date_of_birth, today=today)
     check_insurance(request.insurance_expires_on, today=today)
     bank_account = await attach_bank_account(context.gateways.payment, user_id=user.id, token=request.bank_token)
 
     # A first application has no profile row to lock.
-    user = await session.get_one(User, user.id, with_for_update={"key_share": True})
+    await lock_user(session, user_id=user.id)
     profile = await find_profile(session, driver_id=user.id, should_lock=True)
     values = {name: getattr(request, name) for name in PROFILE_FIELDS}
     if profile is None:

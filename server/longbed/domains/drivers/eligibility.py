@@ -1,9 +1,7 @@
 """The conditions for driving. Every `today` is the service area's local date."""
 
 from datetime import date
-from zoneinfo import ZoneInfo
 
-from longbed.core.clock import get_current_time
 from longbed.core.errors import InvalidRequestError
 
 MIN_DRIVER_AGE = 21
@@ -16,10 +14,6 @@ class UnderageError(InvalidRequestError):
 
 class InsuranceExpiredError(InvalidRequestError):
     code = "insurance_expired"
-
-
-def get_local_date(timezone: str) -> date:
-    return get_current_time().astimezone(ZoneInfo(timezone)).date()
 
 
 def compute_age(date_of_birth: date, *, today: date) -> int:

@@ -66,3 +66,7 @@ class DriverProfile(Base):
 
     user: Mapped[User] = relationship(lazy="raise", foreign_keys=[user_id])
     service_area: Mapped[ServiceArea] = relationship(lazy="raise")
+
+    @property
+    def truck_name(self) -> str:
+        return f"{self.truck_make} {self.truck_model}"

@@ -10,7 +10,7 @@ from sqlalchemy.orm import contains_eager
 from longbed.core.pagination import fetch_page
 from longbed.core.schemas import Page
 from longbed.core.settings import Settings
-from longbed.domains.drivers.eligibility import MIN_DRIVER_AGE, compute_age, is_insured
+from longbed.domains.drivers.eligibility import compute_age, is_insured, is_old_enough
 from longbed.domains.drivers.models import BackgroundCheck, DriverProfile
 from longbed.domains.drivers.profiles import get_driver_date
 from longbed.domains.drivers.schemas import (
@@ -101,7 +101,7 @@ async def build_driver_response(session: AsyncSession, settings: Settings, profi
         insurance_photo_url=insurance_photo_url,
         renewal=build_pending_renewal(settings, profile),
         checklist=EligibilityChecklist(
-            is_old_enough=age is not None and age >= MIN_DRIVER_AGE,
+            is_old_enough=profile.date_of_birth is not None and is_old_enough(profile.date_of_birth, today=today),
             is_insured=is_insured(profile.insurance_expires_on, today=today),
             is_check_clear=profile.background_check == BackgroundCheck.CLEAR,
             has_bank_account=await find_payout_account(session, driver_id=profile.user_id) is not None,

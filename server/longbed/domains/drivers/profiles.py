@@ -2,15 +2,16 @@
 
 from datetime import date
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
+from longbed.core.clock import get_local_date
 from longbed.core.errors import ConflictError, NotFoundError
 from longbed.core.outbox import publish_event
 from longbed.core.settings import Settings
-from longbed.domains.drivers.eligibility import get_local_date
 from longbed.domains.drivers.models import DriverProfile, DriverStatus
 from longbed.domains.drivers.schemas import DriverUpdatedEvent
 from longbed.domains.notifications.service import enqueue_email, enqueue_push
@@ -43,7 +44,7 @@ async def get_profile(session: AsyncSession, *, driver_id: UUID, should_lock: bo
 
 
 def get_driver_date(profile: DriverProfile) -> date:
-    return get_local_date(profile.service_area.timezone)
+    return get_local_date(ZoneInfo(profile.service_area.timezone))
 
 
 def require_status(profile: DriverProfile, *statuses: DriverStatus) -> None:
@@ -56,7 +57,7 @@ def publish_profile_update(session: AsyncSession, profile: DriverProfile) -> Non
     publish_event(session, DriverUpdatedEvent(driver_id=profile.user_id), include_ops=True)
 
 
-def notify_driver(session: AsyncSession, profile: DriverProfile, *, title: str, body: str) -> None:
+def notify_profile_owner(session: AsyncSession, profile: DriverProfile, *, title: str, body: str) -> None:
     """Push and email the news: an applicant or a suspended driver may not open the app for days."""
     publish_profile_update(session, profile)
     enqueue_push(session, user_id=profile.user_id, title=title, body=body, path="apply")

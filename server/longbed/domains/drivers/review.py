@@ -14,7 +14,7 @@ from longbed.domains.drivers.profiles import (
     delete_replaced_documents,
     get_driver_date,
     get_profile,
-    notify_driver,
+    notify_profile_owner,
     publish_profile_update,
     require_status,
 )
@@ -51,6 +51,7 @@ async def begin_review(
 def activate_profile(profile: DriverProfile) -> None:
     """Set the approved status, or raise for the first condition of eligibility that fails."""
     today = get_driver_date(profile)
+    # A profile without a date of birth fails as age 0.
     check_age(profile.date_of_birth or today, today=today)
     if profile.background_check != BackgroundCheck.CLEAR:
         raise BackgroundCheckNotClearError(f"background_check={profile.background_check} is not clear")
@@ -67,7 +68,7 @@ async def suspend_profile(session: AsyncSession, profile: DriverProfile, *, reas
     profile.status_reason = reason
     if await find_active_job(session, driver_id=profile.user_id) is None:
         await set_offline(session, driver_id=profile.user_id)
-    notify_driver(session, profile, title="Your driving is suspended", body=reason)
+    notify_profile_owner(session, profile, title="Your driving is suspended", body=reason)
 
 
 async def record_background_check(
@@ -93,7 +94,7 @@ async def approve_driver(session: AsyncSession, *, agent: User, driver_id: UUID)
     activate_profile(profile)
     grant_role(session, user=profile.user, role=Role.DRIVER)
     body = "Open Longbed, switch to Driver and go Online whenever you like."
-    notify_driver(session, profile, title="You are approved to drive", body=body)
+    notify_profile_owner(session, profile, title="You are approved to drive", body=body)
     return profile
 
 
@@ -102,7 +103,7 @@ async def reject_driver(session: AsyncSession, *, agent: User, driver_id: UUID, 
     require_status(profile, DriverStatus.SUBMITTED)
     profile.status = DriverStatus.REJECTED
     profile.status_reason = reason
-    notify_driver(session, profile, title="We could not approve your application", body=reason)
+    notify_profile_owner(session, profile, title="We could not approve your application", body=reason)
     return profile
 
 
@@ -117,7 +118,9 @@ async def reinstate_driver(session: AsyncSession, *, agent: User, driver_id: UUI
     profile = await begin_review(session, agent=agent, driver_id=driver_id, action="reinstate_driver")
     require_status(profile, DriverStatus.SUSPENDED)
     activate_profile(profile)
-    notify_driver(session, profile, title="You can drive again", body="Your suspension is over. Go Online any time.")
+    notify_profile_owner(
+        session, profile, title="You can drive again", body="Your suspension is over. Go Online any time."
+    )
     return profile
 
 
@@ -141,7 +144,7 @@ async def approve_renewal(session: AsyncSession, settings: Settings, *, agent: U
         activate_profile(profile)
     await close_renewal(session, settings, profile)
     body = "You are all set to drive." if profile.status == DriverStatus.APPROVED else "Your card is now on file."
-    notify_driver(session, profile, title="Your new insurance card is approved", body=body)
+    notify_profile_owner(session, profile, title="Your new insurance card is approved", body=body)
     return profile
 
 
@@ -153,5 +156,5 @@ async def refuse_renewal(
         raise DriverStateError(f"driver_id={driver_id} has no pending renewal")
     profile.renewal_refusal_reason = reason
     await close_renewal(session, settings, profile)
-    notify_driver(session, profile, title="We could not accept your insurance card", body=reason)
+    notify_profile_owner(session, profile, title="We could not accept your insurance card", body=reason)
     return profile

@@ -71,6 +71,10 @@ class Job(Base):
     quote: Mapped[Quote] = relationship(lazy="joined", innerjoin=True)
 
     @property
+    def ended_at(self) -> datetime | None:
+        return self.delivered_at or self.cancelled_at
+
+    @property
     def next_stop(self) -> Stop:
         return self.quote.pickup if self.loaded_at is None else self.quote.dropoff
 
@@ -107,12 +111,6 @@ Index(
     "ix_jobs_open_customer_id",
     Job.customer_id,
     postgresql_where=column("status").in_(list_status_literals(OPEN_STATUSES)),
-)
-Index(
-    "ix_jobs_unpaid_created_at",
-    Job.created_at,
-    Job.id,
-    postgresql_where=column("payment_status") == literal_column("'payment_failed'"),
 )
 
 

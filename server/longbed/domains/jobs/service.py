@@ -52,6 +52,10 @@ async def find_active_job(session: AsyncSession, *, driver_id: UUID) -> Job | No
     return await session.scalar(select(Job).where(Job.driver_id == driver_id, match_statuses(ACTIVE_STATUSES)))
 
 
+async def find_quote_job_id(session: AsyncSession, *, quote_id: UUID, customer_id: UUID) -> UUID | None:
+    return await session.scalar(select(Job.id).where(Job.quote_id == quote_id, Job.customer_id == customer_id))
+
+
 async def create_job(session: AsyncSession, settings: Settings, *, quote: Quote, request: CreateJobRequest) -> Job:
     """Insert the job of an authorized quote, scheduled or searching. The caller sends the first offer."""
     if quote.scheduled_for is None:

@@ -124,7 +124,7 @@ async def build_own_job_response(
 def build_job_driver(driver: User, profile: DriverProfile) -> JobDriver:
     return JobDriver(
         first_name=driver.first_name,
-        truck=f"{profile.truck_make} {profile.truck_model}",
+        truck=profile.truck_name,
         plate=profile.plate,
         rating_average=None if profile.rating_average is None else float(profile.rating_average),
         rating_count=profile.rating_count,

@@ -8,13 +8,12 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import ColumnElement, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from longbed.core.clock import get_current_time
+from longbed.core.clock import get_day_start, get_local_date
 from longbed.core.errors import NotFoundError
 from longbed.domains.drivers.models import DriverProfile
 from longbed.domains.jobs.models import Job
 from longbed.domains.ledger.models import LedgerEntry, LedgerKind
 from longbed.domains.ledger.schemas import EarningsDay, EarningsLine, EarningsTotals, EarningsWeek
-from longbed.domains.payouts.schedule import get_day_start
 from longbed.domains.service_areas.models import ServiceArea
 
 
@@ -83,7 +82,7 @@ def compute_totals(lines: Sequence[EarningsLine]) -> EarningsTotals:
 
 async def build_earnings_week(session: AsyncSession, *, driver_id: UUID, weeks_ago: int) -> EarningsWeek:
     zone = await get_driver_zone(session, driver_id=driver_id)
-    today = get_current_time().astimezone(zone).date()
+    today = get_local_date(zone)
     monday = today - timedelta(days=today.weekday(), weeks=weeks_ago)
     start, end = get_day_start(monday, zone), get_day_start(monday + timedelta(weeks=1), zone)
     is_own = LedgerEntry.driver_id == driver_id

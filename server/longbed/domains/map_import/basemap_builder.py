@@ -39,7 +39,7 @@ def write_tiles(extract: Extract, import_directory: Path, *, zoom: int) -> int:
     """Write the tiles of one zoom level that have content, and return their count."""
     features = list(_list_features(extract, zoom))
     geometries = shapely.transform(
-        np.array([feature.geometry for feature in features], dtype=object), lambda points: _project(points, zoom)
+        np.array([feature.geometry for feature in features], dtype=object), lambda points: _project_points(points, zoom)
     )
     geometries = shapely.simplify(geometries, MAX_ZOOM_SIMPLIFY_TOLERANCE if zoom == MAX_ZOOM else SIMPLIFY_TOLERANCE)
     geometries[(shapely.get_dimensions(geometries) == 2) & (shapely.area(geometries) < MIN_POLYGON_AREA)] = None
@@ -79,7 +79,7 @@ def _merge_roads(roads: list[Road], zoom: int) -> Iterator[_Feature]:
             yield _Feature("roads", line, properties)
 
 
-def _project(points: np.ndarray, zoom: int) -> np.ndarray:
+def _project_points(points: np.ndarray, zoom: int) -> np.ndarray:
     """Convert longitudes and latitudes to Web Mercator, in tile units from the northwest corner of the world."""
     x = (points[:, 0] + 180) / 360
     y = (1 - np.arcsinh(np.tan(np.radians(points[:, 1]))) / math.pi) / 2

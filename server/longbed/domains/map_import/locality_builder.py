@@ -24,16 +24,16 @@ type PointsByKey = defaultdict[tuple[LocalityKind, str], list[tuple[float, float
 
 def build_localities(extract: Extract, *, boundary: shapely.Geometry, area_name: str) -> list[Locality]:
     points_by_key: PointsByKey = defaultdict(list)
-    normalize = cache(parse_name_key)
+    parse_key = cache(parse_name_key)
     for site in extract.sites:
-        for kind_and_key in _list_site_keys(site, normalize):
+        for kind_and_key in _list_site_keys(site, parse_key):
             points_by_key[kind_and_key].append((site.lng, site.lat))
     _remove_tagging_mistakes(points_by_key, boundary)
     for town in extract.towns:
-        points_by_key["city", normalize(town.name)].append((town.lng, town.lat))
+        points_by_key["city", parse_key(town.name)].append((town.lng, town.lat))
     for neighborhood in extract.neighborhoods:
         center = shapely.point_on_surface(neighborhood.geometry)
-        points_by_key["neighborhood", normalize(neighborhood.name)].append((center.x, center.y))
+        points_by_key["neighborhood", parse_key(neighborhood.name)].append((center.x, center.y))
     localities = [
         _build_locality(kind, key, np.array(points), boundary)
         for (kind, key), points in points_by_key.items()
@@ -46,9 +46,9 @@ def parse_postcode(tag: str) -> str | None:
     return tag[:5] if len(tag) >= 5 and tag[:5].isdecimal() else None
 
 
-def _list_site_keys(site: Site, normalize: Callable[[str], str]) -> Iterator[tuple[LocalityKind, str]]:
-    yield "city", normalize(site.city)
-    yield "state", STATE_CODES.get(normalize(site.state), "")
+def _list_site_keys(site: Site, parse_key: Callable[[str], str]) -> Iterator[tuple[LocalityKind, str]]:
+    yield "city", parse_key(site.city)
+    yield "state", STATE_CODES.get(parse_key(site.state), "")
     yield "postcode", parse_postcode(site.postcode) or ""
 
 

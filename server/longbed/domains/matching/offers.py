@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from longbed.core.clock import get_current_time
@@ -16,6 +16,7 @@ from longbed.domains.jobs.privacy import AREA_RADIUS_M, conceal_polyline, concea
 from longbed.domains.jobs.service import lock_job
 from longbed.domains.matching.candidates import lock_next_candidate
 from longbed.domains.matching.models import IS_OFFER_PENDING, Offer, OfferStatus
+from longbed.domains.matching.parties import match_accepting_driver
 from longbed.domains.matching.schemas import OfferArea, OfferExpiredEvent, OfferNewEvent, OfferResponse
 from longbed.domains.notifications.service import enqueue_push
 from longbed.domains.photos.models import PhotoPurpose
@@ -56,10 +57,7 @@ async def find_pending_job_offer(session: AsyncSession, *, job_id: UUID) -> Offe
 
 async def lock_accepted_job(session: AsyncSession, *, job_id: UUID, driver_id: UUID) -> Job:
     """Lock a job that the driver once accepted, whether or not they are still its driver."""
-    has_accepted = exists().where(
-        Offer.job_id == job_id, Offer.driver_id == driver_id, Offer.status == OfferStatus.ACCEPTED
-    )
-    return await lock_job(session, has_accepted, job_id=job_id)
+    return await lock_job(session, match_accepting_driver(driver_id), job_id=job_id)
 
 
 def close_offer(session: AsyncSession, offer: Offer, status: OfferStatus) -> None:

@@ -13,7 +13,7 @@ from longbed.core.schemas import Page
 from longbed.core.settings import Settings
 from longbed.domains.audit.service import forbid_own_record, record_audit_entry
 from longbed.domains.jobs.service import get_job
-from longbed.domains.messaging.job_chat import match_any_party
+from longbed.domains.matching.parties import list_job_party_ids, match_any_party
 from longbed.domains.messaging.messages import find_sent_message
 from longbed.domains.messaging.models import IS_SUPPORT_THREAD, SupportTopic, Thread, ThreadStatus
 from longbed.domains.messaging.schemas import (
@@ -69,12 +69,12 @@ async def build_ops_thread_response(session: AsyncSession, settings: Settings, t
     return OpsThreadResponse(**dict(OpsThreadSummary.model_validate(thread)), job=job)
 
 
-async def list_party_ids(session: AsyncSession, thread: Thread) -> list[UUID | None]:
-    """Return the ids of the thread's user and of its job's customer and driver."""
+async def list_party_ids(session: AsyncSession, thread: Thread) -> list[UUID]:
+    """Return the ids of the thread's user and of its job's parties."""
     if thread.job_id is None:
         return [thread.user_id]
     job = await get_job(session, job_id=thread.job_id)
-    return [thread.user_id, job.customer_id, job.driver_id]
+    return [thread.user_id, *await list_job_party_ids(session, job)]
 
 
 async def forbid_own_thread(session: AsyncSession, *, agent: User, thread: Thread) -> None:

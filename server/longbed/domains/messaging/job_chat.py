@@ -4,7 +4,7 @@ from datetime import timedelta
 from itertools import groupby
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -15,7 +15,7 @@ from longbed.core.schemas import Page
 from longbed.core.settings import Settings
 from longbed.domains.jobs.models import Job
 from longbed.domains.jobs.service import get_job, lock_job
-from longbed.domains.matching.models import Offer, OfferStatus
+from longbed.domains.matching.parties import match_current_party
 from longbed.domains.messaging.messages import append_message, build_message_response, find_sent_message, list_messages
 from longbed.domains.messaging.models import Message, Thread
 from longbed.domains.messaging.schemas import (
@@ -41,21 +41,9 @@ class ChatRecipientChangedError(ConflictError):
     code = "chat_recipient_changed"
 
 
-def match_current_party(user_id: UUID) -> ColumnElement[bool]:
-    return (Job.customer_id == user_id) | (Job.driver_id == user_id)
-
-
-def match_any_party(user_id: UUID) -> ColumnElement[bool]:
-    """Like match_current_party, and also match the jobs that the user accepted and then left."""
-    has_accepted = exists().where(
-        Offer.job_id == Job.id, Offer.driver_id == user_id, Offer.status == OfferStatus.ACCEPTED
-    )
-    return match_current_party(user_id) | has_accepted
-
-
 def is_chat_open(job: Job, counterpart: User) -> bool:
-    ended_at = job.delivered_at or job.cancelled_at
-    return counterpart.deleted_at is None and (ended_at is None or get_current_time() < ended_at + CHAT_GRACE_PERIOD)
+    is_in_period = job.ended_at is None or get_current_time() < job.ended_at + CHAT_GRACE_PERIOD
+    return is_in_period and counterpart.deleted_at is None
 
 
 def get_counterpart_id(job: Job, user: User) -> UUID | None:

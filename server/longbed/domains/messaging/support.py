@@ -16,7 +16,7 @@ from longbed.core.schemas import Page
 from longbed.core.settings import Settings
 from longbed.domains.jobs.models import Job
 from longbed.domains.jobs.service import get_job
-from longbed.domains.messaging.job_chat import match_any_party
+from longbed.domains.matching.parties import match_any_party
 from longbed.domains.messaging.messages import append_message, build_message_response, find_sent_message
 from longbed.domains.messaging.models import IS_SUPPORT_THREAD, SupportTopic, Thread, ThreadStatus
 from longbed.domains.messaging.schemas import (
@@ -115,10 +115,9 @@ async def send_support_message(
 
 
 def check_damage_report(job: Job | None) -> None:
-    ended_at = None if job is None else job.delivered_at or job.cancelled_at
     if job is None or job.loaded_at is None:
         raise DamageNotReportableError("topic=damage needs the jobId of a job whose item was loaded")
-    if ended_at is not None and get_current_time() > ended_at + DAMAGE_REPORT_WINDOW:
+    if job.ended_at is not None and get_current_time() > job.ended_at + DAMAGE_REPORT_WINDOW:
         raise DamageWindowClosedError(f"job_id={job.id} ended more than {DAMAGE_REPORT_WINDOW.days} days ago")
 
 

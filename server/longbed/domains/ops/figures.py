@@ -3,12 +3,12 @@ from datetime import timedelta
 from sqlalchemy import ColumnElement, Date, ScalarSelect, cast, extract, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from longbed.core.clock import get_current_time
+from longbed.core.clock import get_day_start, get_local_date
 from longbed.domains.drivers.models import DriverProfile, DriverStatus
 from longbed.domains.jobs.models import Job
 from longbed.domains.jobs.states import JobStatus
 from longbed.domains.messaging.models import Thread, ThreadStatus
-from longbed.domains.ops.local_days import get_day_start, get_ops_timezone
+from longbed.domains.ops.local_days import get_ops_timezone
 from longbed.domains.ops.models import JOB_END_TIME
 from longbed.domains.ops.overview_schemas import DayFigures, OpsFigures, QueueCounts
 from longbed.domains.payouts.models import Payout, PayoutStatus
@@ -36,7 +36,7 @@ async def count_queues(session: AsyncSession) -> QueueCounts:
 
 async def compute_figures(session: AsyncSession) -> OpsFigures:
     timezone = await get_ops_timezone(session)
-    today = get_current_time().astimezone(timezone).date()
+    today = get_local_date(timezone)
     days = [today - timedelta(days=offset) for offset in reversed(range(DAY_COUNT))]
 
     day_rows = await session.execute(

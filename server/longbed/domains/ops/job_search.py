@@ -5,12 +5,14 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, literal, select, tuple_, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from longbed.core.clock import get_day_start
 from longbed.core.pagination import decode_cursor, encode_cursor
 from longbed.core.schemas import Page
 from longbed.domains.jobs.models import Job, match_statuses
 from longbed.domains.jobs.states import ACTIVE_STATUSES, COMPLETED_STATUSES, JobStatus
 from longbed.domains.jobs.views import build_job_summary
-from longbed.domains.ops.local_days import get_day_end, get_day_start, get_ops_timezone
+from longbed.domains.matching.parties import match_current_party
+from longbed.domains.ops.local_days import get_day_end, get_ops_timezone
 from longbed.domains.ops.models import IS_PAYMENT_FAILED, STOP_LABELS
 from longbed.domains.ops.people import (
     list_matching_user_ids,
@@ -55,7 +57,7 @@ async def list_filter_conditions(session: AsyncSession, query: OpsJobQuery) -> l
     if query.size_tier is not None:
         conditions.append(Job.quote.has(Quote.size_tier == query.size_tier))
     if query.person_id is not None:
-        conditions.append((Job.customer_id == query.person_id) | (Job.driver_id == query.person_id))
+        conditions.append(match_current_party(query.person_id))
     if query.booked_from is not None:
         conditions.append(Job.created_at >= get_day_start(query.booked_from, await get_ops_timezone(session)))
     if query.booked_to is not None:

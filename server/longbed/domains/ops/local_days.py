@@ -14,9 +14,5 @@ async def get_ops_timezone(session: AsyncSession) -> ZoneInfo:
     return ZoneInfo(await session.scalar(statement) or "UTC")
 
 
-def get_day_start(day: date, timezone: ZoneInfo) -> datetime:
-    return datetime.combine(day, time.min, timezone)
-
-
 def get_day_end(day: date, timezone: ZoneInfo) -> datetime:
     return datetime.combine(day, time.max, timezone)

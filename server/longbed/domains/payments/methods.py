@@ -11,7 +11,7 @@ from longbed.core.clock import get_current_time
 from longbed.core.errors import ConflictError, InvalidRequestError, NotFoundError
 from longbed.core.payments import BankAccount, Card, PaymentGateway, call_gateway
 from longbed.domains.payments.models import OPEN_PAYMENT_STATUSES, Payment, PaymentMethod
-from longbed.domains.users.models import User
+from longbed.domains.users.service import lock_user
 
 MAX_PAYMENT_METHOD_COUNT = 10
 
@@ -66,11 +66,6 @@ async def get_payment_method(session: AsyncSession, *, user_id: UUID, method_id:
 
 async def find_default_payment_method(session: AsyncSession, *, user_id: UUID) -> PaymentMethod | None:
     return await session.scalar(select_payment_methods(user_id).where(PaymentMethod.is_default))
-
-
-async def lock_user(session: AsyncSession, *, user_id: UUID) -> None:
-    """Serialize the changes to one user's cards and bank account."""
-    await session.execute(select(User.id).where(User.id == user_id).with_for_update(key_share=True))
 
 
 async def save_card(session: AsyncSession, *, user_id: UUID, card: Card) -> PaymentMethod:

@@ -102,12 +102,3 @@ class JobMoney(ApiModel):
     refunds: list[OpsRefund]
     ledger_entries: list[OpsLedgerEntry]
     rating: RatingResponse | None
-
-
-class FailedPayment(ApiModel):
-    job_id: UUID
-    customer_name: str
-    item_description: str
-    charge_cents: int
-    payment_status: JobPaymentStatus
-    created_at: datetime

@@ -3,17 +3,13 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import exists, literal_column, select
+from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from longbed.core.pagination import fetch_page
-from longbed.core.schemas import Page
 from longbed.domains.jobs.models import Job, JobEvent, JobPaymentStatus
 from longbed.domains.jobs.states import JobAction, JobStatus
-from longbed.domains.jobs.views import build_job_summary
 from longbed.domains.ledger.models import LedgerEntry
 from longbed.domains.payments.ops_schemas import (
-    FailedPayment,
     JobMoney,
     JobMoneyDriver,
     OpsLedgerEntry,
@@ -63,21 +59,3 @@ async def build_job_money(session: AsyncSession, job: Job) -> JobMoney:
         ledger_entries=[OpsLedgerEntry.model_validate(entry) for entry in entries],
         rating=await find_rating(session, job_id=job.id),
     )
-
-
-async def list_failed_payments(session: AsyncSession, *, cursor: str | None, limit: int) -> Page[FailedPayment]:
-    # A literal, because a prepared statement with parameters cannot use a partial index.
-    statement = select(Job).where(Job.payment_status == literal_column(f"'{JobPaymentStatus.PAYMENT_FAILED}'"))
-    page = await fetch_page(
-        session, statement, order_by=(Job.created_at, Job.id), cursor=cursor, limit=limit, build_item=build_job_summary
-    )
-    job_ids = [job.id for job in page.items]
-    rows = await session.execute(
-        select(Job.id, User.display_name).join(User, User.id == Job.customer_id).where(Job.id.in_(job_ids))
-    )
-    customer_names = {row.id: row.display_name for row in rows}
-    items = [
-        FailedPayment.model_validate(dict(job, job_id=job.id, customer_name=customer_names[job.id]))
-        for job in page.items
-    ]
-    return Page(items=items, next_cursor=page.next_cursor)

@@ -31,7 +31,7 @@ type Rows = list[tuple[str, str]]
 
 
 def build_receipt_email(job: Job, receipt: ReceiptResponse, *, recipient: str) -> Email:
-    ended_at = job.convert_to_area_time(job.delivered_at or job.cancelled_at or job.created_at)
+    ended_at = job.convert_to_area_time(job.ended_at or job.created_at)
     date_text = f"{ended_at:%b} {ended_at.day}, {ended_at.year}"
     total = format_cents(receipt.total_cents)
     haul_rows = [("Date", date_text), ("Pickup", job.quote.pickup.label), ("Drop-off", job.quote.dropoff.label)]

@@ -9,9 +9,9 @@ from longbed.core.clock import get_current_time
 from longbed.core.errors import ConflictError
 from longbed.core.outbox import enqueue_task
 from longbed.core.payments import BankAccount, PaymentGateway
-from longbed.domains.payments.methods import attach_token, lock_user
+from longbed.domains.payments.methods import attach_token
 from longbed.domains.payouts.models import Payout, PayoutAccount, PayoutStatus
-from longbed.domains.users.service import is_user_deleted
+from longbed.domains.users.service import is_user_deleted, lock_user
 
 
 class DriverAccountDeletedError(ConflictError):

@@ -1,16 +1,11 @@
 """Payouts run on Tuesday and Friday from 06:00 area time, and cover what was earned before that day."""
 
 from datetime import date, datetime, time, timedelta
-from zoneinfo import ZoneInfo
 
 # Monday is 0.
 PAYOUT_WEEKDAYS = (1, 4)
 PAYOUT_TIME = time(6)
 ONE_DAY = timedelta(days=1)
-
-
-def get_day_start(day: date, zone: ZoneInfo) -> datetime:
-    return datetime.combine(day, time.min, zone)
 
 
 def find_latest_payout_day(local_time: datetime) -> date:

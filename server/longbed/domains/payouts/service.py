@@ -7,7 +7,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import ColumnElement, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from longbed.core.clock import get_current_time
+from longbed.core.clock import get_current_time, get_day_start, get_local_date
 from longbed.core.money import format_cents
 from longbed.core.outbox import publish_event
 from longbed.core.payments import PaymentGateway, call_gateway
@@ -16,10 +16,10 @@ from longbed.domains.ledger.earnings import get_driver_zone
 from longbed.domains.ledger.models import LedgerEntry
 from longbed.domains.ledger.schemas import EarningsUpdatedEvent
 from longbed.domains.notifications.service import enqueue_email, enqueue_push
-from longbed.domains.payments.methods import lock_user
 from longbed.domains.payouts.accounts import find_payout_account, start_payout_attempt
 from longbed.domains.payouts.models import Payout, PayoutStatus
-from longbed.domains.payouts.schedule import ONE_DAY, get_day_start
+from longbed.domains.payouts.schedule import ONE_DAY
+from longbed.domains.users.service import lock_user
 
 
 def match_unclaimed_entries(cutoff: datetime) -> ColumnElement[bool]:
@@ -68,7 +68,7 @@ async def create_payout(session: AsyncSession, *, driver_id: UUID, period_end: d
 async def create_early_payout(session: AsyncSession, *, driver_id: UUID) -> Payout | None:
     """Claim all that the driver has earned, today included, without waiting for a payout day."""
     zone = await get_driver_zone(session, driver_id=driver_id)
-    today = get_current_time().astimezone(zone).date()
+    today = get_local_date(zone)
     return await create_payout(
         session, driver_id=driver_id, period_end=today, cutoff=get_day_start(today + ONE_DAY, zone)
     )

@@ -6,7 +6,7 @@ from sqlalchemy import ColumnElement, Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
-from longbed.core.clock import get_current_time
+from longbed.core.clock import get_current_time, get_day_start
 from longbed.core.errors import NotFoundError
 from longbed.core.pagination import fetch_page
 from longbed.core.schemas import Page
@@ -14,7 +14,7 @@ from longbed.domains.ledger.earnings import compute_totals, get_driver_zone, lis
 from longbed.domains.ledger.models import LedgerEntry
 from longbed.domains.payouts.accounts import find_payout_account
 from longbed.domains.payouts.models import Payout, PayoutStatus
-from longbed.domains.payouts.schedule import find_next_payout_day, get_day_start
+from longbed.domains.payouts.schedule import find_next_payout_day
 from longbed.domains.payouts.schemas import (
     EarningsSummary,
     NextPayout,

@@ -73,7 +73,7 @@ class StreetIndex:
             keys = key_costs[name_start_index]
             for entry in dict.fromkeys(entry for key in keys for entry in self._entries_by_key.get(key, ())):
                 alignment = _Alignment(entry, words, key_costs)
-                if alignment.align(has_leading_direction=name_start_index == 1):
+                if alignment.align_words(has_leading_direction=name_start_index == 1):
                     matches.append(StreetMatch(entry.street, alignment.cost, tuple(words[alignment.index :])))
         return matches
 
@@ -103,7 +103,7 @@ class _Alignment:
         self.index = 0
         self.cost = 0.0 if entry.name is entry.street.name else ALTERNATE_NAME_COST
 
-    def align(self, *, has_leading_direction: bool) -> bool:
+    def align_words(self, *, has_leading_direction: bool) -> bool:
         if has_leading_direction:
             if not self._consume_direction(self.name.predirection, self.name.postdirection):
                 return False

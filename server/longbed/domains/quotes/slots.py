@@ -1,8 +1,9 @@
 """The times for which a job can be scheduled. Arithmetic is in UTC, so every limit is elapsed time."""
 
-from datetime import UTC, date, datetime, time, timedelta
+from datetime import UTC, date, datetime, timedelta
 from zoneinfo import ZoneInfo
 
+from longbed.core.clock import get_day_start
 from longbed.core.errors import InvalidRequestError
 from longbed.domains.quotes.schemas import Slot, SlotCalendar, SlotDay
 
@@ -39,8 +40,8 @@ def is_within_lead_limits(start_time: datetime, *, now: datetime) -> bool:
 
 def list_slot_times(day: date, zone: ZoneInfo) -> list[datetime]:
     """Return the local start of each slot of `day`: 48, or 46 or 50 when the clocks change."""
-    day_start = datetime.combine(day, time.min, zone).astimezone(UTC)
-    day_end = datetime.combine(day + timedelta(days=1), time.min, zone).astimezone(UTC)
+    day_start = get_day_start(day, zone).astimezone(UTC)
+    day_end = get_day_start(day + timedelta(days=1), zone).astimezone(UTC)
     slot_count = (day_end - day_start) // SLOT_DURATION
     return [(day_start + index * SLOT_DURATION).astimezone(zone) for index in range(slot_count)]
 

@@ -10,7 +10,7 @@ from longbed.domains.quotes.service import build_stop
 from longbed.domains.saved_addresses.models import SavedAddress
 from longbed.domains.saved_addresses.schemas import SaveAddressRequest
 from longbed.domains.service_areas.service import require_shared_area
-from longbed.domains.users.models import User
+from longbed.domains.users.service import lock_user
 
 MAX_SAVED_ADDRESS_COUNT = 20
 
@@ -43,7 +43,7 @@ async def save_address(
     stop = await build_stop(session, settings, service_area_id=area.id, request=request.stop)
 
     # The lock on the user serializes the checks of the count and the name.
-    await session.execute(select(User.id).where(User.id == user_id).with_for_update(key_share=True))
+    await lock_user(session, user_id=user_id)
     address = await session.get(SavedAddress, address_id) or SavedAddress(id=address_id, user_id=user_id)
     if address.user_id != user_id:
         raise NotFoundError(f"address_id={address_id} does not exist")

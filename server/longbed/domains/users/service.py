@@ -19,6 +19,11 @@ async def find_user(session: AsyncSession, *, identifier: Identifier) -> User | 
     return await session.scalar(select(User).where(column == identifier.value))
 
 
+async def lock_user(session: AsyncSession, *, user_id: UUID) -> None:
+    """Serialize changes to the user's records, such as their cards and payouts, until the commit."""
+    await session.execute(select(User.id).where(User.id == user_id).with_for_update(key_share=True))
+
+
 async def is_user_deleted(session: AsyncSession, *, user_id: UUID) -> bool:
     return await session.scalar(select(User.deleted_at).where(User.id == user_id)) is not None
 

@@ -3,9 +3,9 @@ from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
 
-from longbed.core.clock import get_current_time
+from longbed.core.clock import get_current_time, get_day_start
 from longbed.core.context import AppContext
-from longbed.domains.payouts.schedule import ONE_DAY, find_latest_payout_day, get_day_start
+from longbed.domains.payouts.schedule import ONE_DAY, find_latest_payout_day
 from longbed.domains.payouts.service import create_payout, execute_payout, list_owed_driver_ids
 from longbed.domains.service_areas.models import ServiceArea
 from longbed.worker.definitions import TaskDefinition

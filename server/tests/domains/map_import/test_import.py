@@ -14,7 +14,6 @@ from longbed.domains.routing.osrm_gateway import OsrmRoutingGateway
 from longbed.domains.service_areas.models import ServiceArea
 from tests.factories.jobs import book_job, fetch_job
 from tests.factories.maps import add_address, add_road, create_mapped_area
-from tests.factories.users import create_customer
 from tests.maps.quadrant_city import QUADRANT_CITY, draw_addresses, draw_city
 from tests.maps.twin_towns import TWIN_TOWNS
 
@@ -34,12 +33,6 @@ def gateways(gateways, settings):
     return replace(gateways, routing=OsrmRoutingGateway(settings.map_directory))
 
 
-@pytest.fixture
-async def customer_client(context, client):
-    client.headers.update((await create_customer(context)).headers)
-    return client
-
-
 async def run_import(context, request):
     return await import_map(context.engine, context.settings.map_directory, request, Progress(disable=True))
 
@@ -49,7 +42,7 @@ async def list_labels(client, text):
     return [item["label"] for item in response.raise_for_status().json()["items"]]
 
 
-async def get_distance_km(client):
+async def fetch_distance_km(client):
     body = {
         "pickup": dict(QUADRANT_CITY.get_coordinate(-800, 0)),
         "dropoff": dict(QUADRANT_CITY.get_coordinate(-400, 0)),
@@ -75,11 +68,11 @@ async def test_import_counts_what_it_read_and_skipped(context, tmp_path, extract
 
 async def test_reimport_switches_search_and_routing_in_running_api(context, customer_client, tmp_path):
     await create_mapped_area(context, QUADRANT_CITY)
-    before = (await list_labels(customer_client, "1 New St"), await get_distance_km(customer_client))
+    before = (await list_labels(customer_client, "1 New St"), await fetch_distance_km(customer_client))
 
     await run_import(context, GROWN_CITY.write_files(tmp_path))
 
-    after = (await list_labels(customer_client, "1 New St"), await get_distance_km(customer_client))
+    after = (await list_labels(customer_client, "1 New St"), await fetch_distance_km(customer_client))
     assert (before, after) == (([], 0.8), (["1 New St"], 0.4))
 
 

@@ -1,7 +1,6 @@
 import pytest
 
 from tests.factories.maps import create_mapped_area
-from tests.factories.users import create_customer
 from tests.maps.quadrant_city import QUADRANT_CITY
 from tests.maps.twin_towns import TWIN_TOWNS
 
@@ -14,12 +13,6 @@ async def city(context):
 @pytest.fixture
 async def towns(context):
     return await create_mapped_area(context, TWIN_TOWNS)
-
-
-@pytest.fixture
-async def customer_client(context, client):
-    client.headers.update((await create_customer(context)).headers)
-    return client
 
 
 @pytest.fixture

@@ -6,11 +6,11 @@ from tests.factories.areas import PICKUP, get_or_create_area
 from tests.maps.quadrant_city import QUADRANT_CITY
 
 
-async def look_up(client, coordinate):
+async def fetch_place(client, coordinate):
     return (await client.get("/places/reverse", params=coordinate.model_dump())).raise_for_status().json()
 
 
-async def describe(context, area, coordinate):
+async def load_description(context, area, coordinate):
     async with context.open_session() as session:
         return await describe_coordinate(
             session, map_directory=context.settings.map_directory, service_area_id=area.id, coordinate=coordinate
@@ -29,7 +29,7 @@ async def describe(context, area, coordinate):
     ],
 )
 async def test_reverse_names_pin_after_what_is_nearest(customer_client, position, expected):
-    place = await look_up(customer_client, QUADRANT_CITY.get_coordinate(*position))
+    place = await fetch_place(customer_client, QUADRANT_CITY.get_coordinate(*position))
 
     assert (place["kind"], place["label"], place["inServiceArea"]) == expected
 
@@ -38,18 +38,18 @@ async def test_reverse_names_pin_after_what_is_nearest(customer_client, position
 async def test_reverse_keeps_pin_coordinate(customer_client):
     pin = QUADRANT_CITY.get_coordinate(-610, 370)
 
-    place = await look_up(customer_client, pin)
+    place = await fetch_place(customer_client, pin)
 
     assert Coordinate(lat=place["lat"], lng=place["lng"]) == pin
 
 
 async def test_describe_coordinate_leaves_out_house_number(context, city):
-    description = await describe(context, city, QUADRANT_CITY.get_coordinate(-600, 380))
+    description = await load_description(context, city, QUADRANT_CITY.get_coordinate(-600, 380))
 
     assert description == CoordinateDescription(street="Kenyon St NW", neighborhood="Mill Heights")
 
 
 async def test_describe_coordinate_falls_back_to_area_name(context):
-    description = await describe(context, await get_or_create_area(context), PICKUP)
+    description = await load_description(context, await get_or_create_area(context), PICKUP)
 
     assert description == CoordinateDescription(street=None, neighborhood="Test City")

@@ -11,7 +11,6 @@ from longbed.domains.jobs.service import get_job
 from longbed.domains.payments import ops_views
 from longbed.domains.payments.ops_schemas import (
     AdjustmentRequest,
-    FailedPayment,
     JobMoney,
     RefundRequest,
     SettlementRequest,
@@ -55,13 +54,6 @@ async def settle_cancelled_job(
 ) -> JobMoney:
     job = await money_corrections.settle_cancelled_job(session, job_id=job_id, agent=agent, request=body)
     return await ops_views.build_job_money(session, job)
-
-
-@router.get("/failed-payments")
-async def list_failed_payments(
-    session: Session, agent: CurrentAgent, cursor: str | None = None, limit: PageSize = DEFAULT_PAGE_SIZE
-) -> Page[FailedPayment]:
-    return await ops_views.list_failed_payments(session, cursor=cursor, limit=limit)
 
 
 @router.get("/payouts")
