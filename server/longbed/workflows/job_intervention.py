@@ -30,7 +30,15 @@ async def lock_job_to_end(
         raise InvalidSettlementError(f"charge_cents and driver_pay_cents must not exceed fare_cents={job.fare_cents}")
     if job.driver_id is None and (request.charge_cents or request.driver_pay_cents):
         raise InvalidSettlementError("charge_cents and driver_pay_cents must be 0 for a job without a driver")
-    audit_job_action(session, agent=agent, job=job, action=audit_action, **request.model_dump(by_alias=False))
+    audit_job_action(
+        session,
+        agent=agent,
+        job=job,
+        action=audit_action,
+        reason=request.reason,
+        charge_cents=request.charge_cents,
+        driver_pay_cents=request.driver_pay_cents,
+    )
     return job
 
 

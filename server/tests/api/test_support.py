@@ -1,8 +1,10 @@
 from uuid import uuid4
 
+import pytest
+
 from tests.factories.jobs import create_assigned_job, create_delivered_job
 from tests.factories.messages import create_thread, fetch_bodies, fetch_unread_counts, send_message, send_new_thread
-from tests.factories.users import create_customer
+from tests.factories.users import create_agent, create_customer
 
 DAY_S = 24 * 3600
 

@@ -74,7 +74,7 @@ class TownIndex:
             ]:
                 separate_towns[key] = own_sites
                 extent = merge_site_points(own_sites).convex_hull.buffer(OVERLAP_MARGIN_DEGREES)
-                larger_towns_extent = larger_towns_extent.union(extent)
+                larger_towns_extent = shapely.union(larger_towns_extent, extent)
         return separate_towns
 
     def _index_points(self, towns: list[Town]) -> NearestIndex[str]:

@@ -101,7 +101,8 @@ class _Alignment:
         self.words = words
         self.key_costs = key_costs
         self.index = 0
-        self.cost = 0.0 if entry.name is entry.street.name else ALTERNATE_NAME_COST
+        self.is_alternate_name = entry.name is not entry.street.name
+        self.cost = ALTERNATE_NAME_COST if self.is_alternate_name else 0.0
 
     def align_words(self, *, has_leading_direction: bool) -> bool:
         if has_leading_direction:
@@ -135,11 +136,14 @@ class _Alignment:
         self.index += 1
 
     def _consume_name(self) -> bool:
-        """Return False when another number or letter is typed in the position of the name's own."""
+        """Return False when another number or letter replaces the name's own, or an alternate name is incomplete."""
         for key in self.name.words:
             if self._consume_key(key):
                 continue
             if _is_identifier(key) and _is_identifier(self._get_next_word()):
+                return False
+            # Otherwise "1230 H" would list every street that carries a highway.
+            if self.is_alternate_name and key not in OPTIONAL_NAME_WORDS:
                 return False
             is_initial = len(key) == 1 and key.isalpha() and len(self.name.words) > 1
             is_optional = self.index == len(self.words) or key in OPTIONAL_NAME_WORDS or is_initial

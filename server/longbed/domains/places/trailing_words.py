@@ -8,6 +8,7 @@ from longbed.domains.places.vocabulary import (
     DIRECTIONS,
     NOTE_MODIFIERS,
     NOTE_WORDS,
+    ORDINALS,
     STATE_CODES,
     STATE_CODES_BY_NAME,
     SUFFIXES,
@@ -28,10 +29,11 @@ _NOTE = re.compile(
     re.VERBOSE,
 )
 _UNIT = re.compile(
-    r"""
+    rf"""
     (?:,\ )?(?:(?:apt|no|unit)\ )?
-    (?: (?P<id>\d{1,4}[a-z]?|(?:[a-z]|ph)\d{1,4}|[a-z](?=\ ,))
-      | (?P<name>rear|basement|bsmt|penthouse|upstairs|downstairs|(?:ground|lower|top|upper)\ (?:floor|level|unit))
+    (?: (?P<id>\d{{1,4}}[a-z]?|(?:[a-z]|ph)\d{{1,4}}|[a-z](?=\ ,))
+      | (?P<name>rear|basement|bsmt|penthouse|upstairs|downstairs
+          | (?:ground|lower|top|upper|{"|".join(ORDINALS)})\ (?:floor|level|unit))
     )(?:\ |$)
     """,
     re.VERBOSE,

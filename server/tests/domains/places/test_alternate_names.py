@@ -29,3 +29,7 @@ async def test_suggest_finds_road_that_has_only_a_route_number(suggest_labels):
 @pytest.mark.parametrize("text", ["10 Pine St SE", "700 US-291"])
 async def test_alternate_name_never_replaces_typed_quadrant_or_number(suggest_labels, text):
     assert await suggest_labels(text) == []
+
+
+async def test_start_of_an_alternate_name_matches_nothing(suggest_labels):
+    assert await suggest_labels("700 H") == []

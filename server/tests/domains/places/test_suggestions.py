@@ -111,6 +111,7 @@ async def test_suggest_returns_unit_separately(suggest, unit_text):
         ("Lower Level", "Lower Level"),
         ("Unit Basement", "Basement"),
         ("PH2", "PH2"),
+        (", second floor walk up", "Second Floor"),
     ],
 )
 async def test_suggest_does_not_read_unit_as_city(suggest, unit_text, expected_unit):
