@@ -53,7 +53,7 @@ def build_schedule_entry(name: str, *, interval_s: float) -> dict[str, Any]:
 
 def create_worker(settings: Settings, gateways: Gateways) -> Celery:
     celery = create_celery_client(settings)
-    celery.conf.broker_transport = "longbed.worker.transport:NonRestoringTransport"
+    celery.conf.broker_transport = "longbed.worker.transport:RestartTolerantTransport"
     celery.conf.broker_transport_options["visibility_timeout"] = VISIBILITY_TIMEOUT_S
     celery.conf.worker_enable_remote_control = False
     runtime = ProcessRuntime(settings, gateways)
