@@ -1,9 +1,9 @@
 import type { EarningsSummary, PaymentMethodResponse, ReceiptResponse } from '@longbed/api-client';
-import { fireEvent, screen } from '@testing-library/react-native';
 import MockAdapter from 'axios-mock-adapter';
 
 import { tokenizationClient } from '@/features/payments/tokenization';
 
+import { fillFields } from './form-actions';
 import { httpMock } from './http';
 
 const TOKENIZATION_URL = 'https://vendor.test/tokens';
@@ -18,11 +18,6 @@ export function mockTokenization() {
 
 export function mockCards(...cards: PaymentMethodResponse[]) {
   httpMock.onGet('/payment-methods').reply(200, { items: cards, nextCursor: null });
-}
-
-/** Types each value into the field that its key labels. */
-export async function fillFields(values: Record<string, string>) {
-  for (const [label, text] of Object.entries(values)) fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
 export function fillCard(number = '5555555555554444') {

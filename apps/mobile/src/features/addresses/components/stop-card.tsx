@@ -1,4 +1,4 @@
-import { Button, Card, IconTile, Row, RowText, useIsNarrow } from '@/components';
+import { Button, Card, IconTile, Row, Stack, Text, useIsNarrow } from '@/components';
 
 import type { DraftStop } from '../draft-stop';
 
@@ -9,7 +9,14 @@ export function StopCard({ stop, onChange }: { stop: DraftStop; onChange?: () =>
     <Card>
       <Row gap="md">
         {isIconShown && <IconTile name="location-outline" />}
-        <RowText title={stop.label} subtitle={stop.neighborhood} />
+        <Stack isFlexible>
+          <Text variant="bodyStrong">{stop.label}</Text>
+          {Boolean(stop.neighborhood) && (
+            <Text variant="caption" color="textSecondary">
+              {stop.neighborhood}
+            </Text>
+          )}
+        </Stack>
         {onChange && <Button label="Change" variant="text" onPress={onChange} />}
       </Row>
     </Card>

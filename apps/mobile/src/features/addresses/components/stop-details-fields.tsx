@@ -32,7 +32,7 @@ export function StopDetailsFields() {
         name="contactName"
         label="Contact name"
         icon="person-outline"
-        placeholder="The seller, or whoever is there"
+        placeholder="The seller or recipient"
         autoCapitalize="words"
       />
       <FormField

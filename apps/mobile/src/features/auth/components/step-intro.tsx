@@ -1,14 +1,17 @@
 import type { ReactNode } from 'react';
 
 import { FadeIn, IconTile, Stack, Text, type IconName } from '@/components';
+import { useIsShortScreen } from '@/features/driver/hooks/use-is-short-screen';
 
 type StepIntroProps = { icon: IconName; title: string; children: ReactNode };
 
 export function StepIntro({ icon, title, children }: StepIntroProps) {
+  const isShort = useIsShortScreen();
+
   return (
     <FadeIn>
       <Stack gap="lg">
-        <IconTile name={icon} tone="accent" size={52} />
+        {!isShort && <IconTile name={icon} tone="accent" size={52} />}
         <Stack gap="xs">
           <Text variant="title" role="heading">
             {title}

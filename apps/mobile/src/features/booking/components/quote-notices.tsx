@@ -55,7 +55,7 @@ export function ConfirmErrorBanner({ error }: { error: unknown }) {
         tone="warning"
         icon="cloud-offline-outline"
         title="We didn’t hear back"
-        message="We’re checking whether it went through. You can confirm again: you won’t be booked twice."
+        message="We’re checking on it. Confirming again won’t book you twice."
       />
     );
   }

@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 
 import { useCountdown } from '@/api/use-countdown';
 import { AmountCard, AmountLines, Row, Skeleton, Stack, StatusPill, Text, type AmountLine } from '@/components';
+import { useIsShortScreen } from '@/features/driver/hooks/use-is-short-screen';
 import { radius, spacing } from '@/theme';
 
-import { useIsShort } from '../hooks/use-is-short';
 import { buildPriceLines } from '../price-lines';
 import { describeRoute } from '../route-text';
 
@@ -24,24 +24,30 @@ function LockCountdown({ expiresAt }: { expiresAt: string }) {
 
 /** Two columns of small text, which leave a short screen's height to the map. */
 function CompactAmountLines({ lines }: { lines: AmountLine[] }) {
+  const middleIndex = Math.ceil(lines.length / 2);
+
   return (
-    <Row style={styles.grid}>
-      {lines.map(({ label, value }) => (
-        <Row key={label} accessible gap="xs" justify="space-between" style={styles.cell}>
-          <Text variant="small" color="textSecondary">
-            {label}
-          </Text>
-          <Text variant="small" isTabular>
-            {value}
-          </Text>
-        </Row>
+    <Row align="flex-start" style={styles.grid}>
+      {[lines.slice(0, middleIndex), lines.slice(middleIndex)].map((columnLines, columnIndex) => (
+        <Stack key={columnIndex} gap="xs" style={styles.column}>
+          {columnLines.map(({ label, value }) => (
+            <Row key={label} accessible gap="xs" justify="space-between">
+              <Text variant="small" color="textSecondary">
+                {label}
+              </Text>
+              <Text variant="small" isTabular>
+                {value}
+              </Text>
+            </Row>
+          ))}
+        </Stack>
       ))}
     </Row>
   );
 }
 
 export function QuoteSummary({ quote }: { quote: QuoteResponse }) {
-  const Lines = useIsShort() ? CompactAmountLines : AmountLines;
+  const Lines = useIsShortScreen() ? CompactAmountLines : AmountLines;
 
   return (
     <>
@@ -64,7 +70,7 @@ export function QuoteSummary({ quote }: { quote: QuoteResponse }) {
 }
 
 export function QuoteSkeleton() {
-  const lineWidths = useIsShort() ? SKELETON_LINE_WIDTHS.slice(0, 1) : SKELETON_LINE_WIDTHS;
+  const lineWidths = useIsShortScreen() ? SKELETON_LINE_WIDTHS.slice(0, 1) : SKELETON_LINE_WIDTHS;
 
   return (
     <Stack accessible role="progressbar" aria-label="Getting your price" gap="md">
@@ -81,6 +87,6 @@ export function QuoteSkeleton() {
 
 const styles = StyleSheet.create({
   terms: { flexShrink: 1 },
-  grid: { flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.xs },
-  cell: { flexGrow: 1, minWidth: '40%' },
+  grid: { flexWrap: 'wrap', columnGap: spacing.xl, rowGap: spacing.xs },
+  column: { flexGrow: 1 },
 });

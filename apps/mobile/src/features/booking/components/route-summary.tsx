@@ -79,7 +79,9 @@ export function RouteSummary({ pickup, dropoff }: Record<StopKind, DraftStop>) {
                 <Text color="textSecondary" style={styles.routeText}>
                   {describeRoute(prices)}
                 </Text>
-                <Text variant="bodyStrong">From {formatPrice(lowestPriceCents)}</Text>
+                <Text variant="bodyStrong" style={styles.price}>
+                  From {formatPrice(lowestPriceCents)}
+                </Text>
               </>
             ) : (
               <Skeleton width="55%" />
@@ -106,5 +108,6 @@ const styles = StyleSheet.create({
   routeCard: { flexGrow: 1, padding: 0, overflow: 'hidden' },
   map: { flexGrow: 1, minHeight: 120, pointerEvents: 'none' },
   caption: { minHeight: 48, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  price: { flexShrink: 0 },
   routeText: { flexShrink: 1 },
 });

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Screen, StepProgress } from '@/components';
-
-import { useIsShort } from '../hooks/use-is-short';
+import { useIsShortScreen } from '@/features/driver/hooks/use-is-short-screen';
 
 const STEPS = ['Where', 'What', 'When'] as const;
 
@@ -10,7 +9,7 @@ type StepScreenProps = { step: (typeof STEPS)[number]; title: string; footer?: R
 
 export function StepScreen({ step, ...screenProps }: StepScreenProps) {
   const index = STEPS.indexOf(step);
-  const isShort = useIsShort();
+  const isShort = useIsShortScreen();
 
   return (
     <Screen

@@ -34,7 +34,7 @@ function StopField({ kind, activeKind, onFocus, onChangeText, onSubmit }: StopFi
     <AddressField
       ref={inputRef}
       label={`${stopKindLabels[kind]} address`}
-      placeholder={kind === 'pickup' ? 'Pickup address or store' : 'Drop-off address'}
+      placeholder={`${stopKindLabels[kind]} address`}
       value={text}
       error={text && !isChosen && !isActive ? 'Choose an address from the list.' : undefined}
       submitBehavior="submit"

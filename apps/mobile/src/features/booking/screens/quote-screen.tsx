@@ -46,9 +46,10 @@ function QuoteView({ request }: { request: CreateQuoteRequest }) {
     return <RequoteBanner previousCents={previousPriceCents} priceCents={quote.priceCents} />;
   }
 
+  const notice = renderNotice();
   const footer = (
     <>
-      {renderNotice()}
+      {notice}
       <CardPicker
         selectedCard={selectedCard}
         onSelect={(card) => {
@@ -62,9 +63,11 @@ function QuoteView({ request }: { request: CreateQuoteRequest }) {
         disabled={!isValid || !selectedCard || unpaidJob !== undefined}
         onPress={() => quote && selectedCard && confirmBooking({ quote, paymentMethodId: selectedCard.id }, renewQuote)}
       />
-      <Text variant="small" color="textSecondary" align="center">
-        We hold {price ?? 'the fare'} now and charge it on delivery.
-      </Text>
+      {!notice && (
+        <Text variant="small" color="textSecondary" align="center">
+          We hold {price ?? 'the fare'} now and charge it on delivery.
+        </Text>
+      )}
     </>
   );
 

@@ -9,6 +9,7 @@ import type { DraftStop } from '@/features/addresses/draft-stop';
 import { useAddressBook } from '@/features/addresses/hooks/use-address-book';
 import { hasContent, setStop } from '@/features/booking/draft';
 import { useDraft, useDraftStore } from '@/features/booking/hooks/use-draft';
+import { useIsShortScreen } from '@/features/driver/hooks/use-is-short-screen';
 import { PaymentPrompts } from '@/features/payments/components/payment-prompt';
 
 import { DraftCard } from '../components/draft-card';
@@ -28,8 +29,13 @@ export function HomeScreen() {
   const { scene, distantAreaName, recenterMap } = useHomeCamera();
   const { saved, recent, hasNeverBooked } = useAddressBook();
   const jobsQuery = useQuery(listJobsOptions({ query: { filter: 'open' } }));
+  const isShort = useIsShortScreen();
 
   const addresses = [...saved, ...recent];
+  // A short screen cannot show a job, the addresses and the map together.
+  const collapsedCount = isShort && jobsQuery.data?.items.length ? 0 : COLLAPSED_ADDRESS_COUNT;
+  const collapsedAddresses = addresses.slice(0, collapsedCount);
+  const expandedAddresses = addresses.slice(collapsedCount);
 
   function startBookingTo(dropoff: DraftStop) {
     store.setState((draft) => setStop(draft, 'dropoff', dropoff));
@@ -45,8 +51,8 @@ export function HomeScreen() {
       topRight={<IconButton icon="locate" label="Center on my location" variant="floating" onPress={recenterMap} />}
       renderMap={(padding) => <Map {...scene} padding={padding} />}
       expandedContent={
-        addresses.length > COLLAPSED_ADDRESS_COUNT && (
-          <AddressList entries={addresses.slice(COLLAPSED_ADDRESS_COUNT)} onSelect={startBookingTo} isContinuation />
+        expandedAddresses.length > 0 && (
+          <AddressList entries={expandedAddresses} onSelect={startBookingTo} isContinuation={collapsedCount > 0} />
         )
       }
     >
@@ -59,9 +65,7 @@ export function HomeScreen() {
       <FeedbackReminder />
       {hasDraft && <DraftCard />}
       {!hasDraft && hasNeverBooked && jobsQuery.data?.items.length === 0 && <FirstHaulCard />}
-      {addresses.length > 0 && (
-        <AddressList entries={addresses.slice(0, COLLAPSED_ADDRESS_COUNT)} onSelect={startBookingTo} />
-      )}
+      {collapsedAddresses.length > 0 && <AddressList entries={collapsedAddresses} onSelect={startBookingTo} />}
     </MapScreen>
   );
 }

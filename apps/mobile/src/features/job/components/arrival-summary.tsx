@@ -1,5 +1,4 @@
 import type { JobResponse } from '@longbed/api-client';
-import { formatTime } from '@longbed/shared';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -10,6 +9,7 @@ import { createStyles, radius, spacing } from '@/theme';
 import { getDriverName } from '../job-fields';
 import { getNextStopKind } from '../job-phase';
 import type { TrackingStore } from '../tracking-store';
+import { formatUnbrokenTime } from '../unbroken-time';
 import { SheetHeading } from './sheet-heading';
 
 const POSITION_LIFETIME_MS = 60_000;
@@ -18,11 +18,6 @@ const stopLabels = {
   pickup: { name: 'pickup', travel: 'is on the way', arrival: 'is at the pickup', next: 'Loading comes next' },
   dropoff: { name: 'drop-off', travel: 'has your item', arrival: 'is at the drop-off', next: 'Unloading comes next' },
 };
-
-/** Keeps AM or PM on the line of its time. */
-function formatUnbrokenTime(timestamp: string): string {
-  return formatTime(timestamp).replace(' ', '\u00A0');
-}
 
 /** The headline and the ETA. Apart from the truck marker, only this re-renders for a ping. */
 export function ArrivalSummary({ job, tracking }: { job: JobResponse; tracking: TrackingStore }) {

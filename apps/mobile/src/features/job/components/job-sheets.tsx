@@ -1,5 +1,5 @@
 import type { JobResponse } from '@longbed/api-client';
-import { formatDay, formatPrice, formatTime } from '@longbed/shared';
+import { formatDay, formatPrice } from '@longbed/shared';
 
 import {
   Banner,
@@ -15,6 +15,7 @@ import { PaymentPrompt } from '@/features/payments/components/payment-prompt';
 
 import type { JobActions } from '../hooks/use-job-actions';
 import type { TrackingStore } from '../tracking-store';
+import { formatUnbrokenTime } from '../unbroken-time';
 import { ArrivalSummary } from './arrival-summary';
 import { CancelButton } from './cancel-button';
 import { DriverCard } from './driver-card';
@@ -35,7 +36,7 @@ type SheetInput = {
 
 export function buildScheduledSheet({ job, actions, isShort }: SheetInput): MapSheetContent {
   const slot = job.scheduledFor ?? job.createdAt;
-  const searchStart = job.deadlineAt ? `at ${formatTime(job.deadlineAt)}` : 'an hour ahead';
+  const searchStart = job.deadlineAt ? `at ${formatUnbrokenTime(job.deadlineAt)}` : 'an hour ahead';
 
   return {
     children: (
@@ -43,7 +44,7 @@ export function buildScheduledSheet({ job, actions, isShort }: SheetInput): MapS
         <Stack gap="xs" align="flex-start">
           <JobStatusPill status={job.status} />
           <SheetHeading
-            title={`${formatDay(slot)} at ${formatTime(slot)}`}
+            title={`${formatDay(slot)} at ${formatUnbrokenTime(slot)}`}
             subtitle={`We start finding your driver ${searchStart}.`}
           />
         </Stack>
@@ -64,7 +65,7 @@ export function buildScheduledSheet({ job, actions, isShort }: SheetInput): MapS
 
 export function buildMatchingSheet({ job, actions }: SheetInput): MapSheetContent {
   const subtitle = job.scheduledFor
-    ? `Asking the nearest trucks about your ${formatTime(job.scheduledFor)} pickup.`
+    ? `Asking the nearest trucks about your ${formatUnbrokenTime(job.scheduledFor)} pickup.`
     : 'Asking the nearest trucks, one at a time.';
 
   return {

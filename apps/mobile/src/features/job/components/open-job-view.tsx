@@ -2,7 +2,7 @@ import type { JobResponse } from '@longbed/api-client';
 
 import { toServerTime } from '@/api/server-clock';
 import { BackButton, ErrorBanner, MapScreen } from '@/components';
-import { useIsShort } from '@/features/booking/hooks/use-is-short';
+import { useIsShortScreen } from '@/features/driver/hooks/use-is-short-screen';
 
 import { useJobActions } from '../hooks/use-job-actions';
 import { useTrackingStore } from '../hooks/use-tracking-store';
@@ -27,7 +27,7 @@ type OpenJobViewProps = {
 export function OpenJobView({ job, phase, fetchedAtMs }: OpenJobViewProps) {
   const actions = useJobActions(job);
   const tracking = useTrackingStore(job);
-  const isShort = useIsShort();
+  const isShort = useIsShortScreen();
   // Each ping postpones driverReplaceableAt, so only a job fetched after that time proves a no-show.
   const isDriverReplaceable =
     job.driverReplaceableAt !== null && Date.parse(job.driverReplaceableAt) <= toServerTime(fetchedAtMs);

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { IconButton, IconTile, Row, Screen, Stack, Text } from '@/components';
-import { useIsShort } from '@/features/booking/hooks/use-is-short';
+import { useIsShortScreen } from '@/features/driver/hooks/use-is-short-screen';
 import { getJobPhotos } from '@/features/job/job-fields';
 import { PaymentPrompt } from '@/features/payments/components/payment-prompt';
 import { PhotoGrid } from '@/features/photos/components/photo-grid';
@@ -20,7 +20,7 @@ type DeliveryScreenProps = { job: JobResponse; footer?: ReactNode; children: Rea
 export function DeliveryScreen({ job, footer, children }: DeliveryScreenProps) {
   const navigation = useNavigation();
   const photos = getJobPhotos(job, 'delivery');
-  const photoHeight = useIsShort() ? SHORT_SCREEN_PHOTO_HEIGHT : PHOTO_HEIGHTS[photos.length];
+  const photoHeight = useIsShortScreen() ? SHORT_SCREEN_PHOTO_HEIGHT : PHOTO_HEIGHTS[photos.length];
 
   const header = (
     <Row gap="md">

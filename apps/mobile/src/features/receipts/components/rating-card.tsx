@@ -25,7 +25,7 @@ export function RatingForm({ control, driverName, isRefused }: RatingFormProps) 
           name="comment"
           label="Comment"
           isLabelHidden
-          placeholder="Add a comment (optional)"
+          placeholder="Comment (optional)"
           maxLength={MAX_COMMENT_LENGTH}
           returnKeyType="done"
         />

@@ -4,7 +4,6 @@ import { useController, type Control } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { Button, FormField, Row, Section, SelectableCard, Text } from '@/components';
-import { spacing } from '@/theme';
 
 import type { Feedback } from '../feedback-schema';
 
@@ -61,4 +60,4 @@ export function CustomTipField({ control, options }: Omit<TipPickerProps, 'drive
   );
 }
 
-const styles = StyleSheet.create({ choice: { flex: 1, paddingHorizontal: spacing.xs } });
+const styles = StyleSheet.create({ choice: { flex: 1, paddingHorizontal: 0 } });

@@ -7,6 +7,7 @@ import { invalidateOperations } from '@/api/query-client';
 import { Button, QueryState, Row, Screen, SkeletonList } from '@/components';
 import { useBookAgain } from '@/features/booking/hooks/use-book-again';
 import type { ScreenProps } from '@/navigation/routes';
+import { spacing } from '@/theme';
 
 import { ReceiptDetails } from '../components/receipt-details';
 import { useReceipt } from '../hooks/use-receipt';
@@ -54,4 +55,4 @@ function JobReceipt({ job }: { job: JobResponse }) {
   );
 }
 
-const styles = StyleSheet.create({ action: { flex: 1 } });
+const styles = StyleSheet.create({ action: { flex: 1, paddingHorizontal: spacing.xs } });
