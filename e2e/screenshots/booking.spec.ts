@@ -28,6 +28,7 @@ import {
   requestQuote,
   saveAddress,
   shortenNextQuote,
+  takeItemPhoto,
 } from '../support/booking-app';
 import { getFutureSlot, LONG_ADDRESS } from '../support/job-screen';
 import { captureWithKeyboard } from '../support/keyboard';
@@ -156,10 +157,7 @@ test('what and when', async ({ openApp }) => {
   await page.getByRole('textbox', { name: 'Description' }).fill('Three-seat couch');
   await getSizeOption(page, 'Large').click();
   await page.route(`${getApiUrl()}/photos`, (route) => route.abort(), { times: 1 });
-  await getButton(page, 'Add a photo').click();
-  await getButton(page, 'Take a photo').click();
-  await getButton(page, 'Take photo').click();
-  await getButton(page, 'Use photo').click();
+  await takeItemPhoto(page);
   await captureWhenShown(page, 'booking/what-upload-failed', 'A photo didn’t upload');
   await getButton(page, /^Retry/).click();
   await expect(getButton(page, 'Continue')).toBeEnabled();

@@ -68,6 +68,14 @@ export async function enterItem(page: Page, { description = 'Oak dresser', size 
   await getButton(page, 'Continue').click();
 }
 
+/** Adds a photo from the camera on the What step. */
+export async function takeItemPhoto(page: Page) {
+  await getButton(page, 'Add a photo').click();
+  await getButton(page, 'Take a photo').click();
+  await getButton(page, 'Take photo').click();
+  await getButton(page, 'Use photo').click();
+}
+
 function waitForPost(page: Page, path: string) {
   return page.waitForResponse((response) => {
     return response.url() === getApiUrl() + path && response.request().method() === 'POST';

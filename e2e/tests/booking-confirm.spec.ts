@@ -1,13 +1,17 @@
 import { formatPrice } from '@longbed/shared';
 
-import { createHttpClient, createUser, expect, getApiUrl, test, type TestUser } from '../support';
+import { createHttpClient, createUser, expect, getApiUrl, getJob, test, type TestUser } from '../support';
 import {
   addCardOnQuote,
+  enterItem,
+  enterStops,
   getButton,
   getConfirmButton,
   getVisibleText,
   openQuote,
+  requestQuote,
   shortenNextQuote,
+  takeItemPhoto,
   waitForJobScreen,
 } from '../support/booking-app';
 import { APPROVED_CARD, DECLINED_CARD, getGatewayTotals } from '../support/money-app';
@@ -85,6 +89,23 @@ test('after a declined card, another card added in place books the same quote', 
   await getConfirmButton(page).click();
   const jobId = await waitForJobScreen(page);
   expect((await customer.http.get(`/quotes/${quote.id}/job`)).data).toEqual({ jobId });
+});
+
+test('a draft whose photo the server no longer has is booked with it, on one hold', async ({ openApp }) => {
+  const customer = await createUser('customer');
+  const { page } = await openApp(customer);
+  // The app sees a successful upload that the server never received, as after the server's purge.
+  await page.route(`${getApiUrl()}/photos`, (route) => route.fulfill({ json: {} }), { times: 1 });
+  await enterStops(page);
+  await takeItemPhoto(page);
+  await expect(getVisibleText(page, 'Photos · 1 of 4')).toBeVisible();
+  await enterItem(page);
+  const quote = await requestQuote(page);
+
+  await getConfirmButton(page).click();
+
+  expect((await getJob(customer, await waitForJobScreen(page))).photos).toHaveLength(1);
+  expect(await getBookingCounts(customer)).toEqual({ jobCount: 1, heldCents: quote.priceCents });
 });
 
 test('a lost Confirm response leads to the job without another tap', async ({ openApp }) => {

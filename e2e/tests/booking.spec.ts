@@ -21,6 +21,7 @@ import {
   openQuote,
   requestQuote,
   saveAddress,
+  takeItemPhoto,
   waitForJobScreen,
 } from '../support/booking-app';
 
@@ -143,10 +144,7 @@ test('the draft survives Back and a restart, and is booked with its photo', asyn
   await getSizeOption(page, 'Large').click();
   await page.getByRole('switch', { name: 'Someone will help lift' }).click();
   await page.getByRole('textbox', { name: 'Note for the driver' }).fill('Use the side gate');
-  await getButton(page, 'Add a photo').click();
-  await getButton(page, 'Take a photo').click();
-  await getButton(page, 'Take photo').click();
-  await getButton(page, 'Use photo').click();
+  await takeItemPhoto(page);
   await expect(getVisibleText(page, 'Photos · 1 of 4')).toBeVisible();
   await getButton(page, 'Back').click();
 
