@@ -34,5 +34,6 @@ export * from './truck-illustration';
 export * from './use-announcement';
 export * from './use-bottom-padding';
 export * from './use-is-narrow';
+export * from './use-is-short-screen';
 export * from './use-loop-progress';
 export * from './use-measured-height';

@@ -2,11 +2,21 @@ import type { ClientConfig } from '@longbed/api-client';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { BackButton, Banner, Button, IconButton, MapScreen, Row, Stack, StepProgress, Text } from '@/components';
+import {
+  BackButton,
+  Banner,
+  Button,
+  IconButton,
+  MapScreen,
+  Row,
+  Stack,
+  StepProgress,
+  Text,
+  useIsShortScreen,
+} from '@/components';
 import { useDevice, usePermission } from '@/device';
 import { SettingsBanner } from '@/features/driver/components/settings-banner';
 import { SlotBanner } from '@/features/driver/components/slot-banner';
-import { useIsShortScreen } from '@/features/driver/hooks/use-is-short-screen';
 import { PhotoStrip } from '@/features/photos/components/photo-strip';
 
 import { useHandoff } from '../hooks/use-handoff';

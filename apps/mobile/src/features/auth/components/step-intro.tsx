@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { FadeIn, IconTile, Stack, Text, type IconName } from '@/components';
-import { useIsShortScreen } from '@/features/driver/hooks/use-is-short-screen';
+import { FadeIn, IconTile, Stack, Text, useIsShortScreen, type IconName } from '@/components';
 
 type StepIntroProps = { icon: IconName; title: string; children: ReactNode };
 

@@ -3,8 +3,17 @@ import { formatCountdown, formatPrice } from '@longbed/shared';
 import { StyleSheet } from 'react-native';
 
 import { useCountdown } from '@/api/use-countdown';
-import { AmountCard, AmountLines, Row, Skeleton, Stack, StatusPill, Text, type AmountLine } from '@/components';
-import { useIsShortScreen } from '@/features/driver/hooks/use-is-short-screen';
+import {
+  AmountCard,
+  AmountLines,
+  Row,
+  Skeleton,
+  Stack,
+  StatusPill,
+  Text,
+  useIsShortScreen,
+  type AmountLine,
+} from '@/components';
 import { radius, spacing } from '@/theme';
 
 import { buildPriceLines } from '../price-lines';

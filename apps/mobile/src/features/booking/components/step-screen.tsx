@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Screen, StepProgress } from '@/components';
-import { useIsShortScreen } from '@/features/driver/hooks/use-is-short-screen';
+import { Screen, StepProgress, useIsShortScreen } from '@/components';
 
 const STEPS = ['Where', 'What', 'When'] as const;
 

@@ -2,11 +2,10 @@ import type { OfferResponse } from '@longbed/api-client';
 import { sizeTierLabels } from '@longbed/shared';
 import { StyleSheet } from 'react-native';
 
-import { Row, Stack, StatusPill, Text, TruckIllustration } from '@/components';
+import { Row, Stack, StatusPill, Text, TruckIllustration, useIsShortScreen } from '@/components';
 import { toDisplayPhotos } from '@/features/photos/local-photo';
 import { spacing } from '@/theme';
 
-import { useIsShortScreen } from '../hooks/use-is-short-screen';
 import { ItemThumbnail } from './item-thumbnail';
 
 type CargoSummaryProps = { cargo: Pick<OfferResponse, 'itemDescription' | 'sizeTier' | 'hasLiftingHelp' | 'photos'> };

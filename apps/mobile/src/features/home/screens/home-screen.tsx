@@ -2,14 +2,13 @@ import { listJobsOptions } from '@longbed/api-client';
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 
-import { IconButton, MapNotice, MapScreen, MenuButton, Text } from '@/components';
+import { IconButton, MapNotice, MapScreen, MenuButton, Text, useIsShortScreen } from '@/components';
 import { useDevice } from '@/device';
 import { AddressList } from '@/features/addresses/components/address-list';
 import type { DraftStop } from '@/features/addresses/draft-stop';
 import { useAddressBook } from '@/features/addresses/hooks/use-address-book';
 import { hasContent, setStop } from '@/features/booking/draft';
 import { useDraft, useDraftStore } from '@/features/booking/hooks/use-draft';
-import { useIsShortScreen } from '@/features/driver/hooks/use-is-short-screen';
 import { PaymentPrompts } from '@/features/payments/components/payment-prompt';
 
 import { DraftCard } from '../components/draft-card';

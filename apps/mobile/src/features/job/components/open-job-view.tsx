@@ -1,8 +1,7 @@
 import type { JobResponse } from '@longbed/api-client';
 
 import { toServerTime } from '@/api/server-clock';
-import { BackButton, ErrorBanner, MapScreen } from '@/components';
-import { useIsShortScreen } from '@/features/driver/hooks/use-is-short-screen';
+import { BackButton, ErrorBanner, MapScreen, useIsShortScreen } from '@/components';
 
 import { useJobActions } from '../hooks/use-job-actions';
 import { useTrackingStore } from '../hooks/use-tracking-store';

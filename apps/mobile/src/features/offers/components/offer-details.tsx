@@ -2,10 +2,9 @@ import type { OfferArea, OfferResponse } from '@longbed/api-client';
 import { formatDuration, formatMiles, formatMoney, formatStopDetails, joinDetails } from '@longbed/shared';
 import { StyleSheet } from 'react-native';
 
-import { Card, Row, Stack, StopList, Text } from '@/components';
+import { Card, Row, Stack, StopList, Text, useIsShortScreen } from '@/components';
 import { CargoSummary } from '@/features/driver/components/cargo-summary';
 import { SlotBanner } from '@/features/driver/components/slot-banner';
-import { useIsShortScreen } from '@/features/driver/hooks/use-is-short-screen';
 
 import { CountdownRing } from './countdown-ring';
 

@@ -3,8 +3,7 @@ import { formatTime, joinDetails } from '@longbed/shared';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { IconButton, IconTile, Row, Screen, Stack, Text } from '@/components';
-import { useIsShortScreen } from '@/features/driver/hooks/use-is-short-screen';
+import { IconButton, IconTile, Row, Screen, Stack, Text, useIsShortScreen } from '@/components';
 import { getJobPhotos } from '@/features/job/job-fields';
 import { PaymentPrompt } from '@/features/payments/components/payment-prompt';
 import { PhotoGrid } from '@/features/photos/components/photo-grid';
