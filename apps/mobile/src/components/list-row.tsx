@@ -12,13 +12,25 @@ import { Text } from './text';
 import { TruckIllustration, type TruckLoad } from './truck-illustration';
 import { useIsNarrow } from './use-is-narrow';
 
-type RowTextProps = { title: string; subtitle?: string | null; titleColor?: ColorName };
+type RowTextProps = {
+  title: string;
+  subtitle?: string | null;
+  titleColor?: ColorName;
+  /** Wraps the title to any number of lines instead of truncating it. */
+  isTitleComplete?: boolean;
+};
 
 /** The title and subtitle of a row. It takes the row's remaining width. */
-export function RowText({ title, subtitle, titleColor, children }: RowTextProps & { children?: ReactNode }) {
+export function RowText({
+  title,
+  subtitle,
+  titleColor,
+  isTitleComplete = false,
+  children,
+}: RowTextProps & { children?: ReactNode }) {
   return (
     <Stack isFlexible>
-      <Text variant="bodyStrong" color={titleColor} numberOfLines={2}>
+      <Text variant="bodyStrong" color={titleColor} numberOfLines={isTitleComplete ? undefined : 2}>
         {title}
       </Text>
       {Boolean(subtitle) && (

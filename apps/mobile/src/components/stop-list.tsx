@@ -50,13 +50,13 @@ export function StopList({ pickup, dropoff }: { pickup: StopText; dropoff: StopT
           <StopMarker kind="pickup" />
           <StopConnector />
         </View>
-        <RowText {...pickup} />
+        <RowText isTitleComplete {...pickup} />
       </Row>
       <Row gap="md" align="stretch">
         <View style={styles.rail}>
           <StopMarker kind="dropoff" />
         </View>
-        <RowText {...dropoff} />
+        <RowText isTitleComplete {...dropoff} />
       </Row>
     </Stack>
   );

@@ -24,6 +24,6 @@ export function ApplyCard({ onPress }: { onPress: () => void }) {
 
 const styles = StyleSheet.create({
   card: { marginTop: spacing.sm },
-  illustratedCard: { paddingTop: 0 },
+  illustratedCard: { paddingTop: spacing.xs },
   title: { marginTop: spacing.xs },
 });
