@@ -4,6 +4,7 @@ export type * from './location';
 export * from './multipart';
 export type * from './notifications';
 export type * from './permission';
+export * from './persist-storage';
 export * from './photos';
 export type * from './system';
 export * from './use-permission';

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
 
+import { createPersistStorage } from '@/device';
 import type { LocalPhoto } from '@/features/photos/local-photo';
 import { createUserScope } from '@/session/user-scope';
 
@@ -9,13 +10,11 @@ export type MessageContent = { body: string; photos: LocalPhoto[] };
 const EMPTY_CONTENT: MessageContent = { body: '', photos: [] };
 
 /** Returns the user's unsent text and photos by conversation key. They survive leaving the chat and a restart. */
-export const getChatDraftStore = createUserScope(({ storage, files, crashReporter }, userId) => {
-  // The drafts in memory stay usable on a full disk.
-  const setItem = (key: string, value: string) => storage.setItem(key, value).catch(crashReporter.recordError);
+export const getChatDraftStore = createUserScope((adapters, userId) => {
   const store = createStore(
     persist<Record<string, MessageContent | undefined>>(() => ({}), {
       name: `chat-drafts:${userId}`,
-      storage: createJSONStorage(() => ({ getItem: storage.getItem, removeItem: storage.removeItem, setItem })),
+      storage: createPersistStorage(adapters),
     }),
   );
 
@@ -36,7 +35,7 @@ export const getChatDraftStore = createUserScope(({ storage, files, crashReporte
 
   function discardAllDrafts(): void {
     const photos = Object.keys(store.getState()).flatMap((conversationKey) => takeDraft(conversationKey).photos);
-    photos.forEach(({ uri }) => void files.remove(uri));
+    photos.forEach(({ uri }) => void adapters.files.remove(uri));
   }
 
   return { ...store, getDraft, updateDraft, takeDraft, discardAllDrafts };

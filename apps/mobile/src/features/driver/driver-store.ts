@@ -1,7 +1,8 @@
 import type { JobResponse, OfferResponse } from '@longbed/api-client';
 import { createStore } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
 
+import { createPersistStorage } from '@/device';
 import { createUserScope } from '@/session/user-scope';
 
 import { notifyDriverOfChanges } from './driver-notifications';
@@ -30,13 +31,10 @@ function selectStoredState(state: LocalDriverState): Partial<LocalDriverState> {
 
 /** Returns a driver's durable state and the changes to it. Nothing may write to it before `hydration` resolves. */
 export const getDriverStore = createUserScope((adapters, userId) => {
-  const { storage, crashReporter } = adapters;
-  // The state in memory stays usable on a full disk.
-  const setItem = (key: string, value: string) => storage.setItem(key, value).catch(crashReporter.recordError);
   const store = createStore(
     persist(() => initialDriverState, {
       name: `driver-state:${userId}`,
-      storage: createJSONStorage(() => ({ getItem: storage.getItem, removeItem: storage.removeItem, setItem })),
+      storage: createPersistStorage(adapters),
       partialize: selectStoredState,
       skipHydration: true,
     }),
