@@ -7,7 +7,6 @@ import { getErrorCode } from './errors';
 import { recordServerTime } from './server-clock';
 
 export const REQUEST_TIMEOUT_MS = 10_000;
-export const UPLOAD_TIMEOUT_MS = 120_000;
 
 function getAuthorization(): string | undefined {
   const { token } = useSessionStore.getState();

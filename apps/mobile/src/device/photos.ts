@@ -3,9 +3,6 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { Permission } from './permission';
 
-export const MAX_PHOTO_SIDE_PIXELS = 1600;
-export const MAX_PHOTO_BYTES = 1_000_000;
-
 export type DeviceImage = { uri: string; width: number; height: number };
 
 export type CameraHandle = { takePicture: () => Promise<DeviceImage> };

@@ -1,10 +1,9 @@
+import { JPEG_QUALITIES, MAX_PHOTO_BYTES, MAX_PHOTO_SIDE_PIXELS } from '@longbed/shared';
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
-import { MAX_PHOTO_BYTES, MAX_PHOTO_SIDE_PIXELS, type DeviceImage, type PhotosAdapter } from '@/device';
-
-const JPEG_QUALITIES = [0.8, 0.65, 0.5, 0.35, 0.2];
+import type { DeviceImage, PhotosAdapter } from '@/device';
 
 /** Measures the decoded image, since a picker's reported size can ignore the EXIF rotation. */
 async function renderWithinSideLimit(uri: string): Promise<ImageRef> {

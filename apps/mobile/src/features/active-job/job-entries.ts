@@ -6,9 +6,9 @@ import {
   type JobStepRequest,
   type PhotoResponse,
 } from '@longbed/api-client';
+import { UPLOAD_TIMEOUT_MS } from '@longbed/shared';
 import type { Coordinate } from '@longbed/shared';
 
-import { UPLOAD_TIMEOUT_MS } from '@/api/client';
 import { serializeMultipartBody, type DeviceAdapters } from '@/device';
 import { getDriverStore, type DriverStore } from '@/features/driver/driver-store';
 import type { EntryHandler } from '@/features/offline-queue/entry';

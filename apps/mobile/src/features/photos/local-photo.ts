@@ -1,8 +1,6 @@
 import { getServerNow } from '@/api/server-clock';
 import type { DeviceAdapters, DeviceImage } from '@/device';
 
-export const MAX_PHOTO_COUNT = 4;
-
 /** A compressed photo in storage that survives a restart. Its owner deletes it with `files.remove(uri)`. */
 export type LocalPhoto = {
   /** Also the upload's idempotency key. */

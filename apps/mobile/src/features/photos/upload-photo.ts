@@ -1,6 +1,6 @@
 import { uploadPhoto, type PhotoUpload } from '@longbed/api-client';
+import { UPLOAD_TIMEOUT_MS } from '@longbed/shared';
 
-import { UPLOAD_TIMEOUT_MS } from '@/api/client';
 import { serializeMultipartBody, type FilesAdapter } from '@/device';
 
 import type { LocalPhoto } from './local-photo';

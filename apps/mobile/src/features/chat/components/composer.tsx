@@ -1,4 +1,5 @@
 import { zSendMessageRequest } from '@longbed/api-client';
+import { MAX_PHOTO_COUNT } from '@longbed/shared';
 import { useState } from 'react';
 import { TextInput, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
@@ -7,7 +8,6 @@ import { Chip, ChipRow, IconButton, Row, showToast, Stack } from '@/components';
 import { useDevice } from '@/device';
 import { PhotoStrip } from '@/features/photos/components/photo-strip';
 import { usePhotoPicker } from '@/features/photos/hooks/use-photo-picker';
-import { MAX_PHOTO_COUNT } from '@/features/photos/local-photo';
 import { createStyles, fonts, MAX_FONT_SCALE, MIN_TARGET_SIZE, spacing, useTheme } from '@/theme';
 
 import type { MessageContent } from '../draft-store';

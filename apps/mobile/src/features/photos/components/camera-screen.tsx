@@ -1,4 +1,4 @@
-import { colorTokens, formatCount } from '@longbed/shared';
+import { colorTokens, formatCount, MAX_PHOTO_COUNT } from '@longbed/shared';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,7 +7,7 @@ import { useDevice, usePermission, type CameraHandle } from '@/device';
 import { spacing } from '@/theme';
 
 import { useCameraSession } from '../hooks/use-camera-session';
-import { MAX_PHOTO_COUNT, type LocalPhoto } from '../local-photo';
+import type { LocalPhoto } from '../local-photo';
 import { ReviewControls, ShutterControls } from './camera-controls';
 import { DarkScreen } from './dark-screen';
 import { PhotoImage } from './photo-image';

@@ -1,9 +1,10 @@
+import { MAX_PHOTO_COUNT } from '@longbed/shared';
 import type { ViewStyle } from 'react-native';
 
 import { Icon, Pressable, Row, Section } from '@/components';
 import { createStyles, radius } from '@/theme';
 
-import { MAX_PHOTO_COUNT, type DisplayPhoto } from '../local-photo';
+import type { DisplayPhoto } from '../local-photo';
 import { PhotoTile } from './photo-tile';
 import { showPhotoViewer } from './photo-viewer';
 

@@ -1,7 +1,9 @@
+import { MAX_PHOTO_COUNT } from '@longbed/shared';
+
 import { showActionSheet, showToast } from '@/components';
 import { useDevice } from '@/device';
 
-import { createLocalPhoto, MAX_PHOTO_COUNT, type LocalPhoto } from '../local-photo';
+import { createLocalPhoto, type LocalPhoto } from '../local-photo';
 import { capturePhotos, type CaptureOptions } from '../photo-capture';
 
 /** Returns a function that gets photos from the camera or the library, as the user chooses. */

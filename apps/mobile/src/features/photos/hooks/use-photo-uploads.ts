@@ -1,9 +1,10 @@
+import { MAX_PHOTO_COUNT } from '@longbed/shared';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 
 import { showErrorToast } from '@/components';
 import { useDevice } from '@/device';
 
-import { MAX_PHOTO_COUNT, type DisplayPhoto } from '../local-photo';
+import type { DisplayPhoto } from '../local-photo';
 import type { CaptureOptions } from '../photo-capture';
 import { uploadLocalPhoto, type UploadPurpose } from '../upload-photo';
 import { usePhotoPicker } from './use-photo-picker';
