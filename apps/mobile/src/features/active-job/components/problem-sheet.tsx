@@ -83,7 +83,7 @@ export function ProblemSheet({ job, stopKind, config, onClose, ...typedReasonPro
           onPress={() => openSupport('passenger')}
         />
         <ListRow
-          icon="help-buoy-outline"
+          icon="help-circle-outline"
           title="Get help"
           subtitle={stopKind === 'pickup' ? 'Message a person at Longbed' : 'A breakdown, or nobody at the drop-off'}
           hasChevron

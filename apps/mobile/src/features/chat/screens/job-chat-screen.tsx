@@ -55,7 +55,7 @@ export function JobChatScreen({ navigation, route }: ScreenProps<'JobChat'>) {
     <Screen
       title={query.data?.counterpartFirstName || 'Chat'}
       subtitle={query.data?.itemDescription}
-      headerRight={<IconButton icon="help-buoy-outline" label="Contact support" onPress={openSupport} />}
+      headerRight={<IconButton icon="help-circle-outline" label="Contact support" onPress={openSupport} />}
       maxTitleLineCount={1}
       isScrollable={false}
     >

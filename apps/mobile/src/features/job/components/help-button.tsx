@@ -7,7 +7,7 @@ export function HelpButton({ jobId, variant }: { jobId: string; variant: 'floati
 
   return (
     <IconButton
-      icon="help-buoy-outline"
+      icon="help-circle-outline"
       label="Get help"
       variant={variant}
       onPress={() => navigation.navigate('NewSupportThread', { jobId })}
