@@ -1,6 +1,7 @@
 import { createJobInStatus, createUser, test } from '../support';
 import { pressButton } from '../support/account-app';
 import { captureLoadStates, captureWhenShown } from '../support/account-screenshots';
+import { createSecondSession } from '../support/driver-app';
 import { captureWithKeyboard } from '../support/keyboard';
 import { fillBankDetails, PAYOUT_FAILING_ACCOUNT, runPayout, setBankAccount } from '../support/money-app';
 
@@ -9,7 +10,8 @@ const WEEK_URL = '**/driver/earnings/week*';
 
 test('earnings and payouts', async ({ openApp }) => {
   const driver = await createUser('driver', { displayName: 'Dana Brooks' });
-  const phone = await openApp(driver, { path: '/earnings' });
+  // In the session that works the jobs, each one would open above Earnings.
+  const phone = await openApp(await createSecondSession(driver), { path: '/earnings' });
   const { page } = phone;
   await captureWhenShown(page, 'earnings/earnings-empty', /No hauls yet/);
 

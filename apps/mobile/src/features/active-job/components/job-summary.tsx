@@ -3,7 +3,7 @@ import { formatMiles, formatMoney, joinDetails, sizeTierLabels } from '@longbed/
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { AmountCard, Button, EmptyState, IconTile, ItemCard, Screen, Stack } from '@/components';
+import { AmountCard, Button, EmptyState, IconTile, ItemCard, Screen, Stack, useIsShortScreen } from '@/components';
 import { useDriverService } from '@/features/driver/hooks/use-driver';
 import { useQueuedEntries } from '@/features/offline-queue/hooks/use-offline-queue';
 import { PhotoGrid } from '@/features/photos/components/photo-grid';
@@ -45,6 +45,14 @@ export function JobSummary({ job, isReleased }: { job: JobResponse; isReleased: 
   const entries = useQueuedEntries(JOB_ENTRY_KINDS, job.id);
   const { icon, tone, ...wording } = describeEnding(job, isReleased);
   const payCents = isReleased ? 0 : job.driverShareCents + job.tipCents;
+  const isShortScreen = useIsShortScreen();
+  const helpButton = (
+    <Button
+      label="Get help"
+      variant="text"
+      onPress={() => navigation.navigate('NewSupportThread', { jobId: job.id, topic: 'driving' })}
+    />
+  );
 
   // Done, a swipe and Android's back button all count as having seen the summary.
   useEffect(
@@ -58,15 +66,14 @@ export function JobSummary({ job, isReleased }: { job: JobResponse; isReleased: 
       footer={
         <Stack gap="xs">
           <Button label="Done" size="large" onPress={() => navigation.dispatch(StackActions.popToTop())} />
-          <Button
-            label="Get help"
-            variant="text"
-            onPress={() => navigation.navigate('NewSupportThread', { jobId: job.id, topic: 'driving' })}
-          />
+          {!isShortScreen && helpButton}
         </Stack>
       }
     >
-      <EmptyState illustration={<IconTile name={icon} tone={tone} size={72} isRound />} {...wording} />
+      <EmptyState
+        illustration={<IconTile name={icon} tone={tone} size={isShortScreen ? 52 : 72} isRound />}
+        {...wording}
+      />
       <SupersededStepBanner jobId={job.id} />
       <RefusedWorkBanner />
       <PendingWorkBanner />
@@ -84,6 +91,7 @@ export function JobSummary({ job, isReleased }: { job: JobResponse; isReleased: 
         subtitle={joinDetails(sizeTierLabels[job.sizeTier], `${formatMiles(job.distanceKm)} to ${job.dropoff.street}`)}
       />
       <PhotoGrid label="Delivery photos" photos={getJobPhotos(job, entries, 'delivery')} height={PHOTO_HEIGHT} />
+      {isShortScreen && helpButton}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { Banner, MapNotice, showActionSheet } from '@/components';
+import { Banner, MapNotice, showActionSheet, useIsNarrow } from '@/components';
 import type { QueueEntry } from '@/features/offline-queue/entry-handlers';
 import { useOfflineQueue, useQueuedEntries } from '@/features/offline-queue/hooks/use-offline-queue';
 import { useConnectionState } from '@/realtime/hooks';
@@ -11,9 +11,14 @@ import { describeRefusal, findRefusedEntry } from '../refused-entries';
 export function PendingWorkNotice() {
   const pendingWork = usePendingWork();
   const isReconnecting = useConnectionState() === 'reconnecting';
+  const isNarrow = useIsNarrow();
 
-  if (pendingWork) return <MapNotice {...pendingWork} />;
-  return isReconnecting ? <MapNotice icon="cloud-offline-outline" label="No signal. You can keep working." /> : null;
+  if (pendingWork) {
+    const { tone, icon, label, shortLabel } = pendingWork;
+    return <MapNotice tone={tone} icon={icon} label={isNarrow ? shortLabel : label} />;
+  }
+  const label = isNarrow ? 'No signal. Keep going.' : 'No signal. You can keep working.';
+  return isReconnecting ? <MapNotice icon="cloud-offline-outline" label={label} /> : null;
 }
 
 export function PendingWorkBanner() {

@@ -3,7 +3,7 @@ import { formatDuration, formatStopDetails, formatTime, joinDetails } from '@lon
 import { useNavigation } from '@react-navigation/native';
 
 import { useCountdown } from '@/api/use-countdown';
-import { IconButton, ListRow, Row, Stack, Text } from '@/components';
+import { IconButton, ListRow, Row, Stack, Text, useIsShortScreen } from '@/components';
 import { useUnreadJobMessageCount } from '@/features/chat/hooks/use-unread-counts';
 import type { StopKind } from '@/features/driver/driver-state';
 
@@ -30,29 +30,37 @@ export function StopHeader({ job, stopKind, hasArrived }: StopProps & { hasArriv
   const navigation = useNavigation();
   const { openDirections } = useHandoff();
   const unreadCount = useUnreadJobMessageCount(job.id);
+  const isShortScreen = useIsShortScreen();
   const stop = job[stopKind];
+  const details = (
+    <Text color="textSecondary">
+      {joinDetails(stopWordings[stopKind].name, formatStopDetails(stop) || stop.neighborhood)}
+    </Text>
+  );
 
   return (
-    <Row gap="sm">
-      <Stack isFlexible>
-        {!hasArrived && job.eta?.stop === stopKind && <ArrivalEstimate eta={job.eta} />}
-        <Text variant={stop.label.length > MAX_TITLE_LENGTH ? 'heading' : 'title'} role="heading">
-          {stop.label}
-        </Text>
-        <Text color="textSecondary">
-          {joinDetails(stopWordings[stopKind].name, formatStopDetails(stop) || stop.neighborhood)}
-        </Text>
-      </Stack>
-      <IconButton
-        icon="chatbubble-outline"
-        label={`Message ${job.customerFirstName}`}
-        badgeCount={unreadCount}
-        onPress={() => navigation.navigate('JobChat', { jobId: job.id })}
-      />
-      {hasArrived && (
-        <IconButton icon="navigate" label="Navigate" color="accentText" onPress={() => openDirections(stop)} />
-      )}
-    </Row>
+    <Stack>
+      <Row gap="sm">
+        <Stack isFlexible>
+          {!hasArrived && job.eta?.stop === stopKind && <ArrivalEstimate eta={job.eta} />}
+          <Text variant={isShortScreen || stop.label.length > MAX_TITLE_LENGTH ? 'heading' : 'title'} role="heading">
+            {stop.label}
+          </Text>
+          {!isShortScreen && details}
+        </Stack>
+        <IconButton
+          icon="chatbubble-outline"
+          label={`Message ${job.customerFirstName}`}
+          badgeCount={unreadCount}
+          onPress={() => navigation.navigate('JobChat', { jobId: job.id })}
+        />
+        {hasArrived && (
+          <IconButton icon="navigate" label="Navigate" color="accentText" onPress={() => openDirections(stop)} />
+        )}
+      </Row>
+      {/* At full width the details take fewer lines, which keeps the photos in view. */}
+      {isShortScreen && details}
+    </Stack>
   );
 }
 

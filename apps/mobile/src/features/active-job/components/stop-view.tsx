@@ -72,7 +72,7 @@ export function StopView({ progress, config }: { progress: JobInProgress; config
         )}
         topLeft={<BackButton />}
         topCenter={<PendingWorkNotice />}
-        topRight={isShortScreen ? <IconButton icon="flag-outline" {...reportAction} /> : undefined}
+        topRight={isShortScreen ? <IconButton icon="flag-outline" variant="floating" {...reportAction} /> : undefined}
         sheetKey={JOB_STEP_LABELS[stepIndex]}
         expandedContent={<HaulDetails job={job} />}
         footer={
@@ -105,7 +105,7 @@ export function StopView({ progress, config }: { progress: JobInProgress; config
           <SettingsBanner
             icon="location-outline"
             title="Allow precise location all the time"
-            message={`${job.customerFirstName} can’t follow your truck without it.`}
+            message={isShortScreen ? undefined : `${job.customerFirstName} can’t follow your truck without it.`}
           />
         )}
         {stopKind === 'pickup' && <SlotBanner scheduledFor={job.scheduledFor} />}

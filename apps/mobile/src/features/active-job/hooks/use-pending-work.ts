@@ -14,8 +14,9 @@ export function usePendingWork() {
 
   const work = describeEntries(entries);
   if (!isReconnecting && !isStalled) {
-    return { tone: 'info', icon: 'cloud-upload-outline', label: `Sending ${work}` } as const;
+    return { tone: 'info', icon: 'cloud-upload-outline', label: `Sending ${work}`, shortLabel: 'Sending' } as const;
   }
   const label = isReconnecting ? `No signal. ${work} will send when you’re back.` : `Still trying to send ${work}`;
-  return { tone: 'warning', icon: 'cloud-offline-outline', label } as const;
+  const shortLabel = isReconnecting ? 'No signal. Work saved.' : 'Still sending';
+  return { tone: 'warning', icon: 'cloud-offline-outline', label, shortLabel } as const;
 }

@@ -8,20 +8,13 @@ type RejectedStatusProps = { profile: DriverProfileResponse; onReapply: () => vo
 
 export function RejectedStatus({ profile, onReapply }: RejectedStatusProps) {
   return (
-    <Screen
-      title="Your application"
-      footer={
-        <>
-          <Button label="Apply again" onPress={onReapply} />
-          <ContactSupportButton />
-        </>
-      }
-    >
+    <Screen title="Your application" footer={<Button label="Apply again" onPress={onReapply} />}>
       <StatusHero
         profile={profile}
         title="We couldn’t approve you"
         message="You can apply again once this is sorted out. We’ve kept your answers."
       />
+      <ContactSupportButton />
     </Screen>
   );
 }

@@ -3,7 +3,18 @@ import { formatFullDate, type Tone } from '@longbed/shared';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
-import { Button, Card, ListRow, Section, Stack, StatusPill, Text, TruckIllustration } from '@/components';
+import {
+  Button,
+  Card,
+  ListRow,
+  Section,
+  Stack,
+  StatusPill,
+  Text,
+  TruckIllustration,
+  useIsNarrow,
+  useIsShortScreen,
+} from '@/components';
 import { spacing } from '@/theme';
 
 import { getRelativeDate } from '../relative-date';
@@ -27,10 +38,12 @@ type StatusHeroProps = { profile: DriverProfileResponse; title: string; message:
 
 /** The status in large, with ops' reason when there is one. */
 export function StatusHero({ profile: { status, statusReason }, title, message }: StatusHeroProps) {
+  const illustrationWidth = useIsShortScreen() ? 110 : 170;
+
   return (
     <>
       <Stack gap="sm" align="center" style={styles.hero}>
-        <TruckIllustration load={status === 'approved' ? 'large' : 'empty'} width={170} />
+        <TruckIllustration load={status === 'approved' ? 'large' : 'empty'} width={illustrationWidth} />
         <StatusPill {...statusPills[status]} />
         <Text variant="title" role="heading" align="center">
           {title}
@@ -52,6 +65,9 @@ export function StatusHero({ profile: { status, statusReason }, title, message }
 
 export function DriverDetails({ profile }: { profile: DriverProfileResponse }) {
   const isExpired = profile.insuranceExpiresOn <= getRelativeDate(0, 'day');
+  const isNarrow = useIsNarrow();
+  const checkPill = checkPills[profile.backgroundCheck];
+
   return (
     <Card style={styles.details}>
       <ListRow
@@ -69,7 +85,8 @@ export function DriverDetails({ profile }: { profile: DriverProfileResponse }) {
       <ListRow
         icon="document-text-outline"
         title="Background check"
-        trailing={<StatusPill {...checkPills[profile.backgroundCheck]} />}
+        subtitle={isNarrow ? checkPill.label : undefined}
+        trailing={!isNarrow && <StatusPill {...checkPill} />}
       />
     </Card>
   );

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { Button, ListRow, ModalPanel, presentOverlay, Stack } from '@/components';
+import { Button, ListRow, ModalPanel, presentOverlay, Stack, useIsShortScreen } from '@/components';
 
 const reasons = [
   {
@@ -16,6 +16,18 @@ const reasons = [
   { icon: 'power-outline', title: 'Stop any time', subtitle: 'Go Offline and Longbed stops using your location.' },
 ] as const;
 
+function ReasonList() {
+  const isShortScreen = useIsShortScreen();
+
+  return (
+    <View>
+      {reasons.map(({ icon, title, subtitle }) => (
+        <ListRow key={title} icon={icon} title={title} subtitle={isShortScreen ? undefined : subtitle} />
+      ))}
+    </View>
+  );
+}
+
 /** Explains background location before the system's prompt, which appears only once. Resolves to whether to go on. */
 export function explainLocationAccess(): Promise<boolean> {
   return presentOverlay<boolean>(
@@ -26,11 +38,7 @@ export function explainLocationAccess(): Promise<boolean> {
         message="Longbed collects your location while you’re Online, even when the app is closed. When your phone asks, allow it all the time."
         onClose={() => close(false)}
       >
-        <View>
-          {reasons.map((reason) => (
-            <ListRow key={reason.title} {...reason} />
-          ))}
-        </View>
+        <ReasonList />
         <Stack gap="sm">
           <Button label="Continue" size="large" onPress={() => close(true)} />
           <Button label="Not now" variant="outline" onPress={() => close(false)} />

@@ -28,7 +28,7 @@ export function OfflineControls() {
   if (profile?.status === 'suspended') return <SuspensionControls profile={profile} />;
 
   const prompt = isReconnecting ? (
-    <NoSignalLine label="No signal. You need one to go Online." />
+    <NoSignalLine label="No signal right now" />
   ) : (
     <StatusLine icon="moon-outline" color="textSecondary" label="Go Online to get haul offers" />
   );

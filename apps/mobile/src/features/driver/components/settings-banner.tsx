@@ -1,7 +1,7 @@
 import { Banner, type IconName } from '@/components';
 import { useDevice } from '@/device';
 
-type SettingsBannerProps = { icon: IconName; title: string; message: string };
+type SettingsBannerProps = { icon: IconName; title: string; message?: string };
 
 /** Reports something that only the phone's Settings app can fix. */
 export function SettingsBanner(props: SettingsBannerProps) {

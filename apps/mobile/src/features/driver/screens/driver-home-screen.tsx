@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { Button, ItemCard, MapScreen, MenuButton } from '@/components';
+import { Button, ItemCard, MapScreen, MenuButton, useIsShortScreen } from '@/components';
 import { PendingWorkBanner, RefusedWorkBanner } from '@/features/active-job/components/queue-notices';
 import { SupersededStepBanner } from '@/features/active-job/components/superseded-step-banner';
 import { useJobInProgress, type JobInProgress } from '@/features/active-job/hooks/use-job-in-progress';
 import { stopWordings } from '@/features/active-job/stop-wordings';
 import { FailedPayoutBanner } from '@/features/earnings/components/failed-payout-banner';
-import { TodayEarnings } from '@/features/earnings/components/today-earnings';
+import { TodayAmount, TodayTiles } from '@/features/earnings/components/today-earnings';
 
 import { DriverMap } from '../components/driver-map';
 import { InsuranceReminder } from '../components/insurance-reminder';
@@ -19,6 +19,7 @@ export function DriverHomeScreen() {
   const isLoaded = useDriverState((state) => state.isLoaded);
   const isOnline = useDriverState((state) => state.isOnline);
   const jobInProgress = useJobInProgress();
+  const isShortScreen = useIsShortScreen();
   const controls = isOnline ? <OnlineControls /> : <OfflineControls />;
 
   return (
@@ -26,6 +27,7 @@ export function DriverHomeScreen() {
       renderMap={(padding) => <DriverMap padding={padding} />}
       topLeft={<MenuButton />}
       topCenter={isLoaded && <PresencePill />}
+      expandedContent={isShortScreen && <TodayTiles />}
       footer={isLoaded && (jobInProgress ? <JobShortcut {...jobInProgress} /> : controls)}
     >
       <SupersededStepBanner />
@@ -33,7 +35,8 @@ export function DriverHomeScreen() {
       <PendingWorkBanner />
       <FailedPayoutBanner />
       <InsuranceReminder />
-      <TodayEarnings />
+      <TodayAmount />
+      {!isShortScreen && <TodayTiles />}
     </MapScreen>
   );
 }

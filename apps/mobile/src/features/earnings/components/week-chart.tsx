@@ -2,7 +2,7 @@ import type { EarningsDay } from '@longbed/api-client';
 import { formatDay, formatMoney, formatWeekday } from '@longbed/shared';
 import { View } from 'react-native';
 
-import { Pressable, Row, Text } from '@/components';
+import { Pressable, Row, Text, TruckIllustration } from '@/components';
 import { createStyles, spacing } from '@/theme';
 
 const MAX_BAR_HEIGHT = 88;
@@ -17,6 +17,11 @@ export function WeekChart({ days, selectedDate, onSelect }: WeekChartProps) {
 
   return (
     <Row role="radiogroup" aria-label="Earnings by day">
+      {days.every(({ lines }) => lines.length === 0) && (
+        <View style={styles.illustration}>
+          <TruckIllustration width={130} />
+        </View>
+      )}
       {days.map(({ date, totalCents }) => {
         const isSelected = date === selectedDate;
         const height = Math.max(MIN_BAR_HEIGHT, (totalCents / maxCents) * MAX_BAR_HEIGHT);
@@ -43,6 +48,7 @@ export function WeekChart({ days, selectedDate, onSelect }: WeekChartProps) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  illustration: { position: 'absolute', top: spacing.sm, left: 0, right: 0, alignItems: 'center', opacity: 0.55 },
   day: { flex: 1, alignItems: 'center', gap: spacing.xs },
   track: { height: MAX_BAR_HEIGHT, justifyContent: 'flex-end' },
   bar: { width: 22, borderRadius: 6, backgroundColor: colors.borderStrong },
