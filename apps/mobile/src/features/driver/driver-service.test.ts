@@ -2,7 +2,7 @@ import { configureApiClient } from '@/api/client';
 import { startSession } from '@/session/session-store';
 import { createTestAdapters } from '@/testing/adapters';
 import { buildUser } from '@/testing/builders';
-import { buildDriverJob, DRIVER, mockDriverServer } from '@/testing/driver';
+import { buildDriverJob, buildOffer, DRIVER, mockDriverServer } from '@/testing/driver';
 import { httpMock } from '@/testing/http';
 
 import { getDriverService } from './driver-service';
@@ -40,4 +40,18 @@ it('reports a write that storage refuses, and keeps the state in memory', async 
 
   expect(driver.store.getState().assignment.job.id).toBe('job-1');
   expect(adapters.crashReporter.recordError).toHaveBeenCalledWith(error);
+});
+
+it('keeps an offer that arrives before the response to Go Online', async () => {
+  const server = mockDriverServer();
+  const { driver } = setUpService();
+  httpMock.onPost('/driver/online').reply(async () => {
+    Object.assign(server, { isOnline: true, offer: buildOffer() });
+    await driver.sync();
+    return [200, { ...server, offer: null }];
+  });
+
+  await driver.goOnline({ lat: 38.9, lng: -77 });
+
+  expect(driver.store.getState().offerPhase).toBe('pending');
 });

@@ -123,8 +123,9 @@ export const getDriverService = createUserScope((adapters, userId) => {
     driver.commitChange({ hasPendingOffline: false });
     try {
       const { data } = await postOnline({ body: { lat, lng } });
-      driver.commitChange({ wasPermissionRevoked: false });
-      await applyServerState(driver, data);
+      // The rest of this response may be older than an offer that the socket has delivered.
+      driver.commitChange({ isOnline: true, otherSession: null, wasPermissionRevoked: false });
+      if (data.job) driver.assignJob(data.job);
       await reconcileTracking();
     } catch (error) {
       // The request may have arrived although its response did not.
