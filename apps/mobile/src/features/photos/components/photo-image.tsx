@@ -33,7 +33,7 @@ export function PhotoImage({ photo, contentFit = 'cover', errorMessage }: PhotoI
       )}
       <Image
         source={{ uri, cacheKey: photo.id }}
-        alt=""
+        accessibilityLabel=""
         contentFit={contentFit}
         transition={motion.pressDurationMs}
         onError={() => setFailedUri(photo.uri)}
