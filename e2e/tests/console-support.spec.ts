@@ -111,3 +111,14 @@ test('a thread and the audit log show the area’s time in a browser elsewhere',
     await expect(page.getByText('Times are in Eastern Time')).toBeVisible();
   }
 });
+
+test('a tablet returns from a thread to the inbox', async ({ openConsole }) => {
+  const threadId = await createWaitingThread();
+  const page = await openConsole(await createAgent(), `/support/${threadId}`, {
+    viewport: { width: 820, height: 1100 },
+  });
+
+  await page.getByRole('link', { name: 'Inbox', exact: true }).click();
+
+  await expect(page.getByRole('region', { name: 'Inbox' })).toBeVisible();
+});

@@ -8,6 +8,9 @@ import styles from './map-panel.module.css';
 
 const WebMap = lazy(async () => ({ default: (await import('@longbed/web-map')).WebMap }));
 
+// Keeps the camera from putting a marker under the legend.
+const LEGEND_PADDING = { top: 32, right: 0, bottom: 0, left: 0 };
+
 export type LegendEntry = { label: string; color: 'accent' | 'info' | 'success' };
 
 type MapPanelProps = Omit<WebMapProps, 'apiUrl' | 'colorScheme'> & {
@@ -22,7 +25,12 @@ export function MapPanel({ height, legend = [], children, ...mapProps }: MapPane
   return (
     <div className={styles.panel} style={{ height }}>
       <Suspense fallback={<div aria-busy />}>
-        <WebMap apiUrl={API_URL} colorScheme={colorScheme} {...mapProps} />
+        <WebMap
+          apiUrl={API_URL}
+          colorScheme={colorScheme}
+          padding={legend.length > 0 ? LEGEND_PADDING : undefined}
+          {...mapProps}
+        />
       </Suspense>
       {legend.length > 0 && (
         <ul className={styles.legend} aria-label="Map legend">

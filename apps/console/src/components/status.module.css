@@ -41,7 +41,7 @@
   gap: 10px;
   padding: 10px 14px;
   border-radius: var(--radius-control);
-  background: var(--tone-tint);
+  background: color-mix(in srgb, var(--tone) 11%, var(--sheet));
   font-size: 14px;
   line-height: 20px;
 }

@@ -69,27 +69,29 @@ export function SupportPage() {
     ...listOpsThreadsOptions({ query: { status: status || 'waiting', assignee: assignee || 'anyone', cursor } }),
     placeholderData: keepPreviousData,
   });
-  const filters = (
+  const actions = (
     <>
-      <SegmentedControl
-        label="Status"
-        optionLabels={STATUS_LABELS}
-        value={status}
-        onChange={(value) => setFilter('status', value)}
-      />
-      <SelectField
-        label="Assignee"
-        isLabelHidden
-        optionLabels={ASSIGNEE_LABELS}
-        value={assignee}
-        onChange={({ target }) => setFilter('assignee', target.value)}
-      />
+      {threadId && <InboxLink />}
+      <div className={styles.filters}>
+        <SegmentedControl
+          label="Status"
+          optionLabels={STATUS_LABELS}
+          value={status}
+          onChange={(value) => setFilter('status', value)}
+        />
+        <SelectField
+          label="Assignee"
+          isLabelHidden
+          optionLabels={ASSIGNEE_LABELS}
+          value={assignee}
+          onChange={({ target }) => setFilter('assignee', target.value)}
+        />
+      </div>
     </>
   );
 
   return (
-    <Page title="Support" actions={filters} isFullHeight>
-      {threadId && <InboxLink />}
+    <Page title="Support" actions={actions} isFullHeight>
       <div className={styles.panes}>
         <section className={styles.inbox} aria-label="Inbox">
           <PagedList

@@ -5,6 +5,12 @@
   min-height: 0;
 }
 
+.filters {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 12px;
+}
+
 .backLink {
   display: none;
 }
@@ -163,6 +169,7 @@
   }
 
   .inbox:has(+ .thread),
+  .backLink + .filters,
   .placeholder {
     display: none;
   }
