@@ -63,6 +63,7 @@
 
 .facts {
   display: grid;
+  grid-template-columns: minmax(0, 1fr);
   gap: 6px;
 }
 
