@@ -1,11 +1,15 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './support/chromium';
 
+const MAX_WORKER_COUNT = 3;
+
 export default defineConfig({
   globalSetup: './support/global-setup.ts',
-  // Matching offers a job to any Online driver, so tests that share a server run one at a time.
-  workers: 1,
+  // A worker has a browser and a server, which together keep more than one core busy.
+  workers: Math.min(Math.ceil(availableParallelism() * 0.75), MAX_WORKER_COUNT),
   retries: 0,
   forbidOnly: Boolean(process.env.CI),
   timeout: 180_000,

@@ -11,7 +11,7 @@ import {
   APPROVED_CARD,
   createUnpaidJob,
   fillCard,
-  getVisibleText,
+  getFirstExactText,
   openMenuRow,
   RENEWAL_FAILING_CARD,
 } from '../support/money-app';
@@ -36,7 +36,7 @@ test('payment methods', async ({ openApp }) => {
   await captureWhenShown(page, 'money/add-card', 'Visa');
   await captureWithKeyboard(page.getByLabel('Billing ZIP code'), 'money/add-card-keyboard');
   await pressButton(page, 'Save card');
-  await expect(getVisibleText(page, 'Default')).toBeVisible();
+  await expect(getFirstExactText(page, 'Default')).toBeVisible();
   await addCard(customer, APPROVED_CARD);
   await pressButton(page, 'Back');
   await openMenuRow(page, 'Payment methods');
@@ -64,11 +64,11 @@ test('Complete & Pay and the receipt', async ({ openApp }) => {
   await page.getByLabel('Comment').fill('Careful with the couch, and right on time.');
   await captureWhenShown(page, 'money/complete-filled', 'tip and rating');
   await pressButton(page, /^Send/);
-  await expect(getVisibleText(page, 'Tip for Dana')).toBeVisible();
+  await expect(getFirstExactText(page, 'Tip for Dana')).toBeVisible();
   const agent = await createUser('ops');
   await agent.http.post(`/ops/jobs/${job.id}/refunds`, { id: randomUUID(), amountCents: 1500, reason: 'Scuffed leg' });
-  await expect(getVisibleText(page, /^Refund/)).toBeVisible();
-  await getVisibleText(page, 'Report damage').scrollIntoViewIfNeeded();
+  await expect(getFirstExactText(page, /^Refund/)).toBeVisible();
+  await getFirstExactText(page, 'Report damage').scrollIntoViewIfNeeded();
   await captureScreen(page, 'money/receipt-refunded');
 });
 
@@ -93,7 +93,7 @@ test('declined renewal', async ({ openApp }) => {
   await fastForwardJob(job.id, 44 * 3600);
   const { page } = await openApp(customer, { path: `/jobs/${job.id}` });
   // The worker looks for due renewals every 30 s.
-  await expect(getVisibleText(page, 'Your card was declined')).toBeVisible({ timeout: 60_000 });
+  await expect(getFirstExactText(page, 'Your card was declined')).toBeVisible({ timeout: 60_000 });
   await captureScreen(page, 'money/renewal-declined');
   await pressButton(page, 'Update');
   await captureWhenShown(page, 'money/renewal-choose-card', 'Choose a card');
@@ -147,7 +147,7 @@ test('the receipt while loading and offline', async ({ openApp }) => {
   const { job, phone, page } = await openWithoutReceipt(openApp);
   await captureLoadStates(page, 'money/receipt', '**/receipt', () => page.goto(`/receipts/${job.id}`));
   await pressButton(page, 'Retry');
-  await expect(getVisibleText(page, 'Paid with')).toBeVisible();
+  await expect(getFirstExactText(page, 'Paid with')).toBeVisible();
   await phone.setDevice({ isConnected: false });
   await captureWhenShown(page, 'money/receipt-offline', /You’re offline/);
 });

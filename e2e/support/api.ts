@@ -33,7 +33,7 @@ export type JobOptions = {
 };
 
 export function getApiUrl(): string {
-  return process.env.E2E_API_URL!;
+  return process.env[`E2E_API_URL_${process.env.TEST_PARALLEL_INDEX}`]!;
 }
 
 export function createHttpClient(token?: string): AxiosInstance {

@@ -1,57 +1,30 @@
-import { randomBytes } from 'node:crypto';
-import { createWriteStream } from 'node:fs';
-import { mkdir } from 'node:fs/promises';
-import path from 'node:path';
+import type { FullConfig } from '@playwright/test';
 
-import { buildServerServices, LOOPBACK_HOST, runPython, waitForUrl } from '@longbed/stack';
-import concurrently from 'concurrently';
-import getPort from 'get-port';
+import { CONSOLE_BUILD, ensureBuild, PREVIEW_BUILD } from './builds';
+import { prepareTemplate } from './database';
+import { startServer, type TestServer } from './server';
 
-import { CONSOLE_BUILD } from './builds';
-import { buildDataEnvironment, DATA_DIRECTORY, deleteData, prepareTemplate } from './database';
+/**
+ * Builds the apps and starts the servers, and returns the function that stops them.
+ * Matching offers a job to any Online driver, so each Playwright worker has a server of its own.
+ */
+export default async function setUpRun({ workers: workerCount }: FullConfig) {
+  const [template] = await Promise.all([prepareTemplate(), ensureBuild(PREVIEW_BUILD), ensureBuild(CONSOLE_BUILD)]);
+  const servers: TestServer[] = [];
 
-const LOG_PATH = path.join(DATA_DIRECTORY, 'server.log');
-
-/** Starts the server for the whole run, and returns the function that stops it and deletes its data. */
-export default async function startServer() {
-  const template = await prepareTemplate();
-  const dataEnvironment = buildDataEnvironment(`longbed_e2e_${randomBytes(4).toString('hex')}`);
-  await runPython(['dev.copy_database'], { ...dataEnvironment, TEMPLATE_DATABASE_URL: template.DATABASE_URL });
-  await mkdir(CONSOLE_BUILD.outputDirectory, { recursive: true });
-
-  const ports = { api: await getPort(), smtp: await getPort(), inbox: await getPort() };
-  const apiUrl = `http://${LOOPBACK_HOST}:${ports.api}`;
-  const inboxUrl = `http://${LOOPBACK_HOST}:${ports.inbox}`;
-  process.env.E2E_API_URL = apiUrl;
-  const services = buildServerServices(LOOPBACK_HOST, ports, {
-    ...dataEnvironment,
-    MAP_DIRECTORY: template.MAP_DIRECTORY,
-    DATABASE_POOL_SIZE: '3',
-    CONSOLE_DIRECTORY: CONSOLE_BUILD.outputDirectory,
-    PUBLIC_URL: apiUrl,
-    SMTP_PORT: String(ports.smtp),
-  });
-  const { commands, result } = concurrently(services, {
-    killOthersOn: ['success', 'failure'],
-    killSignal: 'SIGKILL',
-    outputStream: createWriteStream(LOG_PATH),
-  });
-  const exit = result.catch(() => {});
-
-  async function stopServer() {
-    commands.forEach((command) => command.kill('SIGKILL'));
-    await exit;
-    await deleteData(dataEnvironment);
+  async function stopServers() {
+    await Promise.all(servers.map((server) => server.stop()));
   }
 
   try {
-    await Promise.race([
-      Promise.all([waitForUrl(apiUrl), waitForUrl(inboxUrl)]),
-      exit.then(() => Promise.reject(new Error(`A server process exited; see ${LOG_PATH}`))),
-    ]);
+    for (let index = 0; index < workerCount; index++) {
+      const server = await startServer(template, index);
+      servers.push(server);
+      process.env[`E2E_API_URL_${index}`] = server.apiUrl;
+    }
   } catch (error) {
-    await stopServer();
+    await stopServers();
     throw error;
   }
-  return stopServer;
+  return stopServers;
 }

@@ -63,6 +63,6 @@ export async function openMenuRow(page: Page, name: string) {
 }
 
 /** Screens below the top one stay in the page, hidden. */
-export function getVisibleText(page: Page, text: string | RegExp) {
+export function getFirstExactText(page: Page, text: string | RegExp) {
   return page.getByText(text, { exact: true }).filter({ visible: true }).first();
 }

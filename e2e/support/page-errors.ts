@@ -12,7 +12,9 @@ export function collectPageErrors(context: BrowserContext, errors: string[]) {
   context.on('response', async (response) => {
     // A response that a test fulfilled itself has no server address.
     if (response.status() >= 500 && (await response.serverAddr().catch(() => null))) {
-      errors.push(`${response.status()} from ${response.url()}; see .data/e2e/server.log`);
+      errors.push(
+        `${response.status()} from ${response.url()}; see .data/e2e/server-${process.env.TEST_PARALLEL_INDEX}.log`,
+      );
     }
   });
 }

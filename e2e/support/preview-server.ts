@@ -6,11 +6,10 @@ import path from 'node:path';
 import { LOOPBACK_HOST } from '@longbed/stack';
 import sirv from 'sirv';
 
-import { ensureBuild, PREVIEW_BUILD } from './builds';
+import { PREVIEW_BUILD } from './builds';
 
 /** Serves the preview's static export on a free port, with its page at every route and pointed at `apiUrl`. */
 export async function startPreviewServer(apiUrl: string): Promise<Server> {
-  await ensureBuild(PREVIEW_BUILD);
   const exportedPage = await readFile(path.join(PREVIEW_BUILD.outputDirectory, 'index.html'), 'utf8');
   const page = exportedPage.replace('<head>', `<head><meta name="api-url" content="${apiUrl}" />`);
   const serveFile = sirv(PREVIEW_BUILD.outputDirectory, { extensions: [], dotfiles: true, maxAge: 3600 });

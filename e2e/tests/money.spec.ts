@@ -8,7 +8,7 @@ import {
   fillBankDetails,
   fillCard,
   getGatewayTotals,
-  getVisibleText,
+  getFirstExactText,
   openMenuRow,
   PAYOUT_FAILING_ACCOUNT,
   runPayout,
@@ -29,9 +29,9 @@ test('acceptance 8: a $60 job with a $10 tip shows $61 in the driver’s earning
   await page.getByRole('button', { name: 'Send $10.00 tip and rating' }).click();
 
   await expect(page.getByRole('heading', { name: 'Receipt' })).toBeVisible();
-  await expect(getVisibleText(page, '$70.00')).toBeVisible();
-  await expect(getVisibleText(page, 'You rated Dana')).toBeVisible();
-  await expect(getVisibleText(driverPage, '+$61.00')).toBeVisible();
+  await expect(getFirstExactText(page, '$70.00')).toBeVisible();
+  await expect(getFirstExactText(page, 'You rated Dana')).toBeVisible();
+  await expect(getFirstExactText(driverPage, '+$61.00')).toBeVisible();
   expect(await getGatewayTotals(customer)).toMatchObject({ capturedCents: 7000, heldCents: 0 });
 });
 
@@ -59,7 +59,7 @@ test('a rating made offline is sent when the connection returns', async ({ openA
 
   await phone.setDevice({ isConnected: false });
   await phone.page.getByRole('button', { name: 'Send rating' }).click();
-  await expect(getVisibleText(phone.page, 'You rated Dana')).toBeVisible();
+  await expect(getFirstExactText(phone.page, 'You rated Dana')).toBeVisible();
   await phone.setDevice({ isConnected: true });
 
   await expect.poll(async () => (await customer.http.get(`/jobs/${job.id}`)).data.driver.ratingAverage).toBe(4);
@@ -71,7 +71,7 @@ test('Home leads to Complete & Pay of a haul that was delivered while the app wa
 
   await page.getByRole('button', { name: /Your haul has arrived/ }).click();
 
-  await expect(getVisibleText(page, 'How did Dana do?')).toBeVisible();
+  await expect(getFirstExactText(page, 'How did Dana do?')).toBeVisible();
 });
 
 test('the error of a custom tip is in view on the smallest phone', async ({ openApp }) => {
@@ -83,7 +83,7 @@ test('the error of a custom tip is in view on the smallest phone', async ({ open
 
   await page.getByRole('button', { name: 'Send tip' }).click();
 
-  await expect(getVisibleText(page, 'The most you can tip is $200.')).toBeInViewport();
+  await expect(getFirstExactText(page, 'The most you can tip is $200.')).toBeInViewport();
 });
 
 test('History opens a receipt that shows a refund as it happens', async ({ openApp }) => {
@@ -92,12 +92,12 @@ test('History opens a receipt that shows a refund as it happens', async ({ openA
   const { page } = await openApp(customer);
   await openMenuRow(page, 'History');
   await page.getByRole('button', { name: /Oak dresser.*Paid/ }).click();
-  await expect(getVisibleText(page, 'Paid with')).toBeVisible();
+  await expect(getFirstExactText(page, 'Paid with')).toBeVisible();
 
   await agent.http.post(`/ops/jobs/${job.id}/refunds`, { id: randomUUID(), amountCents: 1500, reason: 'Late' });
 
-  await expect(getVisibleText(page, '−$15.00')).toBeVisible();
-  await expect(getVisibleText(page, formatMoney(job.fareCents - 1500))).toBeVisible();
+  await expect(getFirstExactText(page, '−$15.00')).toBeVisible();
+  await expect(getFirstExactText(page, formatMoney(job.fareCents - 1500))).toBeVisible();
 });
 
 test('a card is added, made the default and removed', async ({ openApp }) => {
