@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, delete, exists, func, select, union, update
+from sqlalchemy import ColumnElement, Select, delete, exists, func, literal, select, union, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from longbed.core.clock import get_current_time
@@ -41,7 +41,10 @@ def select_booked_job_ids(user_id: UUID) -> Select[UUID]:
 
 def match_user_photos(user_id: UUID) -> ColumnElement[bool]:
     """Match the photos that the user took, and those that drivers took at the user's stops."""
-    return (Photo.owner_id == user_id) | Photo.job_id.in_(select_booked_job_ids(user_id))
+    # A union, because PostgreSQL reads the whole table for an OR with a subquery.
+    own_photo_ids = select(Photo.id).where(Photo.owner_id == user_id)
+    job_photo_ids = select(Photo.id).where(Photo.job_id.in_(select_booked_job_ids(user_id)))
+    return Photo.id.in_(union(own_photo_ids, job_photo_ids))
 
 
 async def erase_personal_data(session: AsyncSession, settings: Settings, *, user_id: UUID) -> None:
@@ -77,9 +80,10 @@ async def erase_free_text(session: AsyncSession, *, user_id: UUID) -> None:
         await session.execute(
             update(model).where(model.job_id.in_(job_ids), model.reason.is_not(None)).values(reason=ERASED_REASON)
         )
+    target_ids = union(select(literal(user_id)), job_ids)
     await session.execute(
         update(AuditEntry)
-        .where((AuditEntry.target_id == user_id) | AuditEntry.target_id.in_(job_ids), AuditEntry.reason.is_not(None))
+        .where(AuditEntry.target_id.in_(target_ids), AuditEntry.reason.is_not(None))
         .values(reason=ERASED_REASON)
     )
     await session.execute(update(Rating).where(Rating.driver_id == user_id).values(comment=None))
@@ -133,9 +137,8 @@ async def erase_messages(session: AsyncSession, settings: Settings, *, user_id: 
 async def erase_photos(session: AsyncSession, settings: Settings, *, user_id: UUID) -> None:
     """Delete the user's photos. A job's photos only lose their coordinates until its damage window closes."""
     cutoff = get_current_time() - DAMAGE_REPORT_WINDOW
-    is_window_closed = exists().where(
-        Job.id == Photo.job_id, func.coalesce(Job.delivered_at, Job.cancelled_at) < cutoff
-    )
+    job_end_time = select(func.coalesce(Job.delivered_at, Job.cancelled_at)).where(Job.id == Photo.job_id)
+    is_window_closed = job_end_time.scalar_subquery() < cutoff
     await delete_photos(session, settings, match_user_photos(user_id), Photo.job_id.is_(None) | is_window_closed)
     await session.execute(update(Photo).where(match_user_photos(user_id)).values(lat=None, lng=None))
 

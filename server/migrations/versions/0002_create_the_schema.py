@@ -629,6 +629,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["job_id"], ["jobs.id"], name=op.f("fk_offers_job_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_offers")),
     )
+    op.create_index(op.f("ix_offers_driver_id"), "offers", ["driver_id"], unique=False)
     op.create_index(op.f("ix_offers_job_id"), "offers", ["job_id"], unique=False)
     op.create_index(
         "uq_offers_pending_driver_id",
@@ -793,6 +794,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_threads_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_threads")),
     )
+    op.create_index(op.f("ix_threads_assignee_id"), "threads", ["assignee_id"], unique=False)
     op.create_index(op.f("ix_threads_driver_id"), "threads", ["driver_id"], unique=False)
     op.create_index(
         "ix_threads_status_status_changed_at", "threads", ["status", "status_changed_at", "id"], unique=False
@@ -823,6 +825,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["thread_id"], ["threads.id"], name=op.f("fk_messages_thread_id"), ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
     )
+    op.create_index(op.f("ix_messages_sender_id"), "messages", ["sender_id"], unique=False)
     op.create_index("ix_messages_thread_id_sent_at", "messages", ["thread_id", "sent_at", "id"], unique=False)
     op.create_index(
         "ix_messages_unread_recipient_id",
@@ -865,12 +868,14 @@ def downgrade() -> None:
     op.drop_table("refunds")
     op.drop_index("ix_messages_unread_recipient_id", table_name="messages", postgresql_where=sa.text("read_at IS NULL"))
     op.drop_index("ix_messages_thread_id_sent_at", table_name="messages")
+    op.drop_index(op.f("ix_messages_sender_id"), table_name="messages")
     op.drop_table("messages")
     op.drop_table("tracking_links")
     op.drop_index("uq_threads_job_id_driver_id", table_name="threads")
     op.drop_index("ix_threads_user_id_last_message_at", table_name="threads")
     op.drop_index("ix_threads_status_status_changed_at", table_name="threads")
     op.drop_index(op.f("ix_threads_driver_id"), table_name="threads")
+    op.drop_index(op.f("ix_threads_assignee_id"), table_name="threads")
     op.drop_table("threads")
     op.drop_index(op.f("ix_ratings_driver_id"), table_name="ratings")
     op.drop_table("ratings")
@@ -891,6 +896,7 @@ def downgrade() -> None:
     op.drop_index("uq_offers_pending_job_id", table_name="offers", postgresql_where=sa.text("status = 'pending'"))
     op.drop_index("uq_offers_pending_driver_id", table_name="offers", postgresql_where=sa.text("status = 'pending'"))
     op.drop_index(op.f("ix_offers_job_id"), table_name="offers")
+    op.drop_index(op.f("ix_offers_driver_id"), table_name="offers")
     op.drop_table("offers")
     op.drop_index("uq_location_pings_job_id_recorded_at", table_name="location_pings")
     op.drop_index("ix_location_pings_recorded_at", table_name="location_pings", postgresql_using="brin")

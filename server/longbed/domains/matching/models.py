@@ -26,7 +26,7 @@ class Offer(Base):
 
     id: Mapped[PrimaryKey]
     job_id: Mapped[UUID] = mapped_column(ForeignKey("jobs.id"), index=True)
-    driver_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    driver_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     status: Mapped[OfferStatus] = mapped_column(default=OfferStatus.PENDING)
     # From the driver to the pickup's rounded coordinate.
     pickup_distance_m: Mapped[int]

@@ -46,7 +46,7 @@ class Thread(Base):
     # Set in a support thread only.
     topic: Mapped[SupportTopic | None]
     status: Mapped[ThreadStatus | None]
-    assignee_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    assignee_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
     last_message_preview: Mapped[str] = mapped_column(default="")
     last_message_at: Mapped[CreationTime]
     status_changed_at: Mapped[CreationTime]
@@ -67,7 +67,7 @@ class Message(Base):
     # Chosen by the client, which makes it the idempotency key of the send.
     id: Mapped[PrimaryKey]
     thread_id: Mapped[UUID] = mapped_column(ForeignKey("threads.id", ondelete="CASCADE"))
-    sender_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    sender_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     # None for a message to ops.
     recipient_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     body: Mapped[str]

@@ -14,7 +14,7 @@ from longbed.core.settings import Settings
 from longbed.domains.photos.images import MAX_PHOTO_BYTES, reencode_photo
 from longbed.domains.photos.models import Photo, PhotoPurpose
 from longbed.domains.photos.schemas import PhotoResponse
-from longbed.domains.photos.storage import build_photo_url, get_photo_path, write_photo_file
+from longbed.domains.photos.storage import build_photo_url, delete_photo_files, write_photo_file
 
 MAX_PHOTOS_PER_PURPOSE = 4
 UNATTACHED_PHOTO_LIFETIME = timedelta(days=30)
@@ -87,8 +87,8 @@ async def delete_photos(session: AsyncSession, settings: Settings, *conditions: 
 
     The files go before the commit: a failed commit leaves rows that a retry deletes, never files that nothing lists.
     """
-    for photo_id in await session.scalars(delete(Photo).where(*conditions).returning(Photo.id)):
-        await asyncio.to_thread(get_photo_path(settings, photo_id).unlink, missing_ok=True)
+    if photo_ids := (await session.scalars(delete(Photo).where(*conditions).returning(Photo.id))).all():
+        await asyncio.to_thread(delete_photo_files, settings, photo_ids)
 
 
 async def delete_unattached_photos(session: AsyncSession, settings: Settings) -> None:

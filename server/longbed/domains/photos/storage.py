@@ -1,6 +1,7 @@
 """Photo files under PHOTO_DIRECTORY, and the signed URLs that serve them."""
 
 import hmac
+from collections.abc import Iterable
 from pathlib import Path
 from uuid import UUID, uuid4
 
@@ -22,6 +23,11 @@ def write_photo_file(settings: Settings, photo_id: UUID, content: bytes) -> None
     temporary_path = path.with_name(f"{uuid4()}.tmp")
     temporary_path.write_bytes(content)
     temporary_path.replace(path)
+
+
+def delete_photo_files(settings: Settings, photo_ids: Iterable[UUID]) -> None:
+    for photo_id in photo_ids:
+        get_photo_path(settings, photo_id).unlink(missing_ok=True)
 
 
 def sign_photo(settings: Settings, photo_id: UUID, expires: int) -> str:
