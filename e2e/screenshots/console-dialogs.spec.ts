@@ -1,17 +1,19 @@
 import type { Page } from '@playwright/test';
 
 import { createJobInStatus, createUser, DROPOFF_ADDRESS, expect, test } from '../support';
-import { createSupportThread, getField, pressButton } from '../support/account-app';
+import { createApplicant, createSupportThread, getField, pressButton } from '../support/account-app';
 import {
   attachPhoto,
   createAgent,
   openDialog,
   SOUTHERN_BOUNDARY,
+  submitDialog,
   uploadBoundary,
   waitUntilLoaded,
 } from '../support/console';
-import { createLateStartedJob } from '../support/console-records';
+import { createLateStartedJob, createRenewingDriver } from '../support/console-records';
 import { captureConsole, createLongNamedUsers, LONG_NAME } from '../support/console-screenshots';
+import { createUnpaidJob } from '../support/money-app';
 
 async function captureDialog(page: Page, trigger: string, name: string, fields: Record<string, string> = {}) {
   await openDialog(page, trigger, fields);
@@ -38,6 +40,31 @@ test('console job dialogs', async ({ openConsole, consoleUrl }) => {
   await captureDialog(page, 'Open support thread', 'dialog-open-thread');
   await captureDialog(page, 'Complete…', 'dialog-complete');
   await captureDialog(page, 'Cancel job…', 'dialog-cancel');
+});
+
+test('console write-off', async ({ openConsole }) => {
+  const { job } = await createUnpaidJob();
+  const page = await openConsole(await createAgent(), `/jobs/${job.id}`);
+
+  await captureDialog(page, 'Write off…', 'dialog-write-off');
+});
+
+test('console driver dialogs', async ({ openConsole, consoleUrl }) => {
+  const applicant = await createApplicant({ legalName: LONG_NAME });
+  const { driver } = await createRenewingDriver();
+  const page = await openConsole(await createAgent(), `/applications/${applicant.user.id}`);
+
+  await captureDialog(page, 'Reject…', 'dialog-reject');
+  await captureDialog(page, 'Record…', 'dialog-background-check');
+  await submitDialog(page, 'Record…', {}, 'Record as clear');
+  await captureDialog(page, 'Approve…', 'dialog-approve');
+
+  await page.goto(`${consoleUrl}/drivers/${driver.user.id}`);
+  await captureDialog(page, 'Approve card…', 'dialog-approve-card');
+  await captureDialog(page, 'Refuse…', 'dialog-refuse-card');
+  await captureDialog(page, 'Suspend…', 'dialog-suspend');
+  await submitDialog(page, 'Suspend…', { Reason: 'Carried a passenger' }, 'Suspend driver');
+  await captureDialog(page, 'Reinstate…', 'dialog-reinstate');
 });
 
 test('console refusal of an agent’s own job', async ({ openConsole }) => {
@@ -79,12 +106,15 @@ test('console boundary editor', async ({ openConsole }) => {
   await page.getByRole('button', { name: DROPOFF_ADDRESS }).first().click();
   await captureConsole(page, 'address-check');
 
+  await captureDialog(page, 'Deactivate…', 'dialog-deactivate-area');
+
   await pressButton(page, 'Edit boundary');
   await waitUntilLoaded(page);
   await captureConsole(page, 'boundary-editor');
 
   await uploadBoundary(page, JSON.stringify(SOUTHERN_BOUNDARY));
   await expect(page.getByRole('button', { name: 'Save boundary…' })).toBeEnabled();
+  await captureDialog(page, 'Save boundary…', 'dialog-save-boundary');
   await uploadBoundary(page, '<kml>');
   await waitUntilLoaded(page);
   await captureConsole(page, 'boundary-upload');

@@ -71,6 +71,21 @@ test('console pages that are empty or not found', async ({ openConsole, consoleU
   await captureConsole(page, 'page-not-found');
 });
 
+test('console error boundary', async ({ openConsole, pageErrors }) => {
+  const page = await openConsole(await createAgent());
+  await stubPageData(
+    page,
+    { dataPath: '/ops/overview' },
+    { json: { drivers: [null], jobs: [null], attention: [null] } },
+  );
+  await page.reload();
+  await expect(page.getByText('This page stopped working')).toBeVisible();
+  await captureConsole(page, 'crash');
+
+  // React logs the error that the boundary caught.
+  pageErrors.length = 0;
+});
+
 test('console sign-in and access', async ({ openConsole }) => {
   const signInPage = await openConsole(null);
   await waitUntilLoaded(signInPage);

@@ -4,4 +4,3 @@ import { formatTime } from '@longbed/shared';
 export function formatUnbrokenTime(timestamp: string): string {
   return formatTime(timestamp).replace(' ', '\u00A0');
 }
-
