@@ -20,10 +20,10 @@ test('driver home while it loads and after failures', async ({ openApp }) => {
   await phone.restart();
   await getButton(page, 'Go Online').click();
   await expect(getButton(page, 'Retry')).toHaveCount(2);
-  await captureScreen(page, 'driver/home-error');
+  await captureScreen(page, 'driver/home-error', { expectedText: 'Today’s earnings didn’t load.' });
 
   await page.unrouteAll();
-  await getButton(page, 'Retry').first().click();
+  await phone.restart();
   await tapGoOnline(phone);
   await expect(page.getByText('Notifications are off')).toBeVisible();
   await captureScreen(page, 'driver/home-notifications-denied');

@@ -54,7 +54,7 @@ test('job chat', async ({ openApp }) => {
   await addPhoto(phone.page);
   await getField(phone.page, 'Message').fill('Is this the right door? There are two on this side of the building.');
   await captureWhenShown(phone.page, 'chat/draft', 'Got it, two minutes');
-  await captureScreen(phone.page, 'chat/draft-keyboard-open', KEYBOARD_VIEWPORTS);
+  await captureScreen(phone.page, 'chat/draft-keyboard-open', { viewports: KEYBOARD_VIEWPORTS });
 });
 
 test('job chat without a driver or a haul', async ({ openApp }) => {
@@ -127,7 +127,7 @@ test('job chat while loading, without the camera, and after it ends', async ({ o
 
   await pressButton(page, 'Retry');
   await expect(page.getByText('No messages yet')).toBeVisible();
-  await captureScreen(page, 'chat/keyboard-open', KEYBOARD_VIEWPORTS);
+  await captureScreen(page, 'chat/keyboard-open', { viewports: KEYBOARD_VIEWPORTS });
 
   await pressButton(page, 'Add a photo');
   await captureWhenShown(page, 'chat/photo-source', 'Choose from library');

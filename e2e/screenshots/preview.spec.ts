@@ -5,5 +5,5 @@ test('preview workbench', async ({ openContext, previewUrl }) => {
   await page.goto(previewUrl);
   await expect(page.frameLocator('iframe').getByLabel('Phone or email')).toBeVisible();
 
-  await captureScreen(page, 'preview/workbench', [{ width: 1440, height: 900 }]);
+  await captureScreen(page, 'preview/workbench', { viewports: [{ width: 1440, height: 900 }] });
 });

@@ -24,6 +24,6 @@ export async function captureLoadStates(
   await captureScreen(page, `${name}-loading`);
 
   failRequests();
-  await captureWhenShown(page, `${name}-error`, 'No connection');
+  await captureScreen(page, `${name}-error`, { expectedText: 'No connection' });
   await page.unroute(urlPattern);
 }

@@ -17,7 +17,7 @@ const TALL_VIEWPORTS = [
 
 /** A page scrolls inside the layout, so only a tall window shows all of a long one. */
 export function captureConsole(page: Page, name: string, { isTall = false } = {}) {
-  return captureScreen(page, `console/${name}`, isTall ? TALL_VIEWPORTS : VIEWPORTS);
+  return captureScreen(page, `console/${name}`, { viewports: isTall ? TALL_VIEWPORTS : VIEWPORTS });
 }
 
 export async function createLongNamedUsers() {

@@ -11,6 +11,6 @@ export async function captureWithKeyboard(field: Locator, name: string) {
   const originalViewport = page.viewportSize()!;
   await page.setViewportSize(KEYBOARD_VIEWPORT);
   await field.click();
-  await captureScreen(page, name, [KEYBOARD_VIEWPORT]);
+  await captureScreen(page, name, { viewports: [KEYBOARD_VIEWPORT] });
   await page.setViewportSize(originalViewport);
 }

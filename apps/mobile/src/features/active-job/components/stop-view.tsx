@@ -84,6 +84,13 @@ export function StopView({ progress, config }: { progress: JobInProgress; config
       >
         <StepProgress steps={JOB_STEP_LABELS} currentIndex={stepIndex} />
         <RefusedWorkBanner />
+        {locationStatus !== null && locationStatus !== 'granted' && (
+          <SettingsBanner
+            icon="location-outline"
+            title="Allow precise location all the time"
+            message={isShortScreen ? undefined : `${job.customerFirstName} can’t follow your truck without it.`}
+          />
+        )}
         <StopHeader job={job} stopKind={stopKind} hasArrived={work.hasArrived} />
         {work.hasArrived && (
           <Stack gap="sm">
@@ -100,13 +107,6 @@ export function StopView({ progress, config }: { progress: JobInProgress; config
               </Text>
             )}
           </Stack>
-        )}
-        {locationStatus !== null && locationStatus !== 'granted' && (
-          <SettingsBanner
-            icon="location-outline"
-            title="Allow precise location all the time"
-            message={isShortScreen ? undefined : `${job.customerFirstName} can’t follow your truck without it.`}
-          />
         )}
         {stopKind === 'pickup' && <SlotBanner scheduledFor={job.scheduledFor} />}
         {job.note && (
