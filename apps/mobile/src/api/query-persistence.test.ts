@@ -1,7 +1,9 @@
 import { QueryClient } from '@tanstack/react-query';
 import { persistQueryClientRestore, persistQueryClientSave } from '@tanstack/react-query-persist-client';
 
+import { endSession, startSession } from '@/session/session-store';
 import { createTestAdapters } from '@/testing/adapters';
+import { buildUser } from '@/testing/builders';
 
 import { createPersistOptions } from './query-persistence';
 
@@ -18,6 +20,8 @@ async function readAfterRestart(queryClient, nextUserId = 'user-1') {
   await persistQueryClientRestore({ queryClient: restartedClient, ...createPersistOptions(storage, nextUserId) });
   return restartedClient.getQueryData(queryKey);
 }
+
+beforeEach(() => startSession({ token: 'token-1', user: buildUser({ id: 'user-1' }) }));
 
 it('keeps the last known data of a query whose refetch failed', async () => {
   const queryClient = createQueryClient();
@@ -37,6 +41,15 @@ it('restores nothing for another user', async () => {
 it('does not store a transient query', async () => {
   const queryClient = createQueryClient();
   await queryClient.prefetchQuery({ queryKey, queryFn: () => 'suggestion', meta: { isTransient: true } });
+
+  expect(await readAfterRestart(queryClient)).toBeUndefined();
+});
+
+it('drops a write that comes after the sign-out', async () => {
+  const queryClient = createQueryClient();
+  queryClient.setQueryData(queryKey, 'private');
+
+  endSession();
 
   expect(await readAfterRestart(queryClient)).toBeUndefined();
 });
