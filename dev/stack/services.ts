@@ -38,9 +38,11 @@ export function buildPythonService(name: string, moduleArguments: string, env: E
 /** The API, the worker, beat and the SMTP inbox. Only the API listens on `apiHost`. */
 export function buildServerServices(apiHost: string, ports: ServerPorts, env: Environment): Service[] {
   const inboxArguments = `--ip ${LOOPBACK_HOST} --smtp ${ports.smtp} --web-ip ${LOOPBACK_HOST} --web ${ports.inbox}`;
+  // Longer than a client keeps an idle connection, so that none is reused just as the server closes it.
+  const apiArguments = '--log-level warning --timeout-keep-alive 75';
   const workerArguments = '--concurrency 2 --without-mingle --without-gossip --without-heartbeat';
   return [
-    buildPythonService('api', `uvicorn dev.api:app --host ${apiHost} --port ${ports.api} --log-level warning`, env),
+    buildPythonService('api', `uvicorn dev.api:app --host ${apiHost} --port ${ports.api} ${apiArguments}`, env),
     buildPythonService('worker', `celery --quiet --app dev.worker worker ${workerArguments}`, env),
     buildPythonService('beat', 'celery --quiet --app dev.worker beat', env),
     { name: 'inbox', command: `exec node_modules/.bin/maildev ${inboxArguments} --silent`, cwd: ROOT_DIRECTORY, env },
