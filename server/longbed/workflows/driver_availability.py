@@ -8,7 +8,7 @@ from longbed.core.clock import get_current_time
 from longbed.core.errors import ConflictError, ForbiddenError
 from longbed.core.geo import Coordinate
 from longbed.core.settings import Settings
-from longbed.domains.auth.sessions import Principal
+from longbed.domains.auth.sessions import Principal, is_session_active
 from longbed.domains.drivers.models import DriverStatus
 from longbed.domains.jobs.models import Job, match_statuses
 from longbed.domains.jobs.service import find_active_job, get_job
@@ -62,6 +62,21 @@ async def take_driver_offline(session: AsyncSession, *, principal: Principal) ->
     if active_job is not None:
         raise JobInProgressError(f"the driver is working on job_id={active_job.id}")
     await set_offline(session, driver_id=driver_id)
+
+
+async def replace_ended_session(session: AsyncSession, *, principal: Principal) -> None:
+    """Move the job of an ended session to the session of `principal`. Without a job, the driver goes Offline."""
+    driver_id = principal.user.id
+    await lock_driver_profile(session, driver_id=driver_id)
+    presence = await session.get(DriverPresence, driver_id)
+    if presence is None or not presence.is_online:
+        return
+    if await is_session_active(session, auth_session_id=presence.auth_session_id):
+        return
+    if await find_active_job(session, driver_id=driver_id) is None:
+        await set_offline(session, driver_id=driver_id)
+    else:
+        presence.auth_session_id = principal.auth_session_id
 
 
 async def build_driver_state(session: AsyncSession, settings: Settings, *, principal: Principal) -> DriverState:

@@ -3,19 +3,8 @@ from sqlalchemy import select
 
 from longbed.domains.auth.codes import delete_expired_codes
 from longbed.domains.auth.models import SignInCode, SmsOutboxMessage
+from tests.factories.sign_in import EMAIL, request_email_code, verify_code
 from tests.factories.users import create_customer
-
-EMAIL = "sam@example.com"
-
-
-async def request_email_code(client, context, identifier=EMAIL):
-    response = await client.post("/auth/request", json={"identifier": identifier})
-    assert response.status_code == 200
-    return context.gateways.email.sent[-1].subject[:6]
-
-
-async def verify_code(client, code, identifier=EMAIL):
-    return await client.post("/auth/verify", json={"identifier": identifier, "code": code})
 
 
 def build_wrong_code(code):

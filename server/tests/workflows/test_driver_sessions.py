@@ -2,10 +2,14 @@
 
 from sqlalchemy import func, select, update
 
+from longbed.core.clock import get_current_time
+from longbed.domains.auth.models import AuthSession
+from longbed.domains.auth.sessions import delete_expired_sessions
 from longbed.domains.drivers.models import DriverProfile, DriverStatus
 from longbed.domains.tracking.models import LocationPing
 from tests.factories.areas import PICKUP, move_north
 from tests.factories.jobs import book_job, create_assigned_job, fetch_offer, finish_step, send_ping
+from tests.factories.sign_in import sign_in
 from tests.factories.users import create_driver, create_second_session
 
 
@@ -17,6 +21,13 @@ async def take_over(client, context, driver):
     second_session = await create_second_session(context, driver)
     (await client.post("/driver/online", json=dict(PICKUP), headers=second_session.headers)).raise_for_status()
     return second_session
+
+
+async def expire_sessions(context, driver):
+    async with context.open_session() as session:
+        await session.execute(
+            update(AuthSession).where(AuthSession.user_id == driver.id).values(expires_at=get_current_time())
+        )
 
 
 async def test_second_session_sees_driver_online_without_offer(client, context):
@@ -119,3 +130,31 @@ async def test_step_queued_in_first_session_is_applied_after_takeover(client, co
     await finish_step(client, haul, "start")
 
     assert (await fetch_state(client, second_session))["job"]["status"] == "loaded"
+
+
+async def test_sign_in_leaves_job_with_active_session(client, context):
+    haul = await create_assigned_job(client, context)
+
+    state = await fetch_state(client, await sign_in(client, context, haul.driver))
+
+    assert state["otherSession"] == "on_job"
+
+
+async def test_sign_in_continues_job_of_expired_session(client, context):
+    haul = await create_assigned_job(client, context)
+    await expire_sessions(context, haul.driver)
+
+    state = await fetch_state(client, await sign_in(client, context, haul.driver))
+
+    assert (state["isOnline"], state["otherSession"], state["job"]["id"]) == (True, None, haul.job_id)
+
+
+async def test_sign_in_starts_offline_after_deleted_session_without_job(client, context):
+    driver = await create_driver(context)
+    await expire_sessions(context, driver)
+    async with context.open_session() as session:
+        await delete_expired_sessions(session)
+
+    state = await fetch_state(client, await sign_in(client, context, driver))
+
+    assert (state["isOnline"], state["otherSession"]) == (False, None)

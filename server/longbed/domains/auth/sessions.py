@@ -71,6 +71,11 @@ async def authenticate_token(session: AsyncSession, settings: Settings, *, token
     raise UnauthenticatedError("the token's session is expired or revoked")
 
 
+async def is_session_active(session: AsyncSession, *, auth_session_id: UUID) -> bool:
+    auth_session = await session.get(AuthSession, auth_session_id)
+    return auth_session is not None and auth_session.expires_at > get_current_time()
+
+
 async def revoke_sessions(session: AsyncSession, *, user_id: UUID, auth_session_id: UUID | None = None) -> None:
     """Revoke one session of the user, or all of them when `auth_session_id` is None, and close their sockets."""
     statement = delete(AuthSession).where(AuthSession.user_id == user_id).returning(AuthSession.id)
