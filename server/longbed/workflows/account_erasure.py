@@ -10,7 +10,7 @@ from longbed.core.clock import get_current_time
 from longbed.core.settings import Settings
 from longbed.domains.audit.models import AuditEntry
 from longbed.domains.drivers.models import DriverProfile, DriverStatus
-from longbed.domains.jobs.models import Job, JobEvent
+from longbed.domains.jobs.models import JOB_END_TIME, Job, JobEvent
 from longbed.domains.ledger.models import LedgerEntry
 from longbed.domains.matching.models import Offer, OfferStatus
 from longbed.domains.messaging.models import Message, Thread
@@ -137,7 +137,7 @@ async def erase_messages(session: AsyncSession, settings: Settings, *, user_id: 
 async def erase_photos(session: AsyncSession, settings: Settings, *, user_id: UUID) -> None:
     """Delete the user's photos. A job's photos only lose their coordinates until its damage window closes."""
     cutoff = get_current_time() - DAMAGE_REPORT_WINDOW
-    job_end_time = select(func.coalesce(Job.delivered_at, Job.cancelled_at)).where(Job.id == Photo.job_id)
+    job_end_time = select(JOB_END_TIME).where(Job.id == Photo.job_id)
     is_window_closed = job_end_time.scalar_subquery() < cutoff
     await delete_photos(session, settings, match_user_photos(user_id), Photo.job_id.is_(None) | is_window_closed)
     await session.execute(update(Photo).where(match_user_photos(user_id)).values(lat=None, lng=None))

@@ -4,7 +4,7 @@ from typing import overload
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import BigInteger, ColumnElement, ForeignKey, Index, column, literal_column
+from sqlalchemy import BigInteger, ColumnElement, ForeignKey, Index, column, func, literal_column
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from longbed.core.database import Base, CreationTime, PrimaryKey
@@ -86,6 +86,9 @@ class Job(Base):
 
     def convert_to_area_time(self, time: datetime | None) -> datetime | None:
         return None if time is None else time.astimezone(ZoneInfo(self.quote.timezone))
+
+
+JOB_END_TIME = func.coalesce(Job.delivered_at, Job.cancelled_at)
 
 
 def match_statuses(statuses: frozenset[JobStatus]) -> ColumnElement[bool]:

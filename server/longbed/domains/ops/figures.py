@@ -5,11 +5,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from longbed.core.clock import get_day_start, get_local_date
 from longbed.domains.drivers.models import DriverProfile, DriverStatus
-from longbed.domains.jobs.models import Job
+from longbed.domains.jobs.models import JOB_END_TIME, Job
 from longbed.domains.jobs.states import JobStatus
 from longbed.domains.messaging.models import Thread, ThreadStatus
 from longbed.domains.ops.local_days import get_ops_timezone
-from longbed.domains.ops.models import JOB_END_TIME
 from longbed.domains.ops.overview_schemas import DayFigures, OpsFigures, QueueCounts
 from longbed.domains.payouts.models import Payout, PayoutStatus
 from longbed.domains.quotes.models import Quote

@@ -1,8 +1,8 @@
 """Indexes that only the console's searches and figures use."""
 
-from sqlalchemy import Index, Text, func, literal_column
+from sqlalchemy import Index, Text, literal_column
 
-from longbed.domains.jobs.models import Job, JobPaymentStatus
+from longbed.domains.jobs.models import JOB_END_TIME, Job, JobPaymentStatus
 from longbed.domains.quotes.models import Quote
 from longbed.domains.users.models import User
 
@@ -11,7 +11,6 @@ STOP_LABELS = literal_column("(((pickup ->> 'label') || ' | ') || (dropoff ->> '
 IS_PAYMENT_FAILED = Job.payment_status.in_(
     literal_column(f"'{status}'") for status in (JobPaymentStatus.AUTHORIZATION_FAILED, JobPaymentStatus.PAYMENT_FAILED)
 )
-JOB_END_TIME = func.coalesce(Job.delivered_at, Job.cancelled_at)
 
 
 def define_trigram_index(table_name: str, column_name: str) -> Index:
