@@ -25,8 +25,14 @@ export default defineConfig({
     viewport: { width: 1440, height: 900 },
     launchOptions: {
       executablePath: findChromium(),
-      // MapLibre needs WebGL, which a machine without a GPU renders in software.
-      args: ['--enable-unsafe-swiftshader', '--disable-gpu-compositing'],
+      args: [
+        // MapLibre needs WebGL, which a machine without a GPU renders in software.
+        '--enable-unsafe-swiftshader',
+        '--disable-gpu-compositing',
+        // Chromium rasters off-screen tiles in a best-effort task. Under CPU load that task can yield without
+        // waking the tasks that depend on it, which blocks the page's main thread forever.
+        '--disable-best-effort-tasks',
+      ],
     },
   },
   projects: [
