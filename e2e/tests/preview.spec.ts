@@ -11,6 +11,7 @@ test('the preview signs in a test login with the code shown beside the phone', a
   await phone.getByLabel('6-digit code').fill(code);
 
   await expect(phone.getByRole('button', { name: 'Open menu' })).toBeVisible();
+  await expect(page.getByLabel('Code for customer@longbed.example')).toBeEmpty();
 });
 
 test('the Signal switch of the preview cuts the phone off from the server', async ({ openContext, previewUrl }) => {

@@ -8,7 +8,8 @@ from dev.email import CODE_PATTERN, find_emailed_code
 from longbed.api.dependencies import Context, Session
 from longbed.core.errors import NotFoundError
 from longbed.core.schemas import ApiModel, Page, RequestModel
-from longbed.domains.auth.models import SmsOutboxMessage
+from longbed.domains.auth.codes import hash_identifier
+from longbed.domains.auth.models import SignInCode, SmsOutboxMessage
 from longbed.domains.auth.schemas import SessionResponse
 from longbed.domains.auth.sessions import create_session_token
 from longbed.domains.users.identifiers import parse_identifier
@@ -25,7 +26,7 @@ class SignInCodeResponse(ApiModel):
 
 
 class LoginResponse(AccountTemplate):
-    # The latest sign-in code.
+    # The latest sign-in code, until it is used.
     code: str | None
 
 
@@ -38,6 +39,8 @@ class CreateUserRequest(RequestModel):
 
 async def find_sign_in_code(session: Session, context: Context, *, identifier: str) -> str | None:
     parsed_identifier = parse_identifier(identifier)
+    if await session.get(SignInCode, hash_identifier(context.settings, parsed_identifier)) is None:
+        return None
     if parsed_identifier.channel == "email":
         text = await find_emailed_code(context.settings, context.redis, address=parsed_identifier.value)
     else:
@@ -54,7 +57,7 @@ async def find_sign_in_code(session: Session, context: Context, *, identifier: s
 async def get_sign_in_code(identifier: str, session: Session, context: Context) -> SignInCodeResponse:
     code = await find_sign_in_code(session, context, identifier=identifier)
     if code is None:
-        raise NotFoundError("no code was sent to this identifier")
+        raise NotFoundError("this identifier has no unused code")
     return SignInCodeResponse(code=code)
 
 
