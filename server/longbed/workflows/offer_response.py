@@ -17,6 +17,7 @@ from longbed.domains.matching.models import Offer, OfferStatus
 from longbed.domains.matching.offers import close_offer
 from longbed.domains.tracking.eta import start_leg
 from longbed.domains.tracking.models import DriverPresence
+from longbed.domains.tracking.rules import estimate_unrouted_duration
 from longbed.domains.users.models import User
 from longbed.workflows.job_search import continue_search
 
@@ -51,7 +52,7 @@ async def accept_offer(session: AsyncSession, context: AppContext, *, offer_id: 
     transition_job(session, job, JobAction.ACCEPT, actor_id=driver.id)
     transition_job(session, job, JobAction.DEPART)
     progress = await start_leg(session, context, job=job)
-    job.first_eta_at = progress.eta_at
+    job.first_eta_at = progress.eta_at or job.assigned_at + estimate_unrouted_duration(offer.pickup_distance_m)
     notify_customer(
         session,
         job,

@@ -1,8 +1,10 @@
 from datetime import timedelta
+from unittest.mock import AsyncMock
 
 import pytest
 
 from longbed.core.clock import get_current_time
+from longbed.core.routing import NoRouteError
 from longbed.worker.tasks.matching import advance_due_jobs
 from tests.factories.areas import PICKUP, move_north
 from tests.factories.jobs import (
@@ -123,6 +125,23 @@ async def test_scheduled_driver_is_late_only_15_minutes_past_the_slot(
     await respond_to_offer(client, driver, await fetch_offer(client, driver))
 
     clock.shift(timedelta(hours=1, minutes=minutes_past_slot))
+    await send_ping(client, driver, DISTANT_POSITION)
+
+    assert (await replace_driver(client, haul)).status_code == expected_status
+
+
+@pytest.mark.parametrize(("elapsed_min", "expected_status"), [(20, 409), (26, 200)])
+async def test_driver_without_route_is_late_by_straight_line_estimate(
+    client, context, clock, gateways, monkeypatch, elapsed_min, expected_status
+):
+    driver = await create_driver(context, position=DISTANT_POSITION)
+    haul = await book_job(client, context)
+    monkeypatch.setattr(
+        gateways.routing, "compute_route", AsyncMock(side_effect=NoRouteError("origin is off the road"))
+    )
+    await respond_to_offer(client, driver, await fetch_offer(client, driver), "accept")
+
+    clock.shift(elapsed_min * 60)
     await send_ping(client, driver, DISTANT_POSITION)
 
     assert (await replace_driver(client, haul)).status_code == expected_status

@@ -10,10 +10,17 @@ ARRIVAL_RADIUS_M = 300
 ONLINE_PING_INTERVAL_S = 10
 JOB_PING_INTERVAL_S = 3
 MAX_PING_LEAD = timedelta(seconds=30)
+# 15 km/h in a straight line, which is slow enough for any detour.
+UNROUTED_SPEED_M_PER_MIN = 250
 
 
 def is_at_stop(position: Located, stop: Located) -> bool:
     return compute_distance_m(position, stop) <= ARRIVAL_RADIUS_M
+
+
+def estimate_unrouted_duration(distance_m: int) -> timedelta:
+    """Return the time allowed for a straight-line `distance_m` from a position off the road network."""
+    return timedelta(minutes=distance_m / UNROUTED_SPEED_M_PER_MIN)
 
 
 def compute_stale_time(settings: Settings, presence: DriverPresence) -> datetime:
