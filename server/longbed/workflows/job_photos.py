@@ -18,6 +18,9 @@ from longbed.domains.photos.schemas import JobPhotoUpload
 from longbed.domains.photos.service import MAX_PHOTOS_PER_PURPOSE, delete_photos, read_uploaded_photo, store_photo
 from longbed.domains.users.models import User
 
+# A closed step ignores removals, so a queue can add a retake of each stored photo.
+MAX_PHOTOS_PER_CLOSED_STEP = 2 * MAX_PHOTOS_PER_PURPOSE
+
 
 class TooManyPhotosError(ConflictError):
     code = "too_many_photos"
@@ -61,7 +64,8 @@ async def add_job_photo(
     is_new = upload.id not in photo_ids
     if is_new and await has_finished_step(session, job=job, driver_id=driver.id, purpose=purpose):
         raise JobStateError(f"the step for purpose={purpose} is finished and takes no new photo")
-    if len(photo_ids | {upload.id}) > MAX_PHOTOS_PER_PURPOSE:
+    is_step_open = is_current_driver and purpose == get_open_purpose(job)
+    if len(photo_ids | {upload.id}) > (MAX_PHOTOS_PER_PURPOSE if is_step_open else MAX_PHOTOS_PER_CLOSED_STEP):
         raise TooManyPhotosError(f"the job already has photo_count={len(photo_ids)} with purpose={purpose}")
 
     now = get_current_time()

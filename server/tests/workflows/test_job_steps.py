@@ -222,3 +222,24 @@ async def test_queued_delivery_photo_is_kept_after_ops_completes_job(client, con
     response = await upload_job_photo(client, haul.driver, job_id=haul.job_id, purpose="delivery")
 
     assert response.status_code == 200
+
+
+async def test_queued_retake_of_fourth_photo_does_not_block_late_start(client, context):
+    haul = await create_assigned_job(client, context)
+    for _ in range(4):
+        photo = (await upload_job_photo(client, haul.driver, job_id=haul.job_id, purpose="pickup")).json()
+    await cancel_job(client, haul, expected_fee_cents=1000)
+    await client.delete(f"/jobs/{haul.job_id}/photos/{photo['id']}", headers=haul.driver.headers)
+
+    result = (await finish_step(client, haul, "start")).json()
+
+    assert (result["outcome"], len(result["job"]["photos"])) == ("superseded", 5)
+
+
+async def test_ninth_pickup_photo_after_cancellation_is_refused(client, context):
+    haul = await create_assigned_job(client, context)
+    await cancel_job(client, haul, expected_fee_cents=1000)
+
+    responses = [await upload_job_photo(client, haul.driver, job_id=haul.job_id, purpose="pickup") for _ in range(9)]
+
+    assert [response.status_code for response in responses] == [200] * 8 + [409]
