@@ -1,10 +1,13 @@
 """A driver's account is deleted only once all of their money has reached their bank."""
 
+from datetime import UTC, datetime
+
 import pytest
 
 from tests.factories.jobs import create_assigned_job
 from tests.factories.money import (
     create_charged_job,
+    fetch_earnings,
     fetch_receipt,
     pay_out_earnings,
     run_reconciliation,
@@ -12,7 +15,7 @@ from tests.factories.money import (
     send_tip,
 )
 from tests.factories.payments import create_bank_account
-from tests.factories.users import create_agent, delete_account
+from tests.factories.users import create_agent, create_driver, delete_account
 from tests.fakes.payment_tokens import PAYOUT_FAILING_ACCOUNT, TIMEOUT_ACCOUNT
 from tests.fakes.unreliable_payments import Fault, inject_faults
 
@@ -125,3 +128,15 @@ async def test_receipt_offers_no_tip_for_a_deleted_driver(client, haul):
     await delete_account(client, haul.driver)
 
     assert (await fetch_receipt(client, haul))["tipOptions"] is None
+
+
+async def test_earnings_after_early_payout_on_monday_are_announced_for_friday(client, context, clock):
+    clock.move_to(datetime(2027, 1, 18, 15, tzinfo=UTC))
+    driver = await create_driver(context)
+    await create_bank_account(context, driver=driver, number=PAYOUT_FAILING_ACCOUNT)
+    await create_charged_job(client, context, driver=driver)
+    await delete_account(client, driver)
+
+    await create_charged_job(client, context, driver=driver)
+
+    assert (await fetch_earnings(client, driver))["nextPayout"] == {"date": "2027-01-22", "amountCents": 4760}

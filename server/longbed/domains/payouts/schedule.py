@@ -17,7 +17,11 @@ def find_latest_payout_day(local_time: datetime) -> date:
 
 
 def find_next_payout_day(local_time: datetime) -> date:
-    day = find_latest_payout_day(local_time) + ONE_DAY
+    return find_following_payout_day(find_latest_payout_day(local_time))
+
+
+def find_following_payout_day(payout_day: date) -> date:
+    day = payout_day + ONE_DAY
     while day.weekday() not in PAYOUT_WEEKDAYS:
         day += ONE_DAY
     return day

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import date, datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, exists, func, select
+from sqlalchemy import ColumnElement, Exists, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from longbed.core.clock import get_current_time, get_day_start, get_local_date
@@ -26,11 +26,15 @@ def match_unclaimed_entries(cutoff: datetime) -> ColumnElement[bool]:
     return LedgerEntry.payout_id.is_(None) & (LedgerEntry.created_at < cutoff)
 
 
+def match_existing_payout(driver_id: UUID | ColumnElement[UUID], *, period_end: date) -> Exists:
+    return exists().where(Payout.driver_id == driver_id, Payout.period_end == period_end)
+
+
 async def list_owed_driver_ids(
     session: AsyncSession, *, service_area_id: UUID, period_end: date, cutoff: datetime
 ) -> Sequence[UUID]:
     """Return the area's drivers who earned a positive total before `cutoff` and have no payout for the period."""
-    has_payout = exists().where(Payout.driver_id == LedgerEntry.driver_id, Payout.period_end == period_end)
+    has_payout = match_existing_payout(LedgerEntry.driver_id.expression, period_end=period_end)
     statement = (
         select(LedgerEntry.driver_id)
         .join(DriverProfile, DriverProfile.user_id == LedgerEntry.driver_id)
@@ -44,7 +48,7 @@ async def list_owed_driver_ids(
 async def create_payout(session: AsyncSession, *, driver_id: UUID, period_end: date, cutoff: datetime) -> Payout | None:
     """Claim the driver's unclaimed entries from before `cutoff`. A total of zero or less carries forward."""
     await lock_user(session, user_id=driver_id)
-    if await session.scalar(select(exists().where(Payout.driver_id == driver_id, Payout.period_end == period_end))):
+    if await session.scalar(select(match_existing_payout(driver_id, period_end=period_end))):
         return None
     entries = (
         await session.scalars(

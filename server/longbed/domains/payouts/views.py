@@ -14,7 +14,7 @@ from longbed.domains.ledger.earnings import compute_totals, get_driver_zone, lis
 from longbed.domains.ledger.models import LedgerEntry
 from longbed.domains.payouts.accounts import find_payout_account
 from longbed.domains.payouts.models import Payout, PayoutStatus
-from longbed.domains.payouts.schedule import find_next_payout_day
+from longbed.domains.payouts.schedule import ONE_DAY, find_following_payout_day, find_next_payout_day
 from longbed.domains.payouts.schemas import (
     EarningsSummary,
     NextPayout,
@@ -23,7 +23,7 @@ from longbed.domains.payouts.schemas import (
     PayoutAccountResponse,
     PayoutSummary,
 )
-from longbed.domains.payouts.service import match_unclaimed_entries
+from longbed.domains.payouts.service import compute_owed_cents, match_existing_payout, match_unclaimed_entries
 
 PAYOUT_ORDER = (Payout.created_at, Payout.id)
 
@@ -42,9 +42,14 @@ async def build_earnings_summary(session: AsyncSession, *, driver_id: UUID) -> E
     failed_sum = select(func.sum(Payout.amount_cents)).where(
         Payout.driver_id == driver_id, Payout.status == PayoutStatus.FAILED
     )
-    unclaimed_cents, failed_cents = (
-        await session.execute(select(unclaimed_sum.scalar_subquery(), failed_sum.scalar_subquery()))
+    has_payout = match_existing_payout(driver_id, period_end=payout_day - ONE_DAY)
+    unclaimed_cents, failed_cents, has_early_payout = (
+        await session.execute(select(unclaimed_sum.scalar_subquery(), failed_sum.scalar_subquery(), has_payout))
     ).one()
+    # A period has one payout, so what is earned after an early one waits for the following run.
+    if has_early_payout:
+        payout_day = find_following_payout_day(payout_day)
+        unclaimed_cents = await compute_owed_cents(session, driver_id=driver_id)
     account = await find_payout_account(session, driver_id=driver_id)
     return EarningsSummary(
         today=compute_totals(today_lines),
