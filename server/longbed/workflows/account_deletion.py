@@ -1,7 +1,7 @@
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import delete, exists, select
+from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from longbed.core.clock import get_current_time
@@ -9,7 +9,6 @@ from longbed.core.errors import ConflictError
 from longbed.core.payments import PaymentGateway
 from longbed.core.schemas import ApiModel
 from longbed.core.settings import Settings
-from longbed.domains.auth.models import SmsOutboxMessage
 from longbed.domains.auth.sessions import revoke_sessions
 from longbed.domains.drivers.profiles import find_profile
 from longbed.domains.jobs.models import Job, match_statuses
@@ -104,11 +103,6 @@ async def delete_user_account(session: AsyncSession, settings: Settings, *, user
         raise DeletionBlockedByPayoutError(f"user_id={user.id} has owed_cents={owed_cents} that no payout has claimed")
 
     await erase_personal_data(session, settings, user_id=user.id)
-    await session.execute(delete(SmsOutboxMessage).where(SmsOutboxMessage.phone == user.phone))
     await revoke_sessions(session, user_id=user.id)
     enqueue_device_removal(session, user_id=user.id)
-    user.email = None
-    user.phone = None
-    user.display_name = ""
-    user.roles = []
     user.deleted_at = get_current_time()

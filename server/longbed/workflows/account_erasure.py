@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from longbed.core.clock import get_current_time
 from longbed.core.settings import Settings
 from longbed.domains.audit.models import AuditEntry
+from longbed.domains.auth.models import SmsOutboxMessage
 from longbed.domains.drivers.models import DriverProfile, DriverStatus
 from longbed.domains.jobs.models import JOB_END_TIME, Job, JobEvent
 from longbed.domains.ledger.models import LedgerEntry
@@ -56,6 +57,15 @@ async def erase_personal_data(session: AsyncSession, settings: Settings, *, user
     await erase_payment_methods(session, user_id=user_id)
     await delete_all_saved_addresses(session, user_id=user_id)
     await delete_unsent_emails(session, user_id=user_id)
+    await erase_user_record(session, user_id=user_id)
+
+
+async def erase_user_record(session: AsyncSession, *, user_id: UUID) -> None:
+    phone = select(User.phone).where(User.id == user_id).scalar_subquery()
+    await session.execute(delete(SmsOutboxMessage).where(SmsOutboxMessage.phone == phone))
+    await session.execute(
+        update(User).where(User.id == user_id).values(email=None, phone=None, display_name="", roles=[])
+    )
 
 
 async def erase_booked_jobs(session: AsyncSession, *, user_id: UUID) -> None:

@@ -21,7 +21,7 @@ from longbed.domains.drivers.profiles import (
 from longbed.domains.jobs.service import find_active_job
 from longbed.domains.tracking.presence import set_offline
 from longbed.domains.users.models import Role, User
-from longbed.domains.users.service import grant_role
+from longbed.domains.users.service import grant_role, lock_user
 
 FAILED_CHECK_REASON = "Your background check did not clear."
 
@@ -89,6 +89,8 @@ async def record_background_check(
 
 
 async def approve_driver(session: AsyncSession, *, agent: User, driver_id: UUID) -> DriverProfile:
+    # The role changes the user's row, which account deletion also locks before the profile.
+    await lock_user(session, user_id=driver_id)
     profile = await begin_review(session, agent=agent, driver_id=driver_id, action="approve_driver")
     require_status(profile, DriverStatus.SUBMITTED)
     activate_profile(profile)
