@@ -1,5 +1,4 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import * as KeepAwake from 'expo-keep-awake';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 
@@ -9,6 +8,7 @@ import { initializeServices } from '@/services';
 import { createTestAdapters } from '@/testing/adapters';
 import { buildDriverJob, buildOffer, DRIVER, mockDriverServer, renderDriverScreen } from '@/testing/driver';
 import { getSentBodies } from '@/testing/http';
+import { mockKeepAwakeModule } from '@/testing/keep-awake-module';
 import { pressButton } from '@/testing/render';
 import { emitSocketEvent } from '@/testing/socket';
 
@@ -51,8 +51,6 @@ beforeEach(() => {
   Location.hasStartedLocationUpdatesAsync.mockImplementation(async () => hasStarted);
   Location.startLocationUpdatesAsync.mockImplementation(async () => (hasStarted = true));
   Location.stopLocationUpdatesAsync.mockImplementation(async () => (hasStarted = false));
-  KeepAwake.activateKeepAwakeAsync.mockResolvedValue();
-  KeepAwake.deactivateKeepAwake.mockResolvedValue();
 });
 
 afterEach(() => jest.useRealTimers());
@@ -78,15 +76,15 @@ it('acceptance 9: Go Offline stops expo-location, the pings and the offers', asy
 
 it('acceptance 12: expo-keep-awake holds the screen on through 5 idle minutes, until the job ends', async () => {
   jest.useFakeTimers();
+  const keepAwakeState = mockKeepAwakeModule();
   const server = mockDriverServer({ job: buildDriverJob() });
   const { adapters } = await launchApp();
   await screen.findByRole('button', { name: 'Back to your haul' });
 
   await act(() => jest.advanceTimersByTimeAsync(5 * 60_000));
 
-  expect(KeepAwake.activateKeepAwakeAsync.mock.calls).toEqual([['active-job']]);
-  expect(KeepAwake.deactivateKeepAwake).not.toHaveBeenCalled();
+  expect(keepAwakeState.isScreenKeptOn).toBe(true);
   server.job = buildDriverJob({ status: 'cancelled', version: 2 });
   await act(async () => adapters.appState.setForeground(true));
-  await waitFor(() => expect(KeepAwake.deactivateKeepAwake.mock.calls).toEqual([['active-job']]));
+  await waitFor(() => expect(keepAwakeState.isScreenKeptOn).toBe(false));
 });

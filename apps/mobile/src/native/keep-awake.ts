@@ -4,8 +4,16 @@ import type { KeepAwakeAdapter } from '@/device';
 
 const KEEP_AWAKE_TAG = 'active-job';
 
+/** Android rejects when its activity is already destroyed, which has released the lock but kept the tag. */
+function deactivate(): Promise<void> {
+  return deactivateKeepAwake(KEEP_AWAKE_TAG).catch(() => {});
+}
+
 export const keepAwake: KeepAwakeAdapter = {
-  activate: () => activateKeepAwakeAsync(KEEP_AWAKE_TAG),
-  // Android rejects when its activity is already destroyed, which has released the lock too.
-  deactivate: () => deactivateKeepAwake(KEEP_AWAKE_TAG).catch(() => {}),
+  activate() {
+    // Android ignores a tag that it already holds. Native calls run in order, so nothing can come between these two.
+    void deactivate();
+    return activateKeepAwakeAsync(KEEP_AWAKE_TAG);
+  },
+  deactivate,
 };
