@@ -93,7 +93,7 @@ export function MapSheet({
         ) : (
           <View style={styles.handle}>{grabber}</View>
         )}
-        <BottomSheetScrollView showsVerticalScrollIndicator={false}>
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled" showsVerticalScrollIndicator={false}>
           <View onLayout={measureContent} style={styles.content}>
             <View onLayout={measureSummary} style={styles.section}>
               {children}

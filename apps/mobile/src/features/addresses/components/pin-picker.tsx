@@ -157,7 +157,7 @@ function PinAddressCard({ place, label, onShowArea }: PinAddressCardProps) {
           <RowText
             title={getCodeMessage('out_of_service_area')}
             titleColor="warning"
-            subtitle="We haul inside the dashed line."
+            subtitle="We haul inside the orange line."
           />
           <Button label="Show" variant="text" aria-label="Show the area" onPress={onShowArea} />
         </>
