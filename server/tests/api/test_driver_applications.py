@@ -19,6 +19,7 @@ from tests.factories.applications import (
 from tests.factories.areas import PICKUP, get_or_create_area
 from tests.factories.jobs import create_loaded_job, finish_step
 from tests.factories.users import create_driver
+from tests.fakes.payment_tokens import tokenize_bank_account
 
 
 @pytest.fixture
@@ -219,3 +220,14 @@ async def test_age_check_passes_from_the_21st_birthday(customer_client, context,
     response = await customer_client.post("/driver-applications/age-check", json={"dateOfBirth": date_of_birth})
 
     assert response.status_code == expected_status
+
+
+async def test_repeated_application_stores_corrected_bank_account(client, context, customer):
+    body = await build_application(client, context, customer)
+    await client.post("/driver-applications", json=body, headers=customer.headers)
+
+    corrected_body = body | {"bankToken": tokenize_bank_account("000123454321")}
+    (await client.post("/driver-applications", json=corrected_body, headers=customer.headers)).raise_for_status()
+
+    async with context.open_session() as session:
+        assert (await find_payout_account(session, driver_id=customer.id)).last_four == "4321"

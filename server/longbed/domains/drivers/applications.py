@@ -78,7 +78,7 @@ async def check_applicant_age(session: AsyncSession, *, request: AgeCheckRequest
 async def submit_application(
     session: AsyncSession, context: AppContext, *, user: User, request: CreateApplicationRequest
 ) -> DriverProfile:
-    """Store a first application, or a new one after a rejection. Repeating the submitted one changes nothing."""
+    """Store a first application, or a new one after a rejection. A repeat can change only the bank account."""
     area = await get_application_area(session, service_area_id=request.service_area_id)
     today = get_local_date(ZoneInfo(area.timezone))
     check_age(request.date_of_birth, today=today)
@@ -92,6 +92,7 @@ async def submit_application(
     if profile is None:
         profile = DriverProfile(user=user)
     elif profile.status == DriverStatus.SUBMITTED and all(getattr(profile, name) == values[name] for name in values):
+        await save_payout_account(session, driver_id=user.id, bank_account=bank_account)
         return profile
     else:
         require_status(profile, DriverStatus.REJECTED)
