@@ -15,6 +15,7 @@ from longbed.domains.messaging.models import Thread, ThreadStatus
 from longbed.domains.ops.job_search import build_ops_job_summaries
 from longbed.domains.ops.models import IS_PAYMENT_FAILED
 from longbed.domains.ops.overview_schemas import AttentionGroup, AttentionItem, AttentionKind, LiveDriver, OpsOverview
+from longbed.domains.payments.service import JOB_DUE_CENTS
 from longbed.domains.payouts.models import Payout, PayoutStatus
 from longbed.domains.tracking.models import DriverPresence
 from longbed.domains.tracking.rules import is_location_stale
@@ -85,7 +86,7 @@ SELECT_ATTENTION_ITEMS = union_all(
         since=Job.status_changed_at,
         condition=IS_PAYMENT_FAILED,
         description=Job.item_description,
-        amount_cents=Job.charge_cents,
+        amount_cents=JOB_DUE_CENTS,
     ),
     select_oldest_items(
         AttentionKind.FAILED_PAYOUT,

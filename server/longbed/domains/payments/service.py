@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID, uuid4
 
-from sqlalchemy import exists, select
+from sqlalchemy import exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from longbed.core.clock import get_current_time
@@ -92,6 +92,16 @@ def compute_due_cents(job: Job, payments: Sequence[Payment]) -> int:
     """Return the part of the job's charge that is neither captured by `payments` nor written off."""
     charges = [payment for payment in payments if payment.purpose == PaymentPurpose.CHARGE]
     return (job.charge_cents or 0) - sum_captured_cents(charges) - job.written_off_cents
+
+
+# compute_due_cents as a column of a query on jobs. It is null while a job has no charge.
+JOB_DUE_CENTS = (
+    Job.charge_cents
+    - Job.written_off_cents
+    - select(func.coalesce(func.sum(Payment.capture_cents), 0))
+    .where(Payment.job_id == Job.id, Payment.purpose == PaymentPurpose.CHARGE, Payment.status == PaymentStatus.CAPTURED)
+    .scalar_subquery()
+)
 
 
 async def send_payment_call(gateway: PaymentGateway, payment: Payment) -> PaymentOutcome:

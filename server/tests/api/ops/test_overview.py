@@ -9,12 +9,14 @@ from tests.factories.jobs import (
     create_assigned_job,
     create_delivered_job,
     fetch_offer,
+    finish_step,
     respond_to_offer,
 )
 from tests.factories.messages import create_thread
+from tests.factories.money import build_card_options, send_ops_action
 from tests.factories.payments import create_card
 from tests.factories.users import create_customer, create_driver
-from tests.fakes.payment_tokens import CAPTURE_FAILING_CARD
+from tests.fakes.payment_tokens import APPROVED_CARD, CAPTURE_FAILING_CARD
 
 FRIDAY_MORNING = datetime(2027, 1, 15, 12, tzinfo=UTC)
 
@@ -143,3 +145,18 @@ async def test_config_names_the_service_areas_timezone(context, fetch_as_agent):
     await create_driver(context)
 
     assert await fetch_as_agent("/ops/config") == {"timezone": "America/New_York"}
+
+
+async def test_failed_payment_item_omits_captured_fee(client, context, publisher, agent, fetch_as_agent):
+    options = await build_card_options(context, APPROVED_CARD)
+    haul = await create_assigned_job(client, context, **options)
+    await cancel_job(client, haul, expected_fee_cents=1000)
+    await publisher.run_tasks(context)
+    await finish_step(client, haul, "start")
+    await client.delete(f"/payment-methods/{options['payment_method_id']}", headers=haul.customer.headers)
+
+    fields = {"chargeCents": 5600, "driverId": str(haul.driver.id), "driverPayCents": 3910}
+    (await send_ops_action(client, agent, haul, "settlement", **fields)).raise_for_status()
+
+    [item] = (await fetch_attention(fetch_as_agent))["failed_payment"]
+    assert item["amountCents"] == 4600
