@@ -9,7 +9,7 @@ from longbed.domains.notifications.service import enqueue_email
 from longbed.worker.tasks.durable_tasks import retry_durable_tasks, run_durable_task
 from tests.factories.jobs import create_delivered_job
 from tests.factories.money import create_charged_job, send_ops_action, send_tip
-from tests.factories.users import create_agent, create_customer
+from tests.factories.users import create_agent, create_customer, create_second_session
 
 
 async def store_email(context, user):
@@ -109,3 +109,13 @@ async def test_tip_and_refund_receipts_are_sent_when_their_tasks_are_lost(client
     await run_retries(context, clock, timedelta(seconds=30))
 
     assert len(gateways.email.sent) == 3
+
+
+async def test_delayed_removal_keeps_device_that_registered_again(client, context, customer, publisher, gateways):
+    await client.post("/auth/sign-out", json={"deviceToken": "phone"}, headers=customer.headers)
+    account = await create_second_session(context, customer)
+    (await client.post("/devices", json={"token": "phone"}, headers=account.headers)).raise_for_status()
+
+    await publisher.run_tasks(context)
+
+    assert gateways.push.user_ids_by_token == {"phone": customer.id}

@@ -5,7 +5,7 @@ from longbed.api.dependencies import Context, CurrentPrincipal, CurrentUser, Ses
 from longbed.core.schemas import RequestModel
 from longbed.domains.auth.schemas import SignOutRequest
 from longbed.domains.auth.sessions import revoke_sessions
-from longbed.domains.notifications.service import enqueue_device_removal
+from longbed.domains.notifications.service import cancel_device_removal, enqueue_device_removal
 from longbed.domains.users.models import Role
 from longbed.workflows.driver_availability import take_driver_offline
 
@@ -17,8 +17,11 @@ class RegisterDeviceRequest(RequestModel):
 
 
 @router.post("/devices", status_code=204)
-async def register_device(body: RegisterDeviceRequest, context: Context, user: CurrentUser) -> None:
+async def register_device(body: RegisterDeviceRequest, session: Session, context: Context, user: CurrentUser) -> None:
     if context.gateways.push is not None:
+        # The delayed removal of an earlier sign-out would undo this registration.
+        await cancel_device_removal(session, user_id=user.id, token=body.token)
+        await session.commit()
         await context.gateways.push.register(user.id, body.token)
 
 

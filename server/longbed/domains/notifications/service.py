@@ -31,3 +31,9 @@ async def delete_unsent_emails(session: AsyncSession, *, user_id: UUID) -> None:
 def enqueue_device_removal(session: AsyncSession, *, user_id: UUID, token: str | None = None) -> None:
     """Stop notifying the user's device `token` after the commit, or all of their devices when it is None."""
     enqueue_durable_task(session, "unregister_device", user_id, *([token] if token else []))
+
+
+async def cancel_device_removal(session: AsyncSession, *, user_id: UUID, token: str) -> None:
+    await delete_durable_tasks(
+        session, DurableTask.name == "unregister_device", DurableTask.arguments == [str(user_id), token]
+    )
