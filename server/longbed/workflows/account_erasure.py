@@ -49,7 +49,9 @@ def match_user_photos(user_id: UUID) -> ColumnElement[bool]:
 
 
 async def erase_personal_data(session: AsyncSession, settings: Settings, *, user_id: UUID) -> None:
+    # Rows are locked in the order of a deletion: quotes, jobs, the user and the driver's profile.
     await erase_booked_jobs(session, user_id=user_id)
+    await erase_user_record(session, user_id=user_id)
     await erase_free_text(session, user_id=user_id)
     await erase_driver_record(session, user_id=user_id)
     await erase_messages(session, settings, user_id=user_id)
@@ -57,7 +59,6 @@ async def erase_personal_data(session: AsyncSession, settings: Settings, *, user
     await erase_payment_methods(session, user_id=user_id)
     await delete_all_saved_addresses(session, user_id=user_id)
     await delete_unsent_emails(session, user_id=user_id)
-    await erase_user_record(session, user_id=user_id)
 
 
 async def erase_user_record(session: AsyncSession, *, user_id: UUID) -> None:

@@ -1,7 +1,7 @@
 """Two transactions, interleaved at the point where one waits for the other's row lock."""
 
 from longbed.core.clock import get_current_time
-from longbed.domains.drivers.models import DriverStatus
+from longbed.domains.drivers.models import DriverProfile, DriverStatus
 from longbed.domains.matching.candidates import lock_driver_profile
 from longbed.domains.tracking.pings import record_pings
 from longbed.domains.tracking.schemas import Ping
@@ -15,7 +15,7 @@ from tests.factories.locks import start_blocked_task
 from tests.factories.money import pay_out_earnings
 from tests.factories.photos import upload_job_photo
 from tests.factories.sign_in import EMAIL, request_email_code
-from tests.factories.users import create_customer, create_driver, get_principal
+from tests.factories.users import create_customer, create_driver, delete_account, get_principal
 
 
 async def run_during_deletion(context, account, request):
@@ -86,3 +86,16 @@ async def test_approval_during_deletion_does_not_deadlock(client, context, agent
         await delete_user_account(session, context.settings, user=await session.get_one(User, applicant.id))
 
     assert (await approval_task).status_code == 404
+
+
+async def test_repeated_erasure_locks_user_before_profile(client, context):
+    driver = await create_driver(context)
+    (await delete_account(client, driver)).raise_for_status()
+
+    async with context.open_session() as session:
+        await lock_user(session, user_id=driver.id)
+        erasure_task = await start_blocked_task(context, finish_account_erasures(context))
+        profile = await session.get_one(DriverProfile, driver.id, with_for_update={"nowait": True})
+    await erasure_task
+
+    assert profile.legal_name == ""
