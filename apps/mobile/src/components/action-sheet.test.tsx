@@ -1,8 +1,9 @@
-import { act } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { pressButton, renderWithProviders } from '@/testing/render';
 
 import { showActionSheet } from './action-sheet';
+import { dismissOverlays } from './overlay';
 
 it('ignores a second tap while an action presents a system screen', async () => {
   const onPress = jest.fn(() => new Promise(() => {}));
@@ -13,4 +14,15 @@ it('ignores a second tap while an action presents a system screen', async () => 
   await pressButton('Share link');
 
   expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+it('outlasts dismissOverlays while an action presents a system screen', async () => {
+  const onPress = () => new Promise(() => {});
+  renderWithProviders(<></>);
+  act(() => void showActionSheet({ actions: [{ label: 'Choose from library', presentsSystemScreen: true, onPress }] }));
+  await pressButton('Choose from library');
+
+  act(() => dismissOverlays());
+
+  expect(screen.getByRole('button', { name: 'Choose from library' })).toBeOnTheScreen();
 });

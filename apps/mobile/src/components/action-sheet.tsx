@@ -7,7 +7,7 @@ import { Button } from './button';
 import { IconTile, type IconName } from './icon';
 import { ListRow } from './list-row';
 import { ModalPanel } from './modal-panel';
-import { presentOverlay } from './overlay';
+import { presentOverlay, useOverlayLock } from './overlay';
 
 export type SheetAction = {
   label: string;
@@ -27,6 +27,7 @@ type ActionSheetOptions = { title?: string; message?: string; actions: SheetActi
 function ActionSheet({ title, message, actions, onClose }: ActionSheetOptions & { onClose: () => void }) {
   const { colors } = useTheme();
   const [pendingAction, setPendingAction] = useState<SheetAction>();
+  useOverlayLock(pendingAction !== undefined);
 
   async function runAction(action: SheetAction) {
     if (pendingAction) return;

@@ -8,6 +8,7 @@ const useOverlayStore = create<{ overlays: Overlay[] }>(() => ({ overlays: [] })
 
 const OverlayIdContext = createContext<number | null>(null);
 const backHandlers = new Map<number, () => void>();
+const lockedOverlayIds = new Set<number>();
 const modalCloseHandlers = new Set<() => void>();
 
 let nextOverlayId = 0;
@@ -49,10 +50,35 @@ export function useOverlayBackHandler(handler: () => void): void {
   }, [handler, overlayId]);
 }
 
-/** Closes every overlay and every screen's own modal, all of which cover the app's root view. */
+/**
+ * Exempts the enclosing overlay from `dismissOverlays` while it presents a system screen.
+ * iOS would dismiss only that screen, and leave an empty modal that blocks every touch.
+ */
+export function useOverlayLock(isLocked: boolean): void {
+  const overlayId = use(OverlayIdContext);
+
+  useEffect(() => {
+    if (!isLocked || overlayId === null) return;
+    lockedOverlayIds.add(overlayId);
+    return () => void lockedOverlayIds.delete(overlayId);
+  }, [isLocked, overlayId]);
+}
+
+/** Lets `dismissOverlays` close a modal or a system dialog that a screen shows by itself. */
+export function useModalCloseHandler(closeModal: (() => void) | null): void {
+  useEffect(() => {
+    if (!closeModal) return;
+    modalCloseHandlers.add(closeModal);
+    return () => void modalCloseHandlers.delete(closeModal);
+  }, [closeModal]);
+}
+
+/** Closes every unlocked overlay and every screen's own modal, all of which cover the app's root view. */
 export function dismissOverlays(): void {
   modalCloseHandlers.forEach((closeModal) => closeModal());
-  useOverlayStore.getState().overlays.forEach((overlay) => overlay.dismiss());
+  for (const overlay of useOverlayStore.getState().overlays) {
+    if (!lockedOverlayIds.has(overlay.id)) overlay.dismiss();
+  }
 }
 
 type FullScreenModalProps = ModalProps & {
@@ -63,13 +89,7 @@ type FullScreenModalProps = ModalProps & {
 
 /** A transparent modal that extends under the system bars. */
 export function FullScreenModal({ isDismissible = true, ...modalProps }: FullScreenModalProps) {
-  const { onRequestClose } = modalProps;
-
-  useEffect(() => {
-    if (!isDismissible) return;
-    modalCloseHandlers.add(onRequestClose);
-    return () => void modalCloseHandlers.delete(onRequestClose);
-  }, [isDismissible, onRequestClose]);
+  useModalCloseHandler(isDismissible ? modalProps.onRequestClose : null);
 
   return <Modal transparent statusBarTranslucent navigationBarTranslucent {...modalProps} />;
 }

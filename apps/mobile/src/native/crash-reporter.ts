@@ -8,7 +8,7 @@ export function createCrashReporter(): CrashReporterAdapter {
 
   // Imported on demand, because the import throws in a build that does not link Firebase.
   const loadedRecorder = import('@react-native-firebase/crashlytics').then(({ getCrashlytics, recordError }) => {
-    // Creating the instance also installs the handlers for uncaught errors and rejections.
+    // Creating the instance also installs the handler for uncaught errors. Unhandled rejections are not reported on Hermes.
     const crashlytics = getCrashlytics();
     return (error: Error) => recordError(crashlytics, error);
   });

@@ -2,6 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import { dismissOverlays } from '@/components';
 import { renderWithProviders } from '@/testing/render';
 
 import { DatePicker } from './date-picker';
@@ -16,16 +17,21 @@ const isAndroid = Platform.OS === 'android';
 
 async function renderPicker() {
   const onConfirm = jest.fn();
+  const onCancel = jest.fn();
   await renderWithProviders(
     <DatePicker
       title="Date of birth"
       initialDate="1990-01-31"
       maxDate="2006-01-10"
       onConfirm={onConfirm}
-      onCancel={jest.fn()}
+      onCancel={onCancel}
     />,
   );
-  return { onConfirm, pickerProps: (isAndroid ? DateTimePickerAndroid.open : DateTimePicker).mock.lastCall[0] };
+  return {
+    onConfirm,
+    onCancel,
+    pickerProps: (isAndroid ? DateTimePickerAndroid.open : DateTimePicker).mock.lastCall[0],
+  };
 }
 
 it('opens on local midnight of the initial date', async () => {
@@ -47,4 +53,12 @@ it('confirms the local date of a late evening', async () => {
   if (!isAndroid) fireEvent.press(screen.getByRole('button', { name: 'Done' }));
 
   expect(onConfirm).toHaveBeenCalledWith('1988-06-15');
+});
+
+it('is cancelled by dismissOverlays, so that it cannot cover an offer', async () => {
+  const { onCancel } = await renderPicker();
+
+  act(() => dismissOverlays());
+
+  expect(onCancel).toHaveBeenCalledTimes(1);
 });

@@ -3,7 +3,7 @@ import dayjs from 'dayjs';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform } from 'react-native';
 
-import { Button, ModalSheet } from '@/components';
+import { Button, ModalSheet, useModalCloseHandler } from '@/components';
 import type { DatePickerProps } from '@/device';
 
 // The picker works in the device's timezone, and dayjs parses a plain date as local midnight.
@@ -41,6 +41,7 @@ function IosDatePicker(props: DatePickerProps) {
 
 /** Opens the dialog once. The library's component reopens it whenever a callback prop changes. */
 function AndroidDatePicker(props: DatePickerProps) {
+  useModalCloseHandler(props.onCancel);
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
       mode: 'date',

@@ -39,7 +39,12 @@ export function StopView({ progress, config }: { progress: JobInProgress; config
   // It outlives the problem sheet, which a stray tap closes.
   const [typedReason, setTypedReason] = useState('');
   const isShortScreen = useIsShortScreen();
-  const reportAction = { label: 'Report a problem', onPress: () => setIsReportingProblem(true) };
+  // Finishing a stop may open a dialog, which iOS cannot present over the problem sheet.
+  const reportAction = {
+    label: 'Report a problem',
+    disabled: work.isFinishingStop,
+    onPress: () => setIsReportingProblem(true),
+  };
   const wording = stopWordings[stopKind];
   const stepIndex = (stopKind === 'pickup' ? 0 : 2) + (work.hasArrived ? 1 : 0);
 
@@ -74,6 +79,7 @@ export function StopView({ progress, config }: { progress: JobInProgress; config
         topCenter={<PendingWorkNotice />}
         topRight={isShortScreen ? <IconButton icon="flag-outline" variant="floating" {...reportAction} /> : undefined}
         sheetKey={JOB_STEP_LABELS[stepIndex]}
+        isMapOptional={work.hasArrived && !work.canFinishStop}
         expandedContent={<HaulDetails job={job} />}
         footer={
           <Stack gap="xs">
