@@ -80,3 +80,15 @@ it('links to Settings when the user refuses the permission', async () => {
   expect(adapters.launcher.openSettings).toHaveBeenCalled();
   expect(screen.queryByRole('button', { name: 'Take photo' })).toBeNull();
 });
+
+it('does not ask again when a refused permission reads as undetermined', async () => {
+  const adapters = createTestAdapters();
+  adapters.camera.permission.status = 'undetermined';
+  adapters.camera.permission.request.mockResolvedValue('denied');
+  await openCamera({ adapters });
+
+  await act(async () => adapters.appState.setForeground(true));
+
+  expect(screen.getByText('Camera access is off')).toBeOnTheScreen();
+  expect(adapters.camera.permission.request).toHaveBeenCalledTimes(1);
+});
