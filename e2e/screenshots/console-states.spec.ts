@@ -54,6 +54,7 @@ test('console pages that are empty or not found', async ({ openConsole, consoleU
   await page.goto(`${consoleUrl}/`);
   await waitUntilLoaded(page);
   await captureConsole(page, 'overview-empty');
+  await page.unrouteAll();
 
   for (const [name, path] of Object.entries({
     job: '/jobs',

@@ -128,7 +128,7 @@ test('a haul that was loaded after its cancellation is settled', async ({ openCo
   await expect(page.getByText('Captured', { exact: true })).toBeVisible();
 
   const fields = { 'Total charge': '30', 'Add to the driver’s pay': '17', Reason: 'Hauled it anyway' };
-  await submitDialog(page, 'Settle…', fields, 'Settle: charge $30.00, pay driver $17.00');
+  await submitDialog(page, 'Settle…', fields, 'Settle: $30.00 in total, driver +$17.00');
 
   await expect(page.getByRole('region', { name: 'Money' })).toContainText('Driver earned$25.50');
 });

@@ -27,7 +27,7 @@
       <div id="skeleton"></div>
       <ol id="steps" aria-label="Progress" hidden>
         <li>Booked</li>
-        <li>En route</li>
+        <li>Pickup</li>
         <li>Loaded</li>
         <li>Delivered</li>
       </ol>

@@ -47,7 +47,7 @@ function buildAreaLayers(source: string, colors: ColorTokens): LayerSpecificatio
         'text-size': 10,
         'text-padding': 12,
       },
-      paint: { ...labelPaint, 'text-opacity': 0.8 },
+      paint: labelPaint,
     },
     {
       id: `${source}-neighborhood-names`,
@@ -64,7 +64,7 @@ function buildAreaLayers(source: string, colors: ColorTokens): LayerSpecificatio
         'text-max-width': 8,
         'text-padding': 28,
       },
-      paint: { ...labelPaint, 'text-opacity': 0.65 },
+      paint: labelPaint,
     },
   ];
 }

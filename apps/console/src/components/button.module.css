@@ -34,6 +34,12 @@
   color: var(--on-accent);
 }
 
+.primary:disabled {
+  background: var(--subtle);
+  color: var(--text-secondary);
+  opacity: 1;
+}
+
 .primary:hover:not(:disabled) {
   background: color-mix(in srgb, var(--accent) 88%, white);
 }

@@ -1,4 +1,4 @@
-import type { JobStatus } from '@longbed/api-client';
+import type { OpsJobSummary } from '@longbed/api-client';
 import { getInitials, jobStatusLabels, jobStatusTones, type Tone } from '@longbed/shared';
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
@@ -17,8 +17,15 @@ export function Pill({ label, tone }: StatusLook) {
   );
 }
 
-export function JobStatusPill({ status }: { status: JobStatus }) {
-  return <Pill label={jobStatusLabels[status]} tone={jobStatusTones[status]} />;
+type JobState = Pick<OpsJobSummary, 'status' | 'paymentStatus'>;
+
+export function hasFailedPayment({ paymentStatus }: JobState): boolean {
+  return paymentStatus === 'payment_failed' || paymentStatus === 'authorization_failed';
+}
+
+export function JobStatusPill({ job }: { job: JobState }) {
+  if (hasFailedPayment(job)) return <Pill label="Payment failed" tone="danger" />;
+  return <Pill label={jobStatusLabels[job.status]} tone={jobStatusTones[job.status]} />;
 }
 
 const BANNER_ICONS = {

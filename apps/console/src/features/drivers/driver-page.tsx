@@ -46,7 +46,7 @@ function DetailsCard({ driver }: { driver: OpsDriverResponse }) {
           { label: 'Legal name', value: driver.legalName },
           { label: 'Truck', value: formatTruck(driver) },
           { label: 'Plate', value: <Text variant="mono">{driver.plate}</Text> },
-          email && { label: 'Email', value: <Text isTruncated>{email}</Text> },
+          email && { label: 'Email', value: email },
           phone && { label: 'Phone', value: formatPhone(phone) },
           { label: 'Applied', value: <LocalTime timestamp={driver.submittedAt} format="date" /> },
           ratingAverage !== null && {

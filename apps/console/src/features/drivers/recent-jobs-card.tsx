@@ -26,7 +26,7 @@ export function RecentJobsCard({ driverId }: { driverId: string }) {
                   formatDayTime(job.createdAt),
                   job.customer.id === driverId ? 'as the customer' : `for ${getPersonName(job.customer)}`,
                 )}
-                trailing={<JobStatusPill status={job.status} />}
+                trailing={<JobStatusPill job={job} />}
               />
             ))}
           </Stack>

@@ -1,15 +1,11 @@
 import type { OpsJobSummary } from '@longbed/api-client';
 import { formatDate, formatMoney, formatTime, joinDetails, sizeTierLabels } from '@longbed/shared';
 
-import { ElapsedTime, JobStatusPill, Pill, TwoLineText, type Column } from '@/components';
+import { ElapsedTime, JobStatusPill, TwoLineText, type Column } from '@/components';
 import { formatReference, getPersonName } from '@/format';
 
 export function getJobPath(job: { id: string }): string {
   return `/jobs/${job.id}`;
-}
-
-export function hasFailedPayment({ paymentStatus }: OpsJobSummary): boolean {
-  return paymentStatus === 'payment_failed' || paymentStatus === 'authorization_failed';
 }
 
 const itemColumn: Column<OpsJobSummary> = {
@@ -25,8 +21,7 @@ const itemColumn: Column<OpsJobSummary> = {
 const statusColumn: Column<OpsJobSummary> = {
   header: 'Status',
   width: 136,
-  renderCell: (job) =>
-    hasFailedPayment(job) ? <Pill tone="danger" label="Payment failed" /> : <JobStatusPill status={job.status} />,
+  renderCell: (job) => <JobStatusPill job={job} />,
 };
 
 const peopleColumn: Column<OpsJobSummary> = {

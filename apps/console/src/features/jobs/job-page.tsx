@@ -2,12 +2,22 @@ import { getJobMoneyOptions, getOpsJobOptions, type OpsJob } from '@longbed/api-
 import { useQuery } from '@tanstack/react-query';
 import { useParams } from 'react-router';
 
-import { Banner, Card, Columns, DetailSkeleton, JobStatusPill, Page, QueryState, Skeleton, Stack } from '@/components';
+import {
+  Banner,
+  Card,
+  Columns,
+  DetailSkeleton,
+  hasFailedPayment,
+  JobStatusPill,
+  Page,
+  QueryState,
+  Skeleton,
+  Stack,
+} from '@/components';
 import { formatReference } from '@/format';
 
 import { ChatsCard } from './chats-card';
 import { JobActions } from './job-actions';
-import { hasFailedPayment } from './job-columns';
 import { JobMap } from './job-map';
 import { RefundDialog, SettleDialog, WriteOffDialog } from './money-actions';
 import { MoneyDetails } from './money-details';
@@ -50,7 +60,7 @@ export function JobPage() {
       key={jobId}
       title={loadedJob?.itemDescription ?? 'Job'}
       breadcrumb={{ label: 'Jobs', to: '/jobs', current: formatReference(jobId) }}
-      badge={loadedJob && <JobStatusPill status={loadedJob.status} />}
+      badge={loadedJob && <JobStatusPill job={loadedJob} />}
       actions={
         loadedJob && (
           <>

@@ -148,7 +148,7 @@ export function SettleDialog({ job, money }: MoneyDialogProps) {
         driverPayCents: formatMoney(0),
         reason: '',
       }}
-      confirmLabel={(text) => formatSettlementLabel('Settle', text)}
+      confirmLabel={(text) => formatSettlementLabel('Settle', text, { isPayAdded: true })}
       successMessage="Haul settled"
       onConfirm={(values, id) => settleCancelledJob({ path: { job_id: job.id }, body: { id, ...values } })}
     >

@@ -1,8 +1,8 @@
 import type { OfferStatus, OpsOffer } from '@longbed/api-client';
-import { formatTimestamp, joinDetails } from '@longbed/shared';
+import { formatMiles, formatTimestamp, joinDetails } from '@longbed/shared';
 
 import { Card, LinkRow, Pill, Stack, Text, type StatusLook } from '@/components';
-import { formatMeters, getPersonName } from '@/format';
+import { getPersonName } from '@/format';
 
 const OFFER_LOOKS: Record<OfferStatus, StatusLook> = {
   pending: { label: 'Waiting', tone: 'accent' },
@@ -24,7 +24,7 @@ export function OffersCard({ offers }: { offers: OpsOffer[] }) {
             title={getPersonName(driver)}
             caption={joinDetails(
               formatTimestamp(sentAt, 'h:mm:ss A'),
-              `${formatMeters(pickupDistanceM)} from the pickup`,
+              `${formatMiles(pickupDistanceM / 1000)} from the pickup`,
             )}
             trailing={<Pill {...OFFER_LOOKS[status]} />}
           />

@@ -70,7 +70,7 @@ export function PeopleCard({ job }: { job: OpsJob }) {
             to={`/drivers/${driver.id}`}
             leading={<Avatar name={getPersonName(driver)} />}
             title={getPersonName(driver)}
-            caption={joinDetails(formatContact(driver), vehicle?.truck, vehicle?.plate)}
+            caption={joinDetails(vehicle?.plate, vehicle?.truck, formatContact(driver))}
             trailing="Driver"
           />
         )}

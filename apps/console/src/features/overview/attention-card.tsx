@@ -93,7 +93,7 @@ export function AttentionCard({ groups }: { groups: AttentionGroup[] }) {
       {groups.length === 0 && (
         <Row>
           <IconTile icon={IoCheckmark} tone="success" />
-          <TwoLineText title="All clear" caption="Nothing is waiting for you." />
+          <TwoLineText title="Nothing urgent" caption="No job, message or payment is waiting." />
         </Row>
       )}
       {groups.map((group) => (

@@ -23,7 +23,7 @@ export function buildSearchOptions(text: string, results: SearchResults | undefi
     icon: IoCubeOutline,
     title: job.itemDescription,
     caption: joinDetails(formatReference(job.id), getPersonName(job.customer), formatDate(job.createdAt)),
-    trailing: <JobStatusPill status={job.status} />,
+    trailing: <JobStatusPill job={job} />,
   }));
   const allJobsPath = `/jobs?${new URLSearchParams({ q: text })}`;
   return [{ path: allJobsPath, icon: IoSearchOutline, title: `All jobs matching “${text}”` }, ...people, ...jobs];

@@ -15,7 +15,7 @@ export function LinkedJob({ jobId }: { jobId: string }) {
 
   return (
     <div className={styles.linkedJob}>
-      <Card title="Linked job" action={query.data && <JobStatusPill status={query.data.status} />}>
+      <Card title="Linked job" action={query.data && <JobStatusPill job={query.data} />}>
         <QueryState query={query} skeleton={<Skeleton height={72} rowCount={3} />}>
           {(job) => (
             <>
