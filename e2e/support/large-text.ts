@@ -5,7 +5,10 @@ const FONT_SCALE = 1.3;
 /** Runs `action` while the page's text is at 130%, a system setting that react-native-web does not have. */
 export async function runWithLargeText(page: Page, action: () => Promise<unknown>) {
   const originalStyles = await page.evaluateHandle((fontScale) => {
-    const styles = [...document.querySelectorAll<HTMLElement>('[dir="auto"], input, textarea')].map((element) => {
+    const textElements = [...document.querySelectorAll<HTMLElement>('body *')].filter(
+      (element) => element.matches('input, textarea') || [...element.childNodes].some((node) => node instanceof Text),
+    );
+    const styles = textElements.map((element) => {
       const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
       return { element, cssText: element.style.cssText, fontFamily, fontSize, lineHeight };
     });

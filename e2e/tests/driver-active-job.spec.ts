@@ -72,7 +72,9 @@ test('a job finished without a signal reaches the server once and in order, afte
   await finishStop(phone, job.dropoff, 'Mark Complete');
   await expect(page.getByRole('heading', { name: 'Delivered' })).toBeVisible();
   await phone.restart();
-  const pendingWork = page.getByText('No signal. 3 photos, Start Job and Mark Complete will send when you’re back.');
+  const pendingWork = page.getByText(
+    'No signal. 3 photos, “Start Job” and “Mark Complete” will send when you’re back.',
+  );
   await expect(pendingWork.filter({ visible: true })).toBeVisible();
   expect((await getJob(customer, job.id)).status).toBe('en_route_pickup');
   await phone.setDevice({ isConnected: true });

@@ -11,12 +11,19 @@ import { FullScreenModal } from './overlay';
 import { Text } from './text';
 import { useBottomPadding } from './use-bottom-padding';
 
-type PanelProps = { title?: string; message?: string; onClose: () => void; children: ReactNode };
+type PanelProps = {
+  title?: string;
+  message?: string;
+  /** Stays below the scrolling content, and so above the keyboard. */
+  footer?: ReactNode;
+  onClose: () => void;
+  children: ReactNode;
+};
 
 type ModalPanelProps = PanelProps & { variant: 'dialog' | 'sheet' };
 
 /** A centered dialog or a bottom sheet over a scrim. It expects to be inside a modal. */
-export function ModalPanel({ variant, title, message, onClose, children }: ModalPanelProps) {
+export function ModalPanel({ variant, title, message, footer, onClose, children }: ModalPanelProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomPadding = useBottomPadding();
@@ -30,7 +37,7 @@ export function ModalPanel({ variant, title, message, onClose, children }: Modal
           <ScrollView
             bounces={false}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, isSheet && { paddingBottom: bottomPadding }]}
+            contentContainerStyle={[styles.content, isSheet && !footer && { paddingBottom: bottomPadding }]}
           >
             {Boolean(title) && (
               <Stack gap="sm">
@@ -42,6 +49,7 @@ export function ModalPanel({ variant, title, message, onClose, children }: Modal
             )}
             {children}
           </ScrollView>
+          {footer && <View style={[styles.footer, { paddingBottom: bottomPadding }]}>{footer}</View>}
         </FadeIn>
       </View>
     </KeyboardAvoidingView>
@@ -88,5 +96,6 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.sheet,
   },
   content: { gap: spacing.lg, padding: spacing.lg },
+  footer: { gap: spacing.sm, paddingTop: spacing.sm, paddingHorizontal: spacing.lg },
   title: { fontSize: 20, lineHeight: 26 },
 }));

@@ -39,13 +39,13 @@ export function getJobPhotos(job: JobResponse, entries: JobEntry[], purpose: Job
   return [...photos.values()];
 }
 
-/** Lists queued work in the driver's words: "2 photos and Start Job". */
+/** Lists queued work in the driver's words: `2 photos and “Start Job”`. */
 export function describeEntries(entries: JobEntry[]): string {
   const photoCount = entries.filter(({ kind }) => kind === 'job_photo').length;
   const parts = [
     photoCount > 0 && formatCount(photoCount, 'photo'),
-    hasEntry(entries, 'job_start') && 'Start Job',
-    hasEntry(entries, 'job_complete') && 'Mark Complete',
+    hasEntry(entries, 'job_start') && '“Start Job”',
+    hasEntry(entries, 'job_complete') && '“Mark Complete”',
   ].filter(Boolean);
   if (parts.length > 1) return `${parts.slice(0, -1).join(', ')} and ${parts.at(-1)}`;
   return parts[0] || '1 change';

@@ -60,11 +60,15 @@ export function isSameStop(first: DraftStop, second: DraftStop): boolean {
   return isSamePosition(first, second) && first.unit === second.unit && first.floor === second.floor;
 }
 
+export function isCorrectionOf(origin: PinOrigin, position: Coordinate): boolean {
+  return getDistanceMeters(position, origin.stop) <= CORRECTION_RADIUS_M;
+}
+
 /** Returns the stop for a pin whose reverse lookup is `place`, with what still applies of its `origin`. */
 export function createPinnedStop(place: Place, origin?: PinOrigin): DraftStop {
   if (!origin) return createStop(place);
   if (origin.source === 'vicinity') return createStop(place, { unit: origin.stop.unit });
-  if (getDistanceMeters(place, origin.stop) > CORRECTION_RADIUS_M) return createStop(place);
+  if (!isCorrectionOf(origin, place)) return createStop(place);
 
   const keepsLabel = origin.source === 'house_number' || isSamePosition(place, origin.stop);
   return keepsLabel ? { ...origin.stop, ...toCoordinate(place) } : createStop(place, getStopDetails(origin.stop));

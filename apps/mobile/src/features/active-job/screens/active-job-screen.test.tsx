@@ -135,7 +135,7 @@ it('restores the step and the pending work after a kill without a signal', async
   await dropSocket();
 
   expect(await screen.findByLabelText('Step 3 of 4: To drop-off')).toBeOnTheScreen();
-  expect(screen.getByText('No signal. 1 photo and Start Job will send when you’re back.')).toBeOnTheScreen();
+  expect(screen.getByText('No signal. 1 photo and “Start Job” will send when you’re back.')).toBeOnTheScreen();
 });
 
 it('shows what was earned, and releases the wake lock, before Mark Complete is sent', async () => {

@@ -23,7 +23,14 @@ import {
 import { useDevice } from '@/device';
 import { spacing } from '@/theme';
 
-import { createPinnedStop, toCoordinate, type DraftStop, type PinOrigin, type StopKind } from '../draft-stop';
+import {
+  createPinnedStop,
+  isCorrectionOf,
+  toCoordinate,
+  type DraftStop,
+  type PinOrigin,
+  type StopKind,
+} from '../draft-stop';
 import { useLocalArea } from '../hooks/use-local-area';
 import { useUserPosition } from '../hooks/use-user-position';
 import { getReverseLookupOptions } from '../reverse-lookup';
@@ -114,7 +121,7 @@ export function PinPicker({ title, kind, origin, onConfirm }: PinPickerProps) {
           {title}
         </Text>
         <Text color="textSecondary">
-          {origin?.source === 'house_number'
+          {origin?.source === 'house_number' && isCorrectionOf(origin, center ?? origin.stop)
             ? 'We only know roughly where that number is. Move the map to put the pin on the door.'
             : 'Move the map to put the pin on the door.'}
         </Text>

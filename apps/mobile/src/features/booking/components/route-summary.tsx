@@ -16,7 +16,7 @@ import {
   Text,
   useMeasuredHeight,
 } from '@/components';
-import { stopKindLabels, type DraftStop, type StopKind } from '@/features/addresses/draft-stop';
+import { isSameStop, stopKindLabels, type DraftStop, type StopKind } from '@/features/addresses/draft-stop';
 import { useAddressBook } from '@/features/addresses/hooks/use-address-book';
 import { spacing } from '@/theme';
 
@@ -72,31 +72,33 @@ export function RouteSummary({ pickup, dropoff }: Record<StopKind, DraftStop>) {
       {error && !prices && !isFetching ? (
         <ErrorBanner error={error} onRetry={isRetryableError(error) ? refetch : undefined} />
       ) : (
-        <Card style={styles.routeCard}>
-          <Row gap="md" justify="space-between" style={styles.caption}>
-            {prices && lowestPriceCents ? (
-              <>
-                <Text color="textSecondary" style={styles.routeText}>
-                  {describeRoute(prices)}
-                </Text>
-                <Text variant="bodyStrong" style={styles.price}>
-                  From {formatPrice(lowestPriceCents)}
-                </Text>
-              </>
-            ) : (
-              <Skeleton width="55%" />
-            )}
-          </Row>
-          <View aria-hidden onLayout={measureMap} style={styles.map}>
-            <RouteMap
-              pickup={pickup}
-              dropoff={dropoff}
-              polyline={prices?.polyline}
-              cameraKey={mapHeight}
-              isInteractive={false}
-            />
-          </View>
-        </Card>
+        !isSameStop(pickup, dropoff) && (
+          <Card style={styles.routeCard}>
+            <Row gap="md" justify="space-between" style={styles.caption}>
+              {prices && lowestPriceCents ? (
+                <>
+                  <Text color="textSecondary" style={styles.routeText}>
+                    {describeRoute(prices)}
+                  </Text>
+                  <Text variant="bodyStrong" style={styles.price}>
+                    From {formatPrice(lowestPriceCents)}
+                  </Text>
+                </>
+              ) : (
+                <Skeleton width="55%" />
+              )}
+            </Row>
+            <View aria-hidden onLayout={measureMap} style={styles.map}>
+              <RouteMap
+                pickup={pickup}
+                dropoff={dropoff}
+                polyline={prices?.polyline}
+                cameraKey={mapHeight}
+                isInteractive={false}
+              />
+            </View>
+          </Card>
+        )
       )}
     </FadeIn>
   );

@@ -89,6 +89,7 @@ function QuoteView({ request }: { request: CreateQuoteRequest }) {
       )}
       expandedContent={quote && !quoteError && <BookingReview />}
       footer={!quoteError && footer}
+      isMapOptional={notice !== null}
     >
       {quoteError && <QuoteErrorState error={quoteError} onRetry={renewQuote} />}
       {!quoteError && (quote ? <QuoteSummary quote={quote} /> : <QuoteSkeleton />)}

@@ -94,7 +94,7 @@ it('blocks the same door as both stops', async () => {
 
   await renderWithDraft(WhereScreen, { pickup: STOPS.pickup, dropoff: STOPS.pickup });
 
-  expect(await screen.findByText('From $41')).toBeOnTheScreen();
+  expect(await screen.findByText(/^The pickup and the drop-off are the same/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
 });
 

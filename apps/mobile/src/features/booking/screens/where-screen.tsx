@@ -42,7 +42,10 @@ export function WhereScreen({ navigation }: ScreenProps<'NewJobWhere'>) {
     >
       <StopFields {...entry.fieldProps} />
       {isSameAddress && (
-        <Banner tone="warning" message="The pickup and the drop-off are the same. Change one, or add its unit." />
+        <Banner
+          tone="warning"
+          message="The pickup and the drop-off are the same. Change one’s address, unit or floor."
+        />
       )}
       {stops && !entry.fieldProps.activeKind ? <RouteSummary {...stops} /> : <AddressOptions entry={entry} />}
     </StepScreen>

@@ -221,7 +221,7 @@ it('reports a lost signal once while work is queued', async () => {
 
   await dropSocket();
 
-  expect(screen.getByText(/^No signal/)).toHaveTextContent('No signal. Mark Complete will send when you’re back.');
+  expect(screen.getByText(/^No signal/)).toHaveTextContent('No signal. “Mark Complete” will send when you’re back.');
 });
 
 describe('with a second phone', () => {

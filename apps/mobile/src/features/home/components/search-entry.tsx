@@ -39,7 +39,7 @@ export function SearchEntry() {
     <Row style={styles.entry}>
       <Pressable aria-label="Where from / to" onPress={() => startBooking(isScheduled)} style={styles.search}>
         <Icon name="search" color="accentText" />
-        <Text variant="bodyStrong" style={styles.label}>
+        <Text variant="bodyStrong" numberOfLines={1} adjustsFontSizeToFit style={styles.label}>
           Where from / to
         </Text>
       </Pressable>
@@ -61,5 +61,5 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.input,
   },
   search: { flex: 1, minHeight: 54, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingLeft: 14 },
-  label: { flex: 1 },
+  label: { flex: 1, marginRight: spacing.xs },
 }));

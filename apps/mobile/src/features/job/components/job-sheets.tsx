@@ -23,8 +23,6 @@ import { JobInstructions, JobItem, JobPhotos, JobStops } from './job-details';
 import { JobTimeline } from './job-timeline';
 import { SheetHeading } from './sheet-heading';
 
-const TRACKING_STEPS = ['Matched', 'On the way', 'Loaded', 'Delivered'];
-
 type SheetInput = {
   job: JobResponse;
   actions: JobActions;
@@ -117,13 +115,14 @@ export function buildTrackingSheet({
   isShort,
 }: SheetInput): MapSheetContent {
   const isLoaded = job.status === 'loaded';
+  const pickupStep = isLoaded || job.hasDriverArrived ? 'Arrived' : 'On the way';
   const cargoSummary = isLoaded ? <JobPhotos job={job} purpose="pickup" /> : <JobItem job={job} />;
 
   return {
     children: (
       <>
         <ArrivalSummary job={job} tracking={tracking} />
-        <StepProgress steps={TRACKING_STEPS} currentIndex={isLoaded ? 2 : 1} />
+        <StepProgress steps={['Matched', pickupStep, 'Loaded', 'Delivered']} currentIndex={isLoaded ? 2 : 1} />
         {isDriverReplaceable && (
           <Banner
             tone="warning"

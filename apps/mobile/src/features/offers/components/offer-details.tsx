@@ -19,7 +19,7 @@ function OfferPay({ payCents, isCompact }: { payCents: number; isCompact: boolea
   return (
     <Stack isFlexible>
       <Text variant="label" role="heading">
-        {isCompact ? 'You earn, plus tips' : 'You earn'}
+        {isCompact ? 'You earn, before tips' : 'You earn'}
       </Text>
       <Text
         variant="amount"

@@ -1,6 +1,7 @@
 import { listPaymentMethodsOptions, type PaymentMethodResponse } from '@longbed/api-client';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import {
   Button,
@@ -60,14 +61,18 @@ export function CardSheet({ isVisible, title, message, selectedCard, onSelect, o
   }
 
   if (hasChosenToAdd || hasNoCard || isSaving) {
-    return (
-      <ModalSheet isVisible={isVisible} title="Add a card" onClose={onClose}>
-        <CardFields form={form} />
+    const footer = (
+      <>
         <ErrorBanner error={error} />
-        <Stack gap="xs">
-          <Button label="Save card" isLoading={isSaving} onPress={() => saveCard(handleSaved)} />
-          <Button label="Cancel" variant="text" disabled={isSaving} onPress={cancelForm} />
-        </Stack>
+        <Row gap="sm">
+          <Button label="Cancel" variant="outline" disabled={isSaving} onPress={cancelForm} />
+          <Button label="Save card" isLoading={isSaving} onPress={() => saveCard(handleSaved)} style={styles.save} />
+        </Row>
+      </>
+    );
+    return (
+      <ModalSheet isVisible={isVisible} title="Add a card" footer={footer} onClose={onClose}>
+        <CardFields form={form} />
       </ModalSheet>
     );
   }
@@ -94,3 +99,5 @@ export function CardSheet({ isVisible, title, message, selectedCard, onSelect, o
     </ModalSheet>
   );
 }
+
+const styles = StyleSheet.create({ save: { flex: 1 } });

@@ -47,7 +47,7 @@ function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps) {
                 <PhotoImage
                   photo={photo}
                   contentFit="contain"
-                  errorMessage={'This photo didn’t load.\nCheck your connection.'}
+                  errorMessage={'This photo didn’t load.\nCheck your connection, then open it again.'}
                 />
               </View>
             )}

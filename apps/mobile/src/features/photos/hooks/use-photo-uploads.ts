@@ -1,6 +1,7 @@
 import { MAX_PHOTO_COUNT } from '@longbed/shared';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 
+import { isNetworkError } from '@/api/errors';
 import { showErrorToast } from '@/components';
 import { useDevice } from '@/device';
 
@@ -52,7 +53,8 @@ export function usePhotoUploads({
       setDraftPhotos((current) => current.map((item) => (item.id === photo.id ? { ...item, isUploaded: true } : item)));
     } catch (error) {
       setProgress('failed');
-      showErrorToast(error);
+      // The tile already offers Retry, which is all that a lost signal needs.
+      if (!isNetworkError(error)) showErrorToast(error);
     }
   }
 

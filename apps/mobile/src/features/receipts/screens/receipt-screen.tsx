@@ -17,7 +17,6 @@ const skeleton = <SkeletonList rowCount={4} rowHeight={104} />;
 export function ReceiptScreen({ route, navigation }: ScreenProps<'Receipt'>) {
   const { jobId } = route.params;
   const jobQuery = useQuery(getJobOptions({ path: { job_id: jobId } }));
-  const bookAgain = useBookAgain();
   const job = jobQuery.data;
   const endedAt = job?.deliveredAt ?? job?.cancelledAt;
 
@@ -29,7 +28,7 @@ export function ReceiptScreen({ route, navigation }: ScreenProps<'Receipt'>) {
         onPress={() => navigation.navigate('NewSupportThread', { jobId })}
         style={styles.action}
       />
-      <Button label="Book again" onPress={() => bookAgain(job)} style={styles.action} />
+      <BookAgainButton job={job} />
     </Row>
   );
 
@@ -45,6 +44,13 @@ export function ReceiptScreen({ route, navigation }: ScreenProps<'Receipt'>) {
       </QueryState>
     </Screen>
   );
+}
+
+/** It is outlined while the receipt's error shows Retry, since a screen has one orange button. */
+function BookAgainButton({ job }: { job: JobResponse }) {
+  const bookAgain = useBookAgain();
+  const variant = useReceipt(job).isLoadingError ? 'outline' : 'primary';
+  return <Button label="Book again" variant={variant} onPress={() => bookAgain(job)} style={styles.action} />;
 }
 
 function JobReceipt({ job }: { job: JobResponse }) {
