@@ -96,6 +96,11 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.sheet,
   },
   content: { gap: spacing.lg, padding: spacing.lg },
-  footer: { gap: spacing.sm, paddingTop: spacing.sm, paddingHorizontal: spacing.lg },
+  footer: {
+    gap: spacing.sm,
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    boxShadow: `0 -1px 0 ${colors.borderStrong}`,
+  },
   title: { fontSize: 20, lineHeight: 26 },
 }));

@@ -1,16 +1,7 @@
 import type { JobResponse } from '@longbed/api-client';
 import { formatDay, formatPrice } from '@longbed/shared';
 
-import {
-  Banner,
-  Button,
-  EmptyState,
-  JobStatusPill,
-  ProgressBar,
-  Stack,
-  StepProgress,
-  type MapSheetContent,
-} from '@/components';
+import { Banner, Button, EmptyState, JobStatusPill, ProgressBar, Stack, type MapSheetContent } from '@/components';
 import { PaymentPrompt } from '@/features/payments/components/payment-prompt';
 
 import type { JobActions } from '../hooks/use-job-actions';
@@ -22,6 +13,7 @@ import { DriverCard } from './driver-card';
 import { JobInstructions, JobItem, JobPhotos, JobStops } from './job-details';
 import { JobTimeline } from './job-timeline';
 import { SheetHeading } from './sheet-heading';
+import { TrackingSteps } from './tracking-steps';
 
 type SheetInput = {
   job: JobResponse;
@@ -115,14 +107,13 @@ export function buildTrackingSheet({
   isShort,
 }: SheetInput): MapSheetContent {
   const isLoaded = job.status === 'loaded';
-  const pickupStep = isLoaded || job.hasDriverArrived ? 'Arrived' : 'On the way';
   const cargoSummary = isLoaded ? <JobPhotos job={job} purpose="pickup" /> : <JobItem job={job} />;
 
   return {
     children: (
       <>
         <ArrivalSummary job={job} tracking={tracking} />
-        <StepProgress steps={['Matched', pickupStep, 'Loaded', 'Delivered']} currentIndex={isLoaded ? 2 : 1} />
+        <TrackingSteps isLoaded={isLoaded} tracking={tracking} />
         {isDriverReplaceable && (
           <Banner
             tone="warning"

@@ -109,6 +109,7 @@ it('announces the arrival', async () => {
   await emitPosition(buildPosition(38.9022), { hasArrived: true });
 
   expect(screen.getByText('Dana is at the pickup')).toBeOnTheScreen();
+  expect(screen.getByRole('progressbar', { name: 'Step 2 of 4: Arrived' })).toBeOnTheScreen();
 });
 
 it('replaces the ETA with the time of the last position when that is stale', async () => {

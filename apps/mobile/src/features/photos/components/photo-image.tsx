@@ -27,7 +27,7 @@ export function PhotoImage({ photo, contentFit = 'cover', errorMessage }: PhotoI
     <View style={styles.frame}>
       {hasFailed && <Icon name="image-outline" size={errorMessage ? 40 : 24} color="textSecondary" />}
       {hasFailed && errorMessage && (
-        <Text color="textSecondary" align="center">
+        <Text color="textSecondary" align="center" style={styles.error}>
           {errorMessage}
         </Text>
       )}
@@ -45,4 +45,5 @@ export function PhotoImage({ photo, contentFit = 'cover', errorMessage }: PhotoI
 
 const styles = StyleSheet.create({
   frame: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
+  error: { paddingHorizontal: spacing.xl },
 });
