@@ -22,7 +22,6 @@ export function CancelledView({ job }: { job: JobResponse }) {
   const navigation = useNavigation();
   const bookAgain = useBookAgain();
   const chargeCents = job.chargeCents ?? 0;
-  const chargeLabel = job.cancellationCause === 'customer' ? 'Cancellation fee' : 'Charge';
 
   return (
     <Screen
@@ -69,7 +68,7 @@ export function CancelledView({ job }: { job: JobResponse }) {
         <AmountLines
           lines={[
             { label: `${formatPrice(job.fareCents)} fare`, value: 'Not charged' },
-            { label: chargeCents > 0 ? chargeLabel : 'Total', value: formatMoney(chargeCents), isTotal: true },
+            { label: chargeCents > 0 ? 'Charge' : 'Total', value: formatMoney(chargeCents), isTotal: true },
           ]}
         />
       </Card>

@@ -193,3 +193,10 @@ it('explains a refused cancellation in a toast, and leaves no banner on the job'
   expect(screen.getByText(/This haul just moved on/)).toBeOnTheScreen();
   expect(screen.UNSAFE_queryByType(Banner)).toBeNull();
 });
+
+it('does not label the settled charge of a cancelled job as a fee', async () => {
+  renderJob(buildCancelledJob(4000));
+
+  expect(await screen.findByText('Charge')).toBeOnTheScreen();
+  expect(screen.queryByText('Cancellation fee')).toBeNull();
+});
