@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import * as KeepAwake from 'expo-keep-awake';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 
@@ -84,7 +85,11 @@ it('acceptance 12: expo-keep-awake holds the screen on through 5 idle minutes, u
   await act(() => jest.advanceTimersByTimeAsync(5 * 60_000));
 
   expect(keepAwakeState.isScreenKeptOn).toBe(true);
+  expect(KeepAwake.activateKeepAwakeAsync.mock.calls).toEqual([['active-job']]);
+  // The one call precedes the activation, and clears a stale tag.
+  expect(KeepAwake.deactivateKeepAwake.mock.calls).toEqual([['active-job']]);
   server.job = buildDriverJob({ status: 'cancelled', version: 2 });
   await act(async () => adapters.appState.setForeground(true));
   await waitFor(() => expect(keepAwakeState.isScreenKeptOn).toBe(false));
+  expect(KeepAwake.deactivateKeepAwake.mock.calls).toEqual([['active-job'], ['active-job']]);
 });

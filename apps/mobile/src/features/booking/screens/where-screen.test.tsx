@@ -1,8 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { queryClient } from '@/api/query-client';
 import { buildFix, createTestAdapters } from '@/testing/adapters';
 import { buildPlace, mockList, mockTierPrices, renderWithDraft, STOPS } from '@/testing/booking';
-import { buildError, httpMock } from '@/testing/http';
+import { buildError, getSentBodies, httpMock } from '@/testing/http';
 import { getCurrentRoute } from '@/testing/render';
 
 import { WhereScreen } from './where-screen';
@@ -96,6 +97,15 @@ it('blocks the same door as both stops', async () => {
 
   expect(await screen.findByText(/^The pickup and the drop-off are the same/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
+});
+
+it('shows no price for identical stops', async () => {
+  mockTierPrices();
+  await renderWithDraft(WhereScreen, { pickup: STOPS.pickup, dropoff: STOPS.pickup });
+
+  await waitFor(() => expect([getSentBodies('/tier-prices').length, queryClient.isFetching()]).toEqual([1, 0]));
+
+  expect(screen.queryByText('From $41')).toBeNull();
 });
 
 it('clears a chosen stop when its text is edited', async () => {
