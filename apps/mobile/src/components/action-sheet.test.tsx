@@ -16,7 +16,7 @@ it('ignores a second tap while an action presents a system screen', async () => 
   expect(onPress).toHaveBeenCalledTimes(1);
 });
 
-it('outlasts dismissOverlays while an action presents a system screen', async () => {
+it('is not closed by dismissOverlays while an action presents a system screen', async () => {
   const onPress = () => new Promise(() => {});
   renderWithProviders(<></>);
   act(() => void showActionSheet({ actions: [{ label: 'Choose from library', presentsSystemScreen: true, onPress }] }));

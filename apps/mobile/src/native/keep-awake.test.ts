@@ -4,7 +4,7 @@ import { keepAwake } from './keep-awake';
 
 jest.mock('expo-keep-awake');
 
-it('keeps the screen on when a destroyed activity left its tag behind', async () => {
+it('keeps the screen on when the tag of a destroyed activity is still registered', async () => {
   const state = mockKeepAwakeModule();
   state.tags.add('active-job');
 

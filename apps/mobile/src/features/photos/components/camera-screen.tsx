@@ -25,19 +25,19 @@ export function CameraScreen({ title, hint, maxCount = MAX_PHOTO_COUNT, onClose 
   const { camera } = useDevice();
   const { status: permissionStatus, request: requestPermission } = usePermission(camera.permission);
   const cameraRef = useRef<CameraHandle>(null);
-  const [hasPermissionAnswer, setHasPermissionAnswer] = useState(false);
+  const [hasRequestedPermission, setHasRequestedPermission] = useState(false);
   const [isReady, setIsReady] = useState(false);
   const [isFlashOn, setIsFlashOn] = useState(false);
   const { photos, status, ...session } = useCameraSession();
   const reviewedPhoto = status === 'reviewing' ? photos.at(-1) : undefined;
   const isGranted = permissionStatus === 'granted';
   // After a first refusal, Android reports the permission as undetermined again.
-  const isDenied = permissionStatus === 'denied' || (hasPermissionAnswer && !isGranted);
+  const isDenied = permissionStatus === 'denied' || (hasRequestedPermission && !isGranted);
 
   useEffect(() => {
-    if (permissionStatus !== 'undetermined' || hasPermissionAnswer) return;
-    void requestPermission().then(() => setHasPermissionAnswer(true));
-  }, [hasPermissionAnswer, permissionStatus, requestPermission]);
+    if (permissionStatus !== 'undetermined' || hasRequestedPermission) return;
+    void requestPermission().then(() => setHasRequestedPermission(true));
+  }, [hasRequestedPermission, permissionStatus, requestPermission]);
 
   async function discardPhotos() {
     const isConfirmed =
