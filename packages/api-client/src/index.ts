@@ -5,3 +5,4 @@ export { client } from './generated/client.gen';
 export * from './generated/sdk.gen';
 export * from './generated/types.gen';
 export * from './generated/zod.gen';
+export * from './payment-status';

@@ -1,4 +1,4 @@
-import type { OpsJobSummary } from '@longbed/api-client';
+import { hasFailedPayment, type OpsJobSummary } from '@longbed/api-client';
 import { getInitials, jobStatusLabels, jobStatusTones, type Tone } from '@longbed/shared';
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
@@ -17,13 +17,7 @@ export function Pill({ label, tone }: StatusLook) {
   );
 }
 
-type JobState = Pick<OpsJobSummary, 'status' | 'paymentStatus'>;
-
-export function hasFailedPayment({ paymentStatus }: JobState): boolean {
-  return paymentStatus === 'payment_failed' || paymentStatus === 'authorization_failed';
-}
-
-export function JobStatusPill({ job }: { job: JobState }) {
+export function JobStatusPill({ job }: { job: Pick<OpsJobSummary, 'status' | 'paymentStatus'> }) {
   if (hasFailedPayment(job)) return <Pill label="Payment failed" tone="danger" />;
   return <Pill label={jobStatusLabels[job.status]} tone={jobStatusTones[job.status]} />;
 }

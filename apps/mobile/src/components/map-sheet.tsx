@@ -146,5 +146,5 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     paddingHorizontal: spacing.lg,
     backgroundColor: colors.sheet,
   },
-  footerEdge: { boxShadow: `0 -1px 0 ${colors.borderStrong}` },
+  footerEdge: { boxShadow: shadows.footerEdge },
 }));

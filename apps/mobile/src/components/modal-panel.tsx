@@ -65,7 +65,7 @@ export function ModalSheet({ isVisible, ...panelProps }: PanelProps & { isVisibl
   ) : null;
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, shadows }) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
   dialogFrame: {
     flex: 1,
@@ -100,7 +100,7 @@ const useStyles = createStyles(({ colors }) => ({
     gap: spacing.sm,
     paddingTop: spacing.sm,
     paddingHorizontal: spacing.lg,
-    boxShadow: `0 -1px 0 ${colors.borderStrong}`,
+    boxShadow: shadows.footerEdge,
   },
   title: { fontSize: 20, lineHeight: 26 },
 }));

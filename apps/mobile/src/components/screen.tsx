@@ -163,7 +163,7 @@ function FixedBody({ children, footer }: BodyProps) {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, shadows }) => ({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
   header: { zIndex: 1, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   titleBar: { marginLeft: -spacing.md },
@@ -175,5 +175,5 @@ const useStyles = createStyles(({ colors }) => ({
     paddingTop: spacing.md,
   },
   stickyFooter: { backgroundColor: colors.background },
-  footerEdge: { boxShadow: `0 -1px 0 ${colors.borderStrong}` },
+  footerEdge: { boxShadow: shadows.footerEdge },
 }));

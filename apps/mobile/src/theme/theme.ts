@@ -5,7 +5,7 @@ import { StyleSheet, useColorScheme } from 'react-native';
 type Theme = {
   scheme: ColorScheme;
   colors: ColorTokens;
-  shadows: { floating: string; sheet: string };
+  shadows: { floating: string; sheet: string; footerEdge: string };
 };
 
 const themes: Record<ColorScheme, Theme> = {
@@ -15,6 +15,7 @@ const themes: Record<ColorScheme, Theme> = {
     shadows: {
       floating: '0 4px 12px rgba(0, 0, 0, 0.35)',
       sheet: '0 -8px 28px rgba(0, 0, 0, 0.35)',
+      footerEdge: `0 -1px 0 ${colorTokens.dark.borderStrong}`,
     },
   },
   light: {
@@ -23,6 +24,7 @@ const themes: Record<ColorScheme, Theme> = {
     shadows: {
       floating: '0 3px 10px rgba(16, 21, 29, 0.2)',
       sheet: '0 -8px 28px rgba(16, 21, 29, 0.16)',
+      footerEdge: `0 -1px 0 ${colorTokens.light.borderStrong}`,
     },
   },
 };

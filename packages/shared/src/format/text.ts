@@ -21,6 +21,11 @@ export function joinDetails(...parts: (string | false | null | undefined)[]): st
   return parts.filter(Boolean).join(' · ');
 }
 
+/** Replaces the spaces of `text` with non-breaking ones. */
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}
+
 function formatFloor(floor: number): string {
   if (floor === 0) {
     return 'basement';

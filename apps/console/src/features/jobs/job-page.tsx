@@ -1,19 +1,8 @@
-import { getJobMoneyOptions, getOpsJobOptions, type OpsJob } from '@longbed/api-client';
+import { getJobMoneyOptions, getOpsJobOptions, hasFailedPayment, type OpsJob } from '@longbed/api-client';
 import { useQuery } from '@tanstack/react-query';
 import { useParams } from 'react-router';
 
-import {
-  Banner,
-  Card,
-  Columns,
-  DetailSkeleton,
-  hasFailedPayment,
-  JobStatusPill,
-  Page,
-  QueryState,
-  Skeleton,
-  Stack,
-} from '@/components';
+import { Banner, Card, Columns, DetailSkeleton, JobStatusPill, Page, QueryState, Skeleton, Stack } from '@/components';
 import { formatReference } from '@/format';
 
 import { ChatsCard } from './chats-card';

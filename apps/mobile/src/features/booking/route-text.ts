@@ -1,6 +1,6 @@
-import { formatDuration, formatMiles, joinDetails } from '@longbed/shared';
+import { formatDuration, formatMiles, joinDetails, preventLineBreaks } from '@longbed/shared';
 
-/** `6.3 mi · about 22 min`, which wraps only at the dot. */
+/** `6.3 mi · about 22 min` */
 export function describeRoute({ distanceKm, durationMin }: { distanceKm: number; durationMin: number }): string {
-  return joinDetails(formatMiles(distanceKm), `about ${formatDuration(durationMin)}`.replaceAll(' ', '\u00A0'));
+  return joinDetails(formatMiles(distanceKm), preventLineBreaks(`about ${formatDuration(durationMin)}`));
 }

@@ -1,4 +1,4 @@
-import { listJobsOptions, payJobMutation, type JobSummary } from '@longbed/api-client';
+import { hasFailedPayment, listJobsOptions, payJobMutation, type JobSummary } from '@longbed/api-client';
 import { formatDayTime, formatPrice } from '@longbed/shared';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -12,21 +12,17 @@ import { useCardSelection } from '../hooks/use-card-selection';
 
 type PromptProps = { job: JobSummary };
 
-function needsCard({ paymentStatus }: JobSummary): boolean {
-  return paymentStatus === 'payment_failed' || paymentStatus === 'authorization_failed';
-}
-
 /** One prompt for each of the customer's jobs that needs another card. */
 export function PaymentPrompts() {
   const unpaidJobs = useQuery(listJobsOptions({ query: { filter: 'unpaid' } })).data?.items ?? [];
   const openJobs = useQuery(listJobsOptions({ query: { filter: 'open' } })).data?.items ?? [];
 
-  return [...unpaidJobs, ...openJobs].filter(needsCard).map((job) => <PaymentPrompt key={job.id} job={job} />);
+  return [...unpaidJobs, ...openJobs].filter(hasFailedPayment).map((job) => <PaymentPrompt key={job.id} job={job} />);
 }
 
 /** Renders nothing unless the job's charge or the renewal of its hold failed. */
 export function PaymentPrompt({ job }: PromptProps) {
-  if (!needsCard(job)) return null;
+  if (!hasFailedPayment(job)) return null;
   return job.paymentStatus === 'payment_failed' ? <FailedChargePrompt job={job} /> : <FailedHoldPrompt job={job} />;
 }
 
